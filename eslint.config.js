@@ -1,0 +1,126 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const LAYERS = ['app', 'root', 'features', 'ui', 'i18n', 'core', 'platform'];
+
+/** Lets a layer import itself and the named layers, and no other. */
+function layer(name, allowed, more = {}) {
+  const others = LAYERS.filter((other) => other !== name && !allowed.includes(other));
+  const direction = {
+    regex: `^@/(${others.join('|')})(/|$)`,
+    message: `src/${name} may import only: ${allowed.join(', ') || 'itself'}.`,
+  };
+  const relative = { regex: '^\\.\\./\\.\\./', message: 'Import from another folder through @/.' };
+  return {
+    files: [`src/${name}/**`],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: more.paths ?? [], patterns: [direction, relative, ...(more.patterns ?? [])] },
+      ],
+    },
+  };
+}
+
+const NETWORK = [
+  'fetch',
+  'XMLHttpRequest',
+  'WebSocket',
+  'EventSource',
+  'WebTransport',
+  'RTCPeerConnection',
+];
+const NO_NETWORK = 'Nothing leaves the device. Only the launcher client makes requests.';
+const networkGlobals = NETWORK.map((name) => ({ name, message: NO_NETWORK }));
+
+module.exports = defineConfig([
+  globalIgnores(['dist', '.cache', '.expo', 'android', 'ios', 'test-results', 'coverage']),
+  expo,
+  { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
+  { files: TESTS, languageOptions: { globals: globals.jest } },
+  {
+    // The compiler checks imports, at a fraction of the cost.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
+    },
+  },
+  {
+    files: ['src/**', 'modules/**'],
+    ignores: [...TESTS, 'src/platform/launcher/**'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': ['error', ...networkGlobals],
+      'no-restricted-properties': [
+        'error',
+        { object: 'navigator', property: 'sendBeacon', message: NO_NETWORK },
+        ...['globalThis', 'window', 'self', 'global'].flatMap((object) =>
+          NETWORK.map((property) => ({ object, property, message: NO_NETWORK })),
+        ),
+      ],
+    },
+  },
+  {
+    files: ['src/core/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...networkGlobals,
+        'window',
+        'document',
+        'process',
+        'Buffer',
+      ],
+    },
+  },
+  {
+    files: ['src/features/**', 'src/ui/**'],
+    ignores: [...TESTS, 'src/ui/theme/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Take colours from the theme.',
+        },
+        { selector: 'JSXText[value=/[A-Za-z]/]', message: 'Take strings from src/i18n.' },
+      ],
+    },
+  },
+  layer('app', ['features', 'root']),
+  layer('features', ['core', 'ui', 'i18n'], {
+    paths: [
+      {
+        name: 'react-native',
+        importNames: ['Text', 'TextInput', 'Button', 'Alert'],
+        message: 'Use the primitives in src/ui.',
+      },
+    ],
+  }),
+  layer('ui', []),
+  layer('i18n', ['core']),
+  layer('platform', ['core']),
+  layer('core', [], {
+    patterns: [
+      {
+        regex: '^(react|expo|@expo/|@react-native|node:)',
+        message: 'The core is plain TypeScript.',
+      },
+    ],
+  }),
+]);

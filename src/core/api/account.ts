@@ -1,0 +1,71 @@
+import type { Result } from '../faults';
+import type { Instant, Language } from '../model';
+import type { PickedFile, Plan, Product, PurchaseOutcome } from '../ports';
+import type { OnProgress } from './library';
+
+export const FREE_LIMIT = 200;
+
+export interface Entitlement {
+  isPremium: boolean;
+  plan: Plan | null;
+  /** The store's own date, where it gives one. */
+  expiresAt: Instant | null;
+}
+
+export interface Premium {
+  current(): Entitlement;
+  products(): Promise<Result<Product[], 'offline'>>;
+  purchase(plan: Plan): Promise<PurchaseOutcome>;
+  restore(): Promise<'restored' | 'nothing' | 'offline'>;
+  manage(): Promise<void>;
+}
+
+export interface Settings {
+  language: Language | 'system';
+  autoIndex: boolean;
+  weeklyReview: boolean;
+  diagnostics: boolean;
+  appLock: boolean;
+  hideInSwitcher: boolean;
+  /** Folders read besides the usual screenshot folders. */
+  extraFolders: string[];
+  onboarded: boolean;
+}
+
+export interface SettingsStore {
+  current(): Settings;
+  /** The interface's language, with `system` resolved. */
+  language(): Language;
+  update(change: Partial<Settings>): Promise<void>;
+}
+
+export type RestoreRefusal =
+  | 'not_a_backup'
+  | 'damaged'
+  | 'newer_version'
+  | 'too_large'
+  | 'needs_passphrase'
+  | 'wrong_passphrase'
+  | 'no_access';
+
+export interface RestoreReport {
+  matched: number;
+  total: number;
+  reminders: number;
+}
+
+export interface Backup {
+  export(options: { passphrase?: string; onProgress?: OnProgress }): Promise<void>;
+  pick(): Promise<PickedFile | null>;
+  /** A refusal changes nothing. */
+  restore(
+    file: PickedFile,
+    options: { passphrase?: string; onProgress?: OnProgress },
+  ): Promise<Result<RestoreReport, RestoreRefusal>>;
+}
+
+export interface Diagnostics {
+  /** Counts, timings and error codes, one event a line. Empty while diagnostics are off. */
+  read(): Promise<string>;
+  share(): Promise<void>;
+}

@@ -1,0 +1,134 @@
+import type { FailureCode, FaultCode } from '../faults';
+import type {
+  Category,
+  Detail,
+  IndexState,
+  Instant,
+  Language,
+  Money,
+  Period,
+  PlacedLine,
+  ReviewState,
+} from '../model';
+import type { PhotoAccess } from '../ports';
+
+/** Puts back what a command changed. */
+export type Undo = () => Promise<void>;
+
+/** Reports long work: `done` of `total` steps. */
+export type OnProgress = (done: number, total: number) => void;
+
+/** A screenshot as lists show it. */
+export interface Shot {
+  id: string;
+  name: string;
+  createdAt: Instant;
+  modifiedAt: Instant;
+  width: number;
+  height: number;
+  indexState: IndexState;
+  failure: FailureCode | null;
+  category: Category;
+  reviewState: ReviewState;
+  title: string | null;
+  /** Holds a card number, a password or a one-time code. */
+  sensitive: boolean;
+  hasReminder: boolean;
+  /** The user's correction, else the detected total. */
+  total: Money | null;
+}
+
+export interface ShotDetail extends Shot {
+  text: string;
+  lines: PlacedLine[];
+  language: Language | null;
+  details: Detail[];
+  /** `locked` where there is one and the user is not premium. */
+  summary: { text: string } | 'locked' | null;
+  autoCategory: Category;
+  categoryManual: boolean;
+  totalManual: boolean;
+  note: string;
+}
+
+export interface Filter {
+  category?: Category;
+  period?: Period;
+  hasReminder?: boolean;
+  /** Bounds, both included, on the total (any price where there is none), in whole currency units. */
+  amount?: { min?: number; max?: number; currency?: string };
+}
+
+/**
+ * `library`: all but archived and removed. `inbox`: indexed and unreviewed.
+ * `failed`: not read, with the reason. Missing screenshots are on no shelf.
+ */
+export type Shelf = 'library' | 'inbox' | 'archived' | 'removed' | 'failed';
+
+/** Opaque: where the next slice starts. */
+export type Cursor = string;
+
+export interface SliceRequest {
+  cursor?: Cursor;
+  limit: number;
+}
+
+export interface Slice<Item> {
+  items: Item[];
+  next: Cursor | null;
+}
+
+export interface Library {
+  /** Newest first. */
+  list(shelf: Shelf, filter: Filter, slice: SliceRequest): Promise<Slice<Shot>>;
+  count(shelf: Shelf, filter?: Filter): Promise<number>;
+  /** Over the `library` shelf, indexed screenshots only. */
+  categoryCounts(): Promise<Record<Category, number>>;
+  /** Null when it is unknown, missing or removed. */
+  get(id: string): Promise<ShotDetail | null>;
+  setReviewState(ids: readonly string[], state: ReviewState): Promise<Undo>;
+  /** Marks every unreviewed screenshot taken before then as kept. */
+  keepAllBefore(time: Instant): Promise<{ count: number; undo: Undo }>;
+  /** Null returns to the automatic category. */
+  setCategory(ids: readonly string[], category: Category | null): Promise<Undo>;
+  setNote(id: string, note: string): Promise<void>;
+  /** Erases their text, notes and reminders. The undo holds them in memory only. */
+  remove(ids: readonly string[]): Promise<Undo>;
+  /** Queues removed screenshots to be read again. */
+  bringBack(ids: readonly string[]): Promise<void>;
+  /** False when the user declines the system's confirmation. */
+  deleteFromPhotos(ids: readonly string[]): Promise<boolean>;
+}
+
+export interface IndexStatus {
+  access: PhotoAccess;
+  /**
+   * `starting` until the first listing ends. `stopped` after "Delete all". `waiting` when
+   * auto-index is off and there is work. `resume` ends `paused`, `stopped`, `waiting` and `blocked`.
+   */
+  phase:
+    'starting' | 'idle' | 'indexing' | 'reanalyzing' | 'paused' | 'stopped' | 'waiting' | 'blocked';
+  /** The cause, while `blocked`. */
+  fault: FaultCode | null;
+  /** The sum of the next four. */
+  total: number;
+  indexed: number;
+  pending: number;
+  failed: number;
+  overLimit: number;
+  /** Gone from the library in such numbers that they are hidden, and kept until the user decides. */
+  vanished: number;
+}
+
+export interface Indexing {
+  status(): Promise<IndexStatus>;
+  requestAccess(): Promise<PhotoAccess>;
+  pause(): Promise<void>;
+  /** Lists the library and reads what is pending, whatever held it. */
+  resume(): Promise<void>;
+  /** Reads these again now, whether they failed or not. What the user set stays. */
+  readAgain(ids: readonly string[]): Promise<void>;
+  forgetVanished(): Promise<void>;
+  /** Resolves when no listing or reading is under way or queued. */
+  settled(): Promise<void>;
+}

@@ -1,0 +1,46 @@
+/** Something that stops the work at hand and that the interface can explain. */
+export type FaultCode =
+  | 'disk_full'
+  | 'database_damaged'
+  | 'database_in_use'
+  | 'database_newer'
+  | 'storage_unavailable'
+  | 'launcher_stopped'
+  | 'library_unavailable'
+  | 'recognizer_unavailable'
+  | 'premium_required'
+  | 'not_found'
+  | 'unexpected';
+
+export class Fault extends Error {
+  constructor(
+    readonly code: FaultCode,
+    options?: ErrorOptions,
+  ) {
+    super(code, options);
+    this.name = 'Fault';
+  }
+}
+
+export function faultCodeOf(error: unknown): FaultCode {
+  return error instanceof Fault ? error.code : 'unexpected';
+}
+
+/** Why one picture was not read. `in_cloud` uses no retry. */
+export type FailureCode =
+  'empty_file' | 'unreadable' | 'too_large' | 'in_cloud' | 'timeout' | 'crashed';
+
+/** One picture's failure. A `Fault` from a recogniser stops all reading and blames no picture. */
+export class RecognitionFailure extends Error {
+  constructor(
+    readonly code: FailureCode,
+    options?: ErrorOptions,
+  ) {
+    super(code, options);
+    this.name = 'RecognitionFailure';
+  }
+}
+
+/** The outcome of a command that the user can be refused. */
+export type Result<Value, Refusal extends string> =
+  { ok: true; value: Value } | { ok: false; error: Refusal };

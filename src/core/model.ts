@@ -1,0 +1,125 @@
+export const LANGUAGES = ['en', 'es', 'fr', 'de', 'it', 'pt', 'ja', 'zh', 'ko'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const CATEGORIES = ['receipt', 'travel', 'shopping', 'work', 'link', 'other'] as const;
+export type Category = (typeof CATEGORIES)[number];
+
+export const REVIEW_STATES = ['unreviewed', 'kept', 'archived'] as const;
+export type ReviewState = (typeof REVIEW_STATES)[number];
+
+/** `removed` remembers "Remove from index", with no text, so that the picture does not come back. */
+export type IndexState = 'pending' | 'indexed' | 'failed' | 'skipped_limit' | 'removed';
+
+/** Milliseconds since 1970, UTC. */
+export type Instant = number;
+
+/** From `from` up to, and not including, `to`. */
+export interface Period {
+  from: Instant;
+  to: Instant;
+}
+
+/** UTF-16 offsets into a text; `end` is exclusive. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+/** Pixels from the top left corner of the upright picture. */
+export interface Frame {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/** A screenshot as the photo library lists it. */
+export interface Asset {
+  id: string;
+  name: string;
+  /** The album or directory that holds it; empty where the platform has none. */
+  folder: string;
+  createdAt: Instant;
+  /** Changes when the picture is edited. */
+  modifiedAt: Instant;
+  /** Zero where the library does not know. */
+  width: number;
+  height: number;
+}
+
+export interface RecognizedLine {
+  text: string;
+  frame: Frame;
+  /** From 0 to 1, where the engine gives one. */
+  confidence?: number;
+}
+
+export interface Barcode {
+  value: string;
+  frame: Frame | null;
+}
+
+/** What a recogniser saw, in no particular order. */
+export interface Recognition {
+  width: number;
+  height: number;
+  lines: RecognizedLine[];
+  barcodes: Barcode[];
+  /** A perceptual hash in hex, which tells pictures apart where their text cannot. */
+  visualHash: string | null;
+}
+
+/** A stretch of a page's text, and where it stands on the picture. */
+export interface PlacedLine extends Span {
+  frame: Frame;
+}
+
+/** A barcode's payload, and the stretch of the page's text that spells it out. */
+export interface PlacedCode extends Span {
+  value: string;
+}
+
+/** All that is kept of a recognition. Everything computed can be rebuilt from it. */
+export interface Page {
+  text: string;
+  lines: PlacedLine[];
+  codes: PlacedCode[];
+}
+
+/** `wifi` (a network's password) and `flight` come from barcodes only. */
+export type DetailKind =
+  'price' | 'date' | 'address' | 'order_number' | 'link' | 'phone' | 'wifi' | 'flight';
+
+export interface Detail extends Span {
+  kind: DetailKind;
+  /** Always the text between `start` and `end`. */
+  raw: string;
+  /**
+   * `42.50 USD`; `2027-01-08` or `2027-01-08T14:30` in local time; E.164; a link with its scheme;
+   * an order number without its label; an address on one line.
+   */
+  normalized: string;
+  /** Set on the one price that is the amount to pay. */
+  isTotal?: boolean;
+}
+
+export interface Secret extends Span {
+  kind: 'card' | 'password' | 'code';
+}
+
+/** An exact amount, in the currency's smallest unit. */
+export interface Money {
+  minor: number;
+  currency: string;
+}
+
+/** What the rules make of a page. */
+export interface Analysis {
+  language: Language;
+  details: Detail[];
+  secrets: Secret[];
+  category: Category;
+  /** Never holds a secret. */
+  title: string | null;
+  summary: string | null;
+}

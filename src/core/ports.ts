@@ -1,0 +1,211 @@
+import type { Asset, Instant, Recognition } from './model';
+
+export type Unsubscribe = () => void;
+
+export type PhotoAccess = 'undetermined' | 'denied' | 'limited' | 'all';
+
+export interface PhotoLibrary {
+  /** The name of the watched folder; null for the phone's photo library. */
+  readonly folderName: string | null;
+  getAccess(): Promise<PhotoAccess>;
+  requestAccess(): Promise<PhotoAccess>;
+  /** Lets the user choose more pictures under limited access. */
+  widenAccess(): Promise<void>;
+  /** Every screenshot and no other photo. Rejects rather than answer with a part. */
+  list(extraFolders: readonly string[]): Promise<Asset[]>;
+  /** True only when the platform itself says that the asset does not exist. */
+  isGone(id: string): Promise<boolean>;
+  /** Any event means "list again". */
+  onChange(listener: () => void): Unsubscribe;
+  pictureUri(asset: Pick<Asset, 'id' | 'modifiedAt'>, size: 'thumbnail' | 'full'): string;
+  share(ids: readonly string[]): Promise<void>;
+  /** Where screenshots are told by their folder: the folders that are not read by default. */
+  otherFolders?(): Promise<string[]>;
+  /** Asks through the system's own confirmation. False when the user declines. */
+  deleteAssets?(ids: readonly string[]): Promise<boolean>;
+}
+
+export interface RecognizeOptions {
+  /** The device's locale: a first guess at the script, never a limit. */
+  locale: string;
+  signal: AbortSignal;
+  /** Called after each tile or model load; the timeout counts from the last call. */
+  onProgress(): void;
+}
+
+export interface Recognizer {
+  /** How many pictures it reads at once. */
+  readonly concurrency: number;
+  /** Rejects with a `RecognitionFailure` for this picture, or a `Fault` when it can read none. */
+  recognize(asset: Asset, options: RecognizeOptions): Promise<Recognition>;
+  /** Frees workers and forgets all it has read. The next `recognize` starts afresh. */
+  release(): Promise<void>;
+}
+
+export type SqlValue = string | number | null | Uint8Array;
+
+export interface SqlConnection {
+  /** Runs one statement. Rejects with SQLite's own message. */
+  execute(sql: string, parameters: readonly SqlValue[]): Promise<Record<string, SqlValue>[]>;
+  close(): Promise<void>;
+}
+
+export interface DatabaseFile {
+  open(): Promise<SqlConnection>;
+  /** Deletes the closed database, its journals and every copy that was set aside. */
+  destroy(): Promise<void>;
+  /** Keeps the closed, damaged database under a new name, so that `open` starts a fresh one. */
+  setAside(): Promise<void>;
+}
+
+/** A few small values outside the database, which outlive "Delete all": settings and the purchase. */
+export interface Preferences {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+}
+
+export type NotificationPermission = 'undetermined' | 'denied' | 'granted';
+
+export type NotificationTarget =
+  { kind: 'reminder'; reminderId: string; screenshotId: string } | { kind: 'review' };
+
+export interface PlannedNotification {
+  /** Scheduling an id again replaces it. */
+  id: string;
+  title: string;
+  body: string;
+  /** `weekday` runs from 1, Monday, to 7, and the time is local. */
+  trigger: { at: Instant } | { weekday: number; hour: number; minute: number };
+  target: NotificationTarget;
+}
+
+export interface NotificationResponse {
+  action: 'open' | 'snooze' | 'done';
+  target: NotificationTarget;
+}
+
+export interface NotificationLabels {
+  reminderChannel: string;
+  reviewChannel: string;
+  snooze: string;
+  done: string;
+}
+
+export interface Notifications {
+  /** How many may be scheduled at once. */
+  readonly capacity: number;
+  /** False where they arrive only while the app is open. */
+  readonly arriveWhenClosed: boolean;
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  setLabels(labels: NotificationLabels): Promise<void>;
+  listScheduled(): Promise<PlannedNotification[]>;
+  schedule(notification: PlannedNotification): Promise<void>;
+  /** Withdraws it, whether it is still to come or already on show. */
+  cancel(id: string): Promise<void>;
+  /** Withdraws everything on show. */
+  dismissAll(): Promise<void>;
+  /** Each response arrives once, the one that started the app included. */
+  onResponse(listener: (response: NotificationResponse) => void): Unsubscribe;
+  /** Where the system may deliver late unless the user allows exact alarms. */
+  readonly exactAlarms?: { isAllowed(): Promise<boolean>; request(): Promise<void> };
+}
+
+export type Plan = 'monthly' | 'yearly';
+
+export interface Product {
+  plan: Plan;
+  /** As the store writes it. */
+  displayPrice: string;
+}
+
+export interface Subscription {
+  plan: Plan;
+  /** Null where the store does not say. */
+  expiresAt: Instant | null;
+}
+
+export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'offline' | 'failed';
+
+/** `products`, `current` and `restore` reject when the store cannot be reached. */
+export interface Purchases {
+  /** False for the local store, which charges nothing. */
+  readonly charges: boolean;
+  products(): Promise<Product[]>;
+  /** After `purchased`, `current` has the subscription. */
+  purchase(plan: Plan): Promise<PurchaseOutcome>;
+  current(): Promise<Subscription | null>;
+  restore(): Promise<Subscription | null>;
+  /** Tells the store that what `current` answered is saved. Unacknowledged purchases are refunded. */
+  acknowledge(): Promise<void>;
+  /** A renewal, a refund or an approved pending purchase: ask `current` again. */
+  onChange(listener: () => void): Unsubscribe;
+  /** Opens the store's page for the subscription. The local store ends it. */
+  manage(): Promise<void>;
+}
+
+export interface CalendarEvent {
+  title: string;
+  start: Instant;
+  end: Instant;
+  allDay: boolean;
+  location: string | null;
+}
+
+export interface Calendar {
+  /** Hands the event to the user. Whether they saved it is not known. */
+  offer(event: CalendarEvent): Promise<void>;
+}
+
+export interface PickedFile {
+  name: string;
+  size: number;
+  bytes(): Promise<Uint8Array>;
+}
+
+export interface Files {
+  /** Hands a file to the user: the share sheet, or a download. */
+  save(name: string, mimeType: string, chunks: readonly Uint8Array[]): Promise<void>;
+  pick(): Promise<PickedFile | null>;
+  /** Empties every cache of pictures and of saved or picked files. */
+  clearCaches(): Promise<void>;
+}
+
+export interface AppLock {
+  /** `unavailable` when the device has no passcode, which must not lock the user out. */
+  authenticate(prompt: string): Promise<'passed' | 'refused' | 'unavailable'>;
+  hideInSwitcher(hidden: boolean): Promise<void>;
+}
+
+export interface Device {
+  readonly appVersion: string;
+  /** The user's BCP 47 locales, best first; never empty. The first carries the region. */
+  locales(): readonly string[];
+  copy(text: string): Promise<void>;
+  /** Takes http, https and tel addresses. */
+  openUrl(url: string): Promise<void>;
+  openMaps(address: string): Promise<void>;
+  haptic(kind: 'selection' | 'success'): void;
+  randomBytes(length: number): Uint8Array;
+  onForegroundChange(listener: (inForeground: boolean) => void): Unsubscribe;
+  openSettings?(): Promise<void>;
+  readonly lock?: AppLock;
+}
+
+export interface Clock {
+  now(): Instant;
+  after(milliseconds: number, callback: () => void): Unsubscribe;
+}
+
+export interface Ports {
+  photos: PhotoLibrary;
+  recognizer: Recognizer;
+  database: DatabaseFile;
+  preferences: Preferences;
+  notifications: Notifications;
+  purchases: Purchases;
+  calendar: Calendar;
+  files: Files;
+  device: Device;
+  clock: Clock;
+}
