@@ -1,0 +1,72 @@
+import { sql, type Kysely } from 'kysely';
+import type { Schema } from '../store/schema';
+import { foldWords } from '../text/words';
+import { indexTerms } from './index-terms';
+import { addToVocabulary, takeFromVocabulary } from './vocabulary';
+
+/**
+ * No foreign key may cascade into these tables: the full-text index stores no content, and can
+ * forget a screenshot only while its words are still in `search_words`.
+ */
+export const SEARCH_INDEX_DDL: readonly string[] = [
+  `create table search_words (key integer primary key, words text not null) strict`,
+  `create virtual table search_terms using fts5(
+    terms, content='', detail=none, columnsize=0, tokenize=ascii
+  )`,
+  `insert into search_terms (search_terms, rank) values ('secure-delete', 1)`,
+  `create table search_vocabulary (
+    shape text not null, word text not null, uses integer not null, primary key (shape, word)
+  ) strict, without rowid`,
+];
+
+/** Parts the text's words from the note's, so that no match runs from one into the other. */
+export const NOTE_MARK = '\n';
+
+interface Entry {
+  key: number;
+  text: string | null;
+  note: string | null;
+  words: string | null;
+}
+
+async function add(db: Kysely<Schema>, key: number, words: string): Promise<void> {
+  await sql`insert into search_words values (${key}, ${words})`.execute(db);
+  await sql`
+    insert into search_terms (rowid, terms)
+    values (cast(${key} as integer), ${indexTerms(words)})`.execute(db);
+  await addToVocabulary(db, words);
+}
+
+async function erase(db: Kysely<Schema>, key: number, words: string): Promise<void> {
+  await sql`delete from search_words where key = ${key}`.execute(db);
+  await sql`
+    insert into search_terms (search_terms, rowid, terms)
+    values ('delete', cast(${key} as integer), ${indexTerms(words)})`.execute(db);
+  await takeFromVocabulary(db, words);
+}
+
+/**
+ * Makes the index agree with these screenshots' rows: it adds, replaces or erases, and leaves alone
+ * what has not changed. Call it in the transaction that wrote or deleted a page, a note or a row.
+ */
+export async function updateSearchIndex(
+  db: Kysely<Schema>,
+  keys: readonly number[],
+): Promise<void> {
+  // FTS5 writes a segment of its own whenever a rowid is lower than the one before.
+  const ascending = [...new Set(keys)].sort((a, b) => a - b);
+  const { rows } = await sql<Entry>`
+    select listed.value as key, pages.text, screenshots.note, search_words.words
+    from json_each(${JSON.stringify(ascending)}) as listed
+    left join screenshots on screenshots.key = listed.value
+    left join pages on pages.key = screenshots.key
+    left join search_words on search_words.key = listed.value
+    order by listed.key`.execute(db);
+
+  for (const { key, text, note, words: before } of rows) {
+    const after = text || note ? foldWords(text ?? '') + NOTE_MARK + foldWords(note ?? '') : null;
+    if (after === before) continue;
+    if (before !== null) await erase(db, key, before);
+    if (after !== null) await add(db, key, after);
+  }
+}
