@@ -1,0 +1,61 @@
+import { minorDigits } from '@/core/details/money';
+import type { Instant, Language, Money } from '@/core/model';
+
+const DATE_STYLES = {
+  date: { year: 'numeric', month: 'short', day: 'numeric' },
+  fullDate: { weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' },
+  dayAndMonth: { month: 'short', day: 'numeric' },
+  dateTime: { year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
+  time: { hour: 'numeric', minute: '2-digit' },
+  monthAndYear: { year: 'numeric', month: 'long' },
+  month: { month: 'short' },
+  weekday: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export interface Formats {
+  locale: string;
+  number(value: number): string;
+  money(money: Money, options?: { rounded: boolean }): string;
+  instant(time: Instant, style: keyof typeof DATE_STYLES): string;
+}
+
+/** The device's own locale where it speaks the language, so that en-GB keeps its day before its month. */
+function localeFor(language: Language, deviceLocales: readonly string[]): string {
+  return deviceLocales.find((locale) => locale.split('-')[0] === language) ?? language;
+}
+
+/** Formatters are slow to make on a phone, so each is made once. */
+function remembering<Value>(): (key: string, make: () => Value) => Value {
+  const made = new Map<string, Value>();
+  return (key, make) => {
+    const value = made.get(key) ?? make();
+    made.set(key, value);
+    return value;
+  };
+}
+
+export function createFormats(language: Language, deviceLocales: readonly string[]): Formats {
+  const locale = localeFor(language, deviceLocales);
+  const numbers = remembering<Intl.NumberFormat>();
+  const dates = remembering<Intl.DateTimeFormat>();
+  return {
+    locale,
+    number: (value) => numbers('plain', () => new Intl.NumberFormat(locale)).format(value),
+    money({ minor, currency }, options) {
+      const digits = options?.rounded ? 0 : minorDigits(currency);
+      const style = {
+        style: 'currency',
+        currency,
+        minimumFractionDigits: digits,
+        maximumFractionDigits: digits,
+      } as const;
+      const format = numbers(`${currency} ${digits}`, () => new Intl.NumberFormat(locale, style));
+      return format.format(minor / 10 ** minorDigits(currency));
+    },
+    instant(time, style) {
+      // A formatter keeps the zone that it was made in, and a traveller's phone changes zone.
+      const key = `${style} ${new Date(time).getTimezoneOffset()}`;
+      return dates(key, () => new Intl.DateTimeFormat(locale, DATE_STYLES[style])).format(time);
+    },
+  };
+}
