@@ -1,0 +1,1 @@
+export { BacklogScreen as default } from '@/features/review/backlog-screen';

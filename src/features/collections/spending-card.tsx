@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useI18n } from '@/i18n';
+import { BarChart, type Bar } from '@/ui/bar-chart';
+import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chip';
+import { Card, Inline, Stack } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { size, space } from '@/ui/theme';
+import { useApp } from '../shell/app-context';
+import { useData } from '../shell/use-data';
+import { useWork } from '../shell/use-work';
+import { COLLECTION_TOPICS } from './use-collections';
+
+const MONTHS = 6;
+
+export function SpendingCard(): ReactElement | null {
+  const { t, format } = useI18n();
+  const { spending } = useApp();
+  const work = useWork();
+  const [chosen, setChosen] = useState<string>();
+  const months = useData(['spending'], COLLECTION_TOPICS, () => spending.months(MONTHS)).data;
+  if (!months) return null;
+  const sums = months.at(-1)?.sums ?? [];
+  const currencies = [
+    ...new Set([...months].reverse().flatMap((month) => month.sums.map((sum) => sum.currency))),
+  ];
+  const currency = currencies.find((candidate) => candidate === chosen) ?? currencies[0];
+  const barsIn = (code: string): Bar[] =>
+    months.map(({ start, sums: itsSums }, index) => {
+      const sum = itsSums.find((candidate) => candidate.currency === code) ?? {
+        minor: 0,
+        currency: code,
+      };
+      return {
+        key: start,
+        name: format.instant(start, 'month'),
+        figure: sum.minor === 0 ? '' : format.money(sum, { rounded: true }),
+        label: `${format.instant(start, 'monthAndYear')}, ${format.money(sum)}`,
+        parts: [{ color: index === MONTHS - 1 ? 'chart1' : 'chart6', value: sum.minor }],
+      };
+    });
+  const exportCsv = (): unknown =>
+    work.start(() =>
+      spending.exportCsv({
+        date: t('detail.date'),
+        title: t('spending.titleColumn'),
+        amount: t('spending.amount'),
+        currency: t('spending.currency'),
+        note: t('shot.note'),
+        file: t('spending.fileColumn'),
+      }),
+    );
+  return (
+    <Card padded gap="md" style={styles.card}>
+      <Stack gap="xs">
+        <Text variant="label" color="secondary">
+          {t('spending.title')}
+        </Text>
+        <Inline wrap style={styles.sums}>
+          {sums.length === 0 && <Text variant="title">{t('spending.none')}</Text>}
+          {sums.map((sum) => (
+            <Text key={sum.currency} variant="display">
+              {format.money(sum)}
+            </Text>
+          ))}
+        </Inline>
+      </Stack>
+      {currency && <BarChart bars={barsIn(currency)} />}
+      {currencies.length > 1 && (
+        <Inline wrap role="radiogroup" aria-label={t('spending.currency')}>
+          {currencies.map((code) => (
+            <Chip
+              key={code}
+              role="radio"
+              text={code}
+              state={code === currency ? 'on' : 'off'}
+              onPress={() => setChosen(code)}
+            />
+          ))}
+        </Inline>
+      )}
+      <Button
+        compact
+        kind="soft"
+        icon="download"
+        busy={work.busy}
+        label={t('spending.export')}
+        onPress={exportCsv}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { maxWidth: size.column },
+  sums: { columnGap: space.xl, rowGap: 0 },
+});

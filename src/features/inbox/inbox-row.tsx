@@ -1,0 +1,89 @@
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, {
+  SwipeDirection,
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { Shot } from '@/core/api';
+import { useI18n } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { layout } from '@/ui/layout';
+import { radius, space, themed } from '@/ui/theme';
+import { useApp } from '../shell/app-context';
+import { openShot } from '../shots/describe';
+import { ShotRow } from '../shots/shot-row';
+import type { Selection } from '../shots/use-selection';
+import { useShotCommands } from '../shots/use-shot-commands';
+
+const SWIPE_DISTANCE = 96;
+
+/** Swipe right to keep and left to archive, or use the buttons. */
+export function InboxRow({ shot, selection }: { shot: Shot; selection: Selection }): ReactElement {
+  const styles = useStyles();
+  const { t } = useI18n();
+  const { device } = useApp().ports;
+  const { keep, archive } = useShotCommands();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // A browser follows a drag with a click.
+  const dragging = useRef(false);
+  const swiped = async (direction: SwipeDirection): Promise<void> => {
+    const done = await (direction === SwipeDirection.RIGHT ? keep : archive)([shot.id]);
+    if (!done) swipeable.current?.close();
+  };
+  return (
+    <Swipeable
+      // A recycled cell must not inherit another screenshot's swipe.
+      key={shot.id}
+      ref={swipeable}
+      enabled={!selection.ids}
+      leftThreshold={SWIPE_DISTANCE}
+      rightThreshold={SWIPE_DISTANCE}
+      onSwipeableOpenStartDrag={() => {
+        dragging.current = true;
+        device.haptic('selection');
+      }}
+      onSwipeableClose={() => (dragging.current = false)}
+      onSwipeableWillOpen={swiped}
+      containerStyle={styles.container}
+      renderLeftActions={() => (
+        <View style={[layout.grow, styles.under, styles.keep]}>
+          <Icon name="check" color="onAccent" size={24} />
+        </View>
+      )}
+      renderRightActions={() => (
+        <View style={[layout.grow, styles.under, styles.archive]}>
+          <Icon name="archive" color="onInverse" size={24} />
+        </View>
+      )}
+    >
+      <ShotRow
+        shot={shot}
+        selection={selection}
+        onOpen={() => !dragging.current && openShot(shot.id)}
+      >
+        <IconButton
+          kind="neutral"
+          icon="archive"
+          label={t('command.archive')}
+          onPress={() => archive([shot.id])}
+        />
+        <IconButton
+          kind="soft"
+          icon="check"
+          label={t('command.keep')}
+          onPress={() => keep([shot.id])}
+        />
+      </ShotRow>
+    </Swipeable>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    container: { borderRadius: radius.card },
+    under: { justifyContent: 'center', paddingHorizontal: space.xl },
+    keep: { alignItems: 'flex-start', backgroundColor: colors.accent },
+    archive: { alignItems: 'flex-end', backgroundColor: colors.inverse },
+  }),
+);

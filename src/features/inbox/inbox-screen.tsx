@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useI18n } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Group, Row } from '@/ui/row';
+import { Header } from '@/ui/screen';
+import { useSlices } from '../shell/use-data';
+import { SelectableScreen, SelectButton } from '../shots/selectable-screen';
+import { SliceList } from '../shots/slice-list';
+import { useSelection } from '../shots/use-selection';
+import { InboxRow } from './inbox-row';
+import { KeepManySheet } from './keep-many-sheet';
+import { useInboxCount } from './use-inbox-count';
+
+export function InboxScreen(): ReactElement {
+  const { t } = useI18n();
+  const selection = useSelection();
+  const count = useInboxCount();
+  const [keeping, setKeeping] = useState(false);
+  const shots = useSlices(['inbox'], (app, slice) => app.library.list('inbox', {}, slice), {
+    limit: 40,
+  });
+  const header = (
+    <Header
+      title={t('tab.inbox')}
+      subtitle={count === undefined ? undefined : t('inbox.count', { count })}
+    >
+      {!!count && (
+        <IconButton icon="checkAll" label={t('inbox.keepMany')} onPress={() => setKeeping(true)} />
+      )}
+      {!!count && <SelectButton selection={selection} />}
+    </Header>
+  );
+  return (
+    <SelectableScreen selection={selection} loadAll={shots.loadAll} header={header}>
+      <SliceList
+        slices={shots}
+        keyOf={(shot) => shot.id}
+        render={(shot) => <InboxRow shot={shot} selection={selection} />}
+        header={
+          <Group>
+            <Row
+              icon="chart"
+              title={t('review.title')}
+              hint={t('review.hint')}
+              trailing="forward"
+              onPress={() => router.push('/review')}
+            />
+          </Group>
+        }
+        empty={<EmptyState icon="checkAll" title={t('inbox.empty')} hint={t('inbox.emptyHint')} />}
+      />
+      {keeping && <KeepManySheet onClose={() => setKeeping(false)} />}
+    </SelectableScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import { DateTime } from 'luxon';
+import type { ReactElement } from 'react';
+import { useI18n } from '@/i18n';
+import { Group, Row } from '@/ui/row';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { useApp } from '../shell/app-context';
+import { useRun } from '../shell/use-run';
+
+export function KeepManySheet({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useI18n();
+  const { library, ports } = useApp();
+  const { run, confirm } = useRun();
+  const now = DateTime.fromMillis(ports.clock.now());
+  const choices = [
+    ['olderThanMonth', now.minus({ months: 1 }).toMillis()],
+    ['olderThanWeek', now.minus({ weeks: 1 }).toMillis()],
+    ['everything', Number.MAX_SAFE_INTEGER],
+  ] as const;
+  const keepBefore = (time: number): unknown =>
+    run(async () => {
+      const { count, undo } = await library.keepAllBefore(time);
+      onClose();
+      confirm(t('command.kept', { count }), undo);
+    });
+  return (
+    <Sheet title={t('inbox.keepMany')} onClose={onClose}>
+      <Text color="secondary">{t('inbox.keepManyHint')}</Text>
+      <Group>
+        {choices.map(([name, time]) => (
+          <Row key={name} title={t(`inbox.${name}`)} onPress={() => keepBefore(time)} />
+        ))}
+      </Group>
+    </Sheet>
+  );
+}

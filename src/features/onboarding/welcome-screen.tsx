@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useI18n } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Inline, Stack, layout } from '@/ui/layout';
+import { Body, Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { radius, space, themed } from '@/ui/theme';
+import { useApp } from '../shell/app-context';
+import { useWork } from '../shell/use-work';
+import { Illustration } from './illustrations';
+
+const STEPS = [
+  { name: 'privacy', icon: 'shield' },
+  { name: 'search', icon: 'search' },
+  { name: 'reminders', icon: 'bell' },
+  { name: 'access', icon: 'library' },
+] as const;
+
+export function WelcomeScreen(): ReactElement {
+  const styles = useStyles();
+  const { t } = useI18n();
+  const { indexing, settings, ports } = useApp();
+  const work = useWork();
+  const [index, setIndex] = useState(0);
+  const { name, icon } = STEPS[index] ?? STEPS[0];
+  const { folderName } = ports.photos;
+  const asking = name === 'access';
+  const request =
+    folderName === null
+      ? t('welcome.access.photos')
+      : t('welcome.access.folder', { name: folderName });
+  const finish = (ask: boolean): unknown =>
+    work.start(async () => {
+      if (ask) await indexing.requestAccess();
+      await settings.update({ onboarded: true });
+    });
+  return (
+    <Screen>
+      <Body centered>
+        <Stack gap="xxl" style={[layout.centered, styles.panel]}>
+          <Illustration icon={icon} />
+          <Stack gap="md" aria-live="polite" style={styles.words}>
+            <Text role="heading" aria-level={1} variant="display" centered>
+              {t(`welcome.${name}.title`)}
+            </Text>
+            <Text color="secondary" centered>
+              {asking ? request : t(`welcome.${name}.body`)}
+            </Text>
+          </Stack>
+        </Stack>
+        <Stack gap="sm" style={styles.panel}>
+          <Inline
+            accessible
+            role="img"
+            aria-label={t('welcome.step', { step: index + 1, total: STEPS.length })}
+            style={styles.dots}
+          >
+            {STEPS.map((step) => (
+              <View key={step.name} style={[styles.dot, step.name === name && styles.current]} />
+            ))}
+          </Inline>
+          <Button
+            busy={work.busy}
+            label={t(asking ? 'access.allow' : 'welcome.next')}
+            onPress={() => (asking ? finish(true) : setIndex(index + 1))}
+          />
+          <View style={styles.second}>
+            {/* On a phone the system's own prompt is where the user says no. */}
+            {asking && folderName !== null && (
+              <Button kind="plain" label={t('access.notNow')} onPress={() => finish(false)} />
+            )}
+          </View>
+        </Stack>
+      </Body>
+    </Screen>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    panel: { width: '100%', maxWidth: 380, alignSelf: 'center' },
+    words: { minHeight: 150 },
+    second: { minHeight: 50 },
+    dots: { justifyContent: 'center', paddingBottom: space.lg },
+    dot: {
+      width: space.sm,
+      height: space.sm,
+      borderRadius: radius.round,
+      backgroundColor: colors.control,
+    },
+    current: { width: space.xl, backgroundColor: colors.accent },
+  }),
+);

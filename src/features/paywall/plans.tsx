@@ -1,0 +1,89 @@
+import { useState, type ReactElement } from 'react';
+import type { Plan } from '@/core/ports';
+import { useI18n } from '@/i18n';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Stack } from '@/ui/layout';
+import { Group, Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { useApp } from '../shell/app-context';
+import { goBack } from '../shell/back-header';
+import { Awaiting } from '../shell/fault-state';
+import { useData } from '../shell/use-data';
+import { useRun } from '../shell/use-run';
+import { useWork } from '../shell/use-work';
+
+export function Plans(): ReactElement {
+  const { t } = useI18n();
+  const { premium, ports } = useApp();
+  const { confirm } = useRun();
+  const work = useWork();
+  const query = useData(['products'], [], () => premium.products());
+  const [chosen, setChosen] = useState<Plan>('yearly');
+  const [notice, setNotice] = useState<'offline' | 'pending' | 'failed' | 'nothing' | null>(null);
+  const products = query.data?.ok ? query.data.value : [];
+  const plan = (products.find((product) => product.plan === chosen) ?? products[0])?.plan;
+
+  const ask = (
+    request: () => ReturnType<typeof premium.purchase | typeof premium.restore>,
+  ): unknown =>
+    work.start(async () => {
+      setNotice(null);
+      const outcome = await request();
+      if (outcome !== 'purchased' && outcome !== 'restored' && outcome !== 'cancelled')
+        return setNotice(outcome);
+      goBack();
+      if (outcome !== 'cancelled') confirm(t('premium.active'));
+    });
+
+  if (!query.data) return <Awaiting query={query} />;
+  return (
+    <Stack gap="md">
+      {plan ? (
+        <Group choices={t('premium.plan')}>
+          {products.map(({ plan: offered, displayPrice }) => (
+            <Row
+              key={offered}
+              title={t(`premium.${offered}`)}
+              hint={t(`premium.${offered}.price`, { price: displayPrice })}
+              choice={{ role: 'radio', checked: offered === plan }}
+              onPress={() => setChosen(offered)}
+            />
+          ))}
+        </Group>
+      ) : (
+        <Banner
+          alert
+          icon="alert"
+          title={t('premium.offline')}
+          action={{ label: t('common.retry'), run: () => query.refetch() }}
+        />
+      )}
+      {notice && (plan || notice !== 'offline') && (
+        <Banner
+          alert={notice !== 'pending'}
+          icon={notice === 'pending' ? 'snooze' : 'alert'}
+          title={t(`premium.${notice}`)}
+        />
+      )}
+      <Stack>
+        {plan && (
+          <Button
+            busy={work.busy}
+            label={t('premium.buy')}
+            onPress={() => ask(() => premium.purchase(plan))}
+          />
+        )}
+        <Button
+          kind="plain"
+          disabled={work.busy}
+          label={t('premium.restore')}
+          onPress={() => ask(() => premium.restore())}
+        />
+      </Stack>
+      <Text variant="small" color="secondary" centered>
+        {t(ports.purchases.charges ? 'premium.terms' : 'premium.noCharge')}
+      </Text>
+    </Stack>
+  );
+}

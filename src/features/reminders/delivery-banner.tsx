@@ -1,0 +1,46 @@
+import { useEffect, type ReactElement } from 'react';
+import { useI18n } from '@/i18n';
+import { Banner } from '@/ui/banner';
+import { useApp } from '../shell/app-context';
+import { useData } from '../shell/use-data';
+import { useRun } from '../shell/use-run';
+
+/** Says so when the system would not deliver a reminder, or not on time. */
+export function DeliveryBanner(): ReactElement | null {
+  const { t } = useI18n();
+  const { run } = useRun();
+  const { reminders, ports } = useApp();
+  const { data: delivery, refetch } = useData(['delivery'], ['reminders', 'settings'], () =>
+    reminders.delivery(),
+  );
+  // The user may come back from the system's settings.
+  useEffect(() => ports.device.onForegroundChange(() => void refetch()), [ports, refetch]);
+  if (!delivery) return null;
+  const improve = (): unknown => run(() => reminders.improveDelivery().then(() => refetch()));
+  const toSettings = { label: t('common.openSettings'), run: improve };
+  if (delivery.permission === 'undetermined') {
+    return (
+      <Banner
+        icon="bellOff"
+        title={t('reminder.off')}
+        hint={t('reminder.offHint')}
+        action={{ label: t('reminder.allow'), run: improve }}
+      />
+    );
+  }
+  if (delivery.permission === 'denied') {
+    // A page cannot open the browser's settings.
+    const way = ports.device.openSettings
+      ? { hint: t('reminder.offHint'), action: toSettings }
+      : { hint: t('reminder.offInBrowser') };
+    return <Banner icon="bellOff" title={t('reminder.off')} {...way} />;
+  }
+  return delivery.exact ? null : (
+    <Banner
+      icon="snooze"
+      title={t('reminder.inexact')}
+      hint={t('reminder.inexactHint')}
+      action={toSettings}
+    />
+  );
+}

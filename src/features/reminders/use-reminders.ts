@@ -1,0 +1,11 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { Reminder } from '@/core/api';
+import { useData } from '../shell/use-data';
+
+export function useReminders(screenshotId?: string): UseQueryResult<Reminder[]> {
+  return useData(
+    ['reminders', screenshotId],
+    ['reminders', 'screenshots', 'indexed', 'day'],
+    (app) => app.reminders.list(screenshotId),
+  );
+}

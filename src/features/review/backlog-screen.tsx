@@ -1,0 +1,86 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { Shot } from '@/core/api';
+import { useI18n } from '@/i18n';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Inline, Stack, layout } from '@/ui/layout';
+import { Body, Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { PHONE_SHAPE, size } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { useKeys } from '@/ui/use-keys';
+import { useInboxCount } from '../inbox/use-inbox-count';
+import { BackHeader, goBack } from '../shell/back-header';
+import { Awaiting } from '../shell/fault-state';
+import { SHOT_TOPICS, useData } from '../shell/use-data';
+import { captionOf, labelOf, openShot, titleOf } from '../shots/describe';
+import { Thumbnail } from '../shots/thumbnail';
+import { useShotCommands } from '../shots/use-shot-commands';
+
+/** The height that the header, the buttons, the caption and a toast need. */
+const CHROME = 400;
+
+function BacklogCard({ shot }: { shot: Shot }): ReactElement {
+  const i18n = useI18n();
+  const commands = useShotCommands();
+  const width = Math.max(200, useWindowDimensions().height - CHROME) * PHONE_SHAPE;
+  const keep = (): unknown => commands.keep([shot.id]);
+  const archive = (): unknown => commands.archive([shot.id]);
+  useKeys(useIsFocused() ? { ArrowLeft: archive, ArrowRight: keep } : null);
+  return (
+    <Body>
+      <Touchable testID="shot" label={labelOf(shot, i18n)} onPress={() => openShot(shot.id)}>
+        <Stack gap="md" style={layout.centered}>
+          <Thumbnail shot={shot} size="full" width={width} />
+          <Stack>
+            <Text variant="heading" centered numberOfLines={1}>
+              {titleOf(shot, i18n)}
+            </Text>
+            <Text variant="small" color="secondary" centered>
+              {captionOf(shot, i18n)}
+            </Text>
+          </Stack>
+        </Stack>
+      </Touchable>
+      <Inline gap="md" style={[layout.column, styles.buttons]}>
+        <Button
+          kind="neutral"
+          icon="archive"
+          label={i18n.t('command.archive')}
+          onPress={archive}
+          style={layout.grow}
+        />
+        <Button icon="check" label={i18n.t('command.keep')} onPress={keep} style={layout.grow} />
+      </Inline>
+    </Body>
+  );
+}
+
+/** The Inbox, one card at a time. */
+export function BacklogScreen(): ReactElement {
+  const { t } = useI18n();
+  const count = useInboxCount();
+  const query = useData(['backlog'], SHOT_TOPICS, (app) =>
+    app.library.list('inbox', {}, { limit: 1 }),
+  );
+  const shot = query.data?.items[0];
+  return (
+    <Screen>
+      <BackHeader
+        title={t('review.clear')}
+        subtitle={count === undefined ? undefined : t('inbox.count', { count })}
+      />
+      {!query.data && <Awaiting query={query} />}
+      {shot && <BacklogCard shot={shot} />}
+      {query.data && !shot && (
+        <EmptyState icon="checkAll" title={t('inbox.empty')} hint={t('inbox.emptyHint')}>
+          <Button label={t('common.done')} onPress={goBack} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { maxWidth: size.sheet } });

@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Week } from '@/core/api';
+import type { Instant } from '@/core/model';
+import { useI18n } from '@/i18n';
+import { Button, IconButton } from '@/ui/button';
+import { Card, Inline } from '@/ui/layout';
+import { Section } from '@/ui/row';
+import { Body, Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { useInboxCount } from '../inbox/use-inbox-count';
+import { ReminderRow } from '../reminders/reminder-row';
+import { describePeriod } from '../search/describe-filter';
+import { BackHeader } from '../shell/back-header';
+import { Awaiting } from '../shell/fault-state';
+import { SHOT_TOPICS, useData } from '../shell/use-data';
+import { ShotStrip } from '../shots/shot-strip';
+import { WeekChart } from './week-chart';
+
+function Glance({ week }: { week: Week }): ReactElement {
+  const { t, format } = useI18n();
+  const backlog = useInboxCount();
+  const figures = [
+    ['added', week.total],
+    ['unreviewed', week.unreviewed],
+    ['due', week.reminders.length],
+  ] as const;
+  return (
+    <Body>
+      <Inline style={styles.figures}>
+        {figures.map(([name, figure]) => (
+          <Card key={name} grow accessible style={styles.figure}>
+            <Text variant="display">{format.number(figure)}</Text>
+            <Text variant="caption" color="secondary">
+              {t(`review.${name}`)}
+            </Text>
+          </Card>
+        ))}
+      </Inline>
+      <WeekChart week={week} />
+      {!!backlog && (
+        <Button icon="inbox" label={t('review.clear')} onPress={() => router.push('/backlog')} />
+      )}
+      {week.reminders.length > 0 && (
+        <Section title={t('review.due')}>
+          {week.reminders.map((reminder) => (
+            <ReminderRow key={reminder.id} reminder={reminder} />
+          ))}
+        </Section>
+      )}
+      {week.groups.map(({ category, count, shots }) => (
+        <Section key={category} title={`${t(`category.${category}`)} · ${format.number(count)}`}>
+          <ShotStrip shots={shots} />
+        </Section>
+      ))}
+    </Body>
+  );
+}
+
+export function ReviewScreen(): ReactElement {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const [time, setTime] = useState<Instant>();
+  const query = useData(['week', time], [...SHOT_TOPICS, 'day'], (app) => app.review.week(time), {
+    keepPrevious: true,
+  });
+  const week = query.data;
+  return (
+    <Screen>
+      <BackHeader title={t('review.title')} subtitle={week && describePeriod(week.period, i18n)}>
+        <IconButton
+          kind="neutral"
+          icon="back"
+          label={t('review.previous')}
+          disabled={!week}
+          onPress={() => week && setTime(week.period.from - 1)}
+        />
+        <IconButton
+          kind="neutral"
+          icon="forward"
+          label={t('review.next')}
+          disabled={!week?.hasNext}
+          onPress={() => setTime(week?.period.to)}
+        />
+      </BackHeader>
+      {week ? <Glance week={week} /> : <Awaiting query={query} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'stretch' },
+  figure: { padding: space.md },
+});

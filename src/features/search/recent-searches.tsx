@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useI18n } from '@/i18n';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Group, Row, Section } from '@/ui/row';
+import { Body } from '@/ui/screen';
+import { useApp } from '../shell/app-context';
+import { useData } from '../shell/use-data';
+import { useRun } from '../shell/use-run';
+
+export function RecentSearches({ onChoose }: { onChoose(query: string): void }): ReactElement {
+  const { t } = useI18n();
+  const { run } = useRun();
+  const { search } = useApp();
+  const recent = useData(['recent searches'], ['searches', 'screenshots'], () =>
+    search.recent(),
+  ).data;
+  const forget = (
+    <Button
+      compact
+      kind="plain"
+      label={t('search.forgetRecent')}
+      onPress={() => run(() => search.forgetRecent())}
+    />
+  );
+  return (
+    <Body>
+      {recent?.length === 0 && (
+        <EmptyState icon="search" title={t('search.intro')} hint={t('search.introHint')} />
+      )}
+      {!!recent?.length && (
+        <Section title={t('search.recent')} action={forget}>
+          <Group>
+            {recent.map((query) => (
+              <Row key={query} icon="history" title={query} onPress={() => onChoose(query)} />
+            ))}
+          </Group>
+        </Section>
+      )}
+    </Body>
+  );
+}

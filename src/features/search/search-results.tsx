@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Hit, SavedSearch } from '@/core/api';
+import { useI18n } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chip';
+import { EmptyState } from '@/ui/empty-state';
+import { Inline } from '@/ui/layout';
+import { ListHeading } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { useApp } from '../shell/app-context';
+import { useIndexStatus, type Slices } from '../shell/use-data';
+import { ShotRow } from '../shots/shot-row';
+import { SliceList } from '../shots/slice-list';
+import type { Selection } from '../shots/use-selection';
+import { describeFilter } from './describe-filter';
+
+interface Props {
+  search: SavedSearch;
+  hits: Slices<Hit>;
+  selection: Selection;
+  onChange(search: SavedSearch): void;
+  onOpen(id: string): void;
+}
+
+function Suggestions({
+  search,
+  onChange,
+}: Pick<Props, 'search' | 'onChange'>): ReactElement | null {
+  const i18n = useI18n();
+  const suggestions = useApp().search.suggest(search.query, i18n.language);
+  if (suggestions.length === 0) return null;
+  return (
+    <Inline wrap role="group" aria-label={i18n.t('search.suggestions')} style={styles.suggestions}>
+      {suggestions.map(({ filter, rest }) => {
+        const name = describeFilter(filter, i18n);
+        const use = (): void => onChange({ query: rest, filter: { ...search.filter, ...filter } });
+        return (
+          <Chip
+            key={name}
+            state="action"
+            icon="add"
+            text={name}
+            label={i18n.t('search.useFilter', { name })}
+            onPress={use}
+          />
+        );
+      })}
+    </Inline>
+  );
+}
+
+function NotSearched(): ReactElement | null {
+  const { t } = useI18n();
+  const status = useIndexStatus().data;
+  const count = status ? status.total - status.indexed : 0;
+  if (count === 0) return null;
+  return (
+    <Text variant="small" color="secondary">
+      {t('search.notSearched', { count })}
+    </Text>
+  );
+}
+
+export function SearchResults({ search, hits, selection, onChange, onOpen }: Props): ReactElement {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const query = search.query.trim();
+  const typed = useApp().search.isSearchable(query);
+  const render = ({ shot, tier, snippet }: Hit, index: number): ReactElement => (
+    <>
+      {tier === 'near' && hits.items?.[index - 1]?.tier !== 'near' && (
+        <ListHeading title={t('search.near')} />
+      )}
+      <ShotRow
+        shot={shot}
+        text={snippet?.text}
+        highlights={snippet?.highlights}
+        selection={selection}
+        onOpen={() => onOpen(shot.id)}
+      />
+    </>
+  );
+  const empty = (
+    <EmptyState
+      icon="search"
+      title={typed ? t('search.none', { query }) : t('search.noneFiltered')}
+    >
+      {describeFilter(search.filter, i18n) !== '' && (
+        <Button
+          kind="soft"
+          label={t('search.clearFilters')}
+          onPress={() => onChange({ ...search, filter: {} })}
+        />
+      )}
+    </EmptyState>
+  );
+  return (
+    <SliceList
+      slices={hits}
+      subject={JSON.stringify(search)}
+      keyOf={(hit) => hit.shot.id}
+      render={render}
+      empty={hits.outdated ? null : empty}
+      header={
+        <>
+          <Suggestions search={search} onChange={onChange} />
+          <NotSearched />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestions: { rowGap: 0 },
+});

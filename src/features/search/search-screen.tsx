@@ -1,0 +1,128 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import type { SavedSearch } from '@/core/api';
+import { useI18n } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { SearchField, type FieldHandle } from '@/ui/field';
+import { Stack, layout } from '@/ui/layout';
+import { Header } from '@/ui/screen';
+import { Sheet } from '@/ui/sheet';
+import { NameForm } from '../collections/name-form';
+import { useApp, useEntitlement } from '../shell/app-context';
+import { useSlices } from '../shell/use-data';
+import { useRun } from '../shell/use-run';
+import { openShot } from '../shots/describe';
+import { SelectableScreen, SelectButton } from '../shots/selectable-screen';
+import { useSelection } from '../shots/use-selection';
+import { describeFilter } from './describe-filter';
+import { FilterChips } from './filter-chips';
+import { RecentSearches } from './recent-searches';
+import { SearchResults } from './search-results';
+
+const NOTHING = { items: [], next: null };
+
+function SaveSearch({ search }: { search: SavedSearch }): ReactElement {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const { confirm } = useRun();
+  const { collections } = useApp();
+  const { isPremium } = useEntitlement();
+  const [naming, setNaming] = useState(false);
+  const saved = (): void => {
+    setNaming(false);
+    confirm(t('search.saved'));
+  };
+  return (
+    <>
+      <IconButton
+        icon="bookmark"
+        label={isPremium ? t('search.save') : t('common.locked', { name: t('search.save') })}
+        onPress={() => (isPremium ? setNaming(true) : router.push('/paywall'))}
+      />
+      {naming && (
+        <Sheet dirty title={t('search.save')} onClose={() => setNaming(false)}>
+          <NameForm
+            initial={search.query.trim() || describeFilter(search.filter, i18n)}
+            save={(name) => collections.create(name, search)}
+            onSaved={saved}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function SearchScreen(): ReactElement {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const app = useApp();
+  const { run } = useRun();
+  const selection = useSelection();
+  const field = useRef<FieldHandle>(null);
+  const [search, setSearch] = useState<SavedSearch>({ query: '', filter: {} });
+  const { query, filter } = search;
+  const typed = app.search.isSearchable(query);
+  const asked = typed || describeFilter(filter, i18n) !== '';
+  const hits = useSlices(
+    ['search', search],
+    async (_, slice) => (asked ? app.search.find(query, filter, slice) : NOTHING),
+    { limit: 20 },
+  );
+
+  // Coming back to results must not raise the keyboard over them.
+  useFocusEffect(
+    useCallback(() => {
+      if (!asked) field.current?.focus();
+    }, [asked]),
+  );
+
+  const remember = (): void => {
+    if (typed) void run(() => app.search.remember(query));
+  };
+  const open = (id: string): void => {
+    remember();
+    field.current?.blur();
+    openShot(id, typed ? query : undefined);
+  };
+  const header = (
+    <Header title={t('tab.search')}>
+      {asked && <SaveSearch search={search} />}
+      {asked && !!hits.items?.length && <SelectButton selection={selection} />}
+    </Header>
+  );
+  return (
+    <SelectableScreen
+      selection={selection}
+      loadAll={async () => (await hits.loadAll()).map((hit) => hit.shot)}
+      header={header}
+    >
+      <Stack gap="xs" style={layout.column}>
+        <Stack style={layout.gutter}>
+          <SearchField
+            ref={field}
+            label={t('search.field')}
+            clearLabel={t('search.clear')}
+            value={query}
+            onChange={(text) => setSearch({ filter, query: text })}
+            onSubmit={remember}
+          />
+        </Stack>
+        <FilterChips
+          filter={filter}
+          onChange={(changed) => setSearch({ query, filter: changed })}
+        />
+      </Stack>
+      {asked ? (
+        <SearchResults
+          search={search}
+          hits={hits}
+          selection={selection}
+          onChange={setSearch}
+          onOpen={open}
+        />
+      ) : (
+        <RecentSearches onChoose={(chosen) => setSearch({ filter, query: chosen })} />
+      )}
+    </SelectableScreen>
+  );
+}

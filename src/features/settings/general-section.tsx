@@ -1,0 +1,133 @@
+import { useState, type ReactElement } from 'react';
+import type { Settings } from '@/core/api';
+import { LANGUAGES } from '@/core/model';
+import { LANGUAGE_NAMES, useI18n } from '@/i18n';
+import { Group, Row, Section, SwitchRow } from '@/ui/row';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { DeliveryBanner } from '../reminders/delivery-banner';
+import { useApp, useSettings } from '../shell/app-context';
+import { Awaiting } from '../shell/fault-state';
+import { useData, useIndexStatus } from '../shell/use-data';
+import { useRun } from '../shell/use-run';
+import { useUpdateSettings } from './use-update-settings';
+
+function FolderChoices(): ReactElement {
+  const update = useUpdateSettings();
+  const { extraFolders } = useSettings();
+  const query = useData(
+    ['folders'],
+    [],
+    async ({ ports }) => (await ports.photos.otherFolders?.()) ?? [],
+  );
+  if (!query.data) return <Awaiting query={query} />;
+  return (
+    <Group>
+      {[...new Set([...query.data, ...extraFolders])].map((folder) => {
+        const checked = extraFolders.includes(folder);
+        const toggled = checked
+          ? extraFolders.filter((other) => other !== folder)
+          : [...extraFolders, folder];
+        return (
+          <Row
+            key={folder}
+            icon="folder"
+            title={folder}
+            choice={{ role: 'checkbox', checked }}
+            onPress={() => update({ extraFolders: toggled })}
+          />
+        );
+      })}
+    </Group>
+  );
+}
+
+function AccessRow(): ReactElement {
+  const { t } = useI18n();
+  const { run } = useRun();
+  const { indexing, ports } = useApp();
+  const access = useIndexStatus().data?.access;
+  const granted = access === 'all' || access === 'limited';
+  const change =
+    access === 'undetermined'
+      ? () => indexing.requestAccess()
+      : ports.device.openSettings?.bind(ports.device);
+  return (
+    <Row
+      icon="library"
+      title={t('settings.access')}
+      hint={ports.photos.folderName ?? undefined}
+      value={access && t(`access.state.${granted ? access : 'none'}`)}
+      trailing={change && 'forward'}
+      onPress={change && (() => run(change))}
+    />
+  );
+}
+
+export function GeneralSection(): ReactElement {
+  const { t } = useI18n();
+  const { photos } = useApp().ports;
+  const settings = useSettings();
+  const update = useUpdateSettings();
+  const [sheet, setSheet] = useState<'language' | 'folders' | null>(null);
+  const close = (): void => setSheet(null);
+  const nameOf = (language: Settings['language']): string =>
+    language === 'system' ? t('settings.systemLanguage') : LANGUAGE_NAMES[language];
+  return (
+    <Section title={t('settings.general')}>
+      <Group>
+        <Row
+          icon="language"
+          title={t('settings.language')}
+          value={nameOf(settings.language)}
+          trailing="forward"
+          onPress={() => setSheet('language')}
+        />
+        <AccessRow />
+        {photos.otherFolders && (
+          <Row
+            icon="folder"
+            title={t('settings.folders')}
+            value={settings.extraFolders.join(', ')}
+            trailing="forward"
+            onPress={() => setSheet('folders')}
+          />
+        )}
+        <SwitchRow
+          icon="scan"
+          title={t('settings.autoIndex')}
+          on={settings.autoIndex}
+          onChange={(autoIndex) => update({ autoIndex })}
+        />
+        <SwitchRow
+          icon="chart"
+          title={t('settings.weeklyReview')}
+          hint={t('settings.weeklyReviewHint')}
+          on={settings.weeklyReview}
+          onChange={(weeklyReview) => update({ weeklyReview })}
+        />
+      </Group>
+      {settings.weeklyReview && <DeliveryBanner />}
+      {sheet === 'language' && (
+        <Sheet title={t('settings.language')} onClose={close}>
+          <Group choices={t('settings.language')}>
+            {(['system', ...LANGUAGES] as const).map((language) => (
+              <Row
+                key={language}
+                title={nameOf(language)}
+                choice={{ role: 'radio', checked: language === settings.language }}
+                onPress={() => update({ language }).then(close)}
+              />
+            ))}
+          </Group>
+        </Sheet>
+      )}
+      {sheet === 'folders' && (
+        <Sheet title={t('settings.folders')} onClose={close}>
+          <Text color="secondary">{t('settings.foldersHint')}</Text>
+          <FolderChoices />
+        </Sheet>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { useI18n } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/layout';
+import { Group, Row, Section, SwitchRow } from '@/ui/row';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { useToast } from '@/ui/toast';
+import { useApp, useSettings } from '../shell/app-context';
+import { Awaiting } from '../shell/fault-state';
+import { useData } from '../shell/use-data';
+import { useRun } from '../shell/use-run';
+import { useUpdateSettings } from './use-update-settings';
+
+function Log(): ReactElement {
+  const { t } = useI18n();
+  const { run } = useRun();
+  const { diagnostics } = useApp();
+  const query = useData(['diagnostics'], [], () => diagnostics.read());
+  if (query.data === undefined) return <Awaiting query={query} />;
+  if (query.data === '') return <Text color="secondary">{t('settings.emptyLog')}</Text>;
+  return (
+    <>
+      <Button
+        kind="soft"
+        icon="share"
+        label={t('command.share')}
+        onPress={() => run(() => diagnostics.share())}
+      />
+      <Card padded>
+        <Text selectable variant="caption">
+          {query.data}
+        </Text>
+      </Card>
+    </>
+  );
+}
+
+export function PrivacySection(): ReactElement {
+  const { t } = useI18n();
+  const { run } = useRun();
+  const toast = useToast();
+  const { lock } = useApp().ports.device;
+  const settings = useSettings();
+  const update = useUpdateSettings();
+  const [reading, setReading] = useState(false);
+  // Passing the lock once shows that the user can, and that it is the owner who turns it off.
+  const setLock = (appLock: boolean): unknown =>
+    run(async () => {
+      const answer = await lock?.authenticate(t('settings.appLock'));
+      if (answer === 'unavailable' && appLock)
+        toast({ fault: true, message: t('settings.lockUnavailable') });
+      else if (answer !== 'refused') await update({ appLock });
+    });
+  return (
+    <Section title={t('settings.privacy')}>
+      <Group>
+        {lock && (
+          <SwitchRow
+            icon="lock"
+            title={t('settings.appLock')}
+            hint={t('settings.appLockHint')}
+            on={settings.appLock}
+            onChange={setLock}
+          />
+        )}
+        {lock && !settings.appLock && (
+          <SwitchRow
+            icon="hidden"
+            title={t('settings.hideInSwitcher')}
+            on={settings.hideInSwitcher}
+            onChange={(hideInSwitcher) => update({ hideInSwitcher })}
+          />
+        )}
+        <SwitchRow
+          icon="diagnostics"
+          title={t('settings.diagnostics')}
+          hint={t('settings.diagnosticsHint')}
+          on={settings.diagnostics}
+          onChange={(diagnostics) => update({ diagnostics })}
+        />
+        {settings.diagnostics && (
+          <Row
+            icon="summary"
+            title={t('settings.viewLog')}
+            trailing="forward"
+            onPress={() => setReading(true)}
+          />
+        )}
+      </Group>
+      {reading && (
+        <Sheet title={t('settings.diagnostics')} onClose={() => setReading(false)}>
+          <Log />
+        </Sheet>
+      )}
+    </Section>
+  );
+}

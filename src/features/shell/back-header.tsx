@@ -1,0 +1,29 @@
+import { router, useIsFocused } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useI18n } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { Header } from '@/ui/screen';
+import { useKeys } from '@/ui/use-keys';
+
+/** A screen that a link or a notification opened has nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  children?: ReactNode;
+}
+
+export function BackHeader(props: Props): ReactElement {
+  const { t } = useI18n();
+  useKeys(useIsFocused() ? { Escape: goBack } : null);
+  return (
+    <Header
+      {...props}
+      leading={<IconButton icon="back" label={t('common.back')} onPress={goBack} />}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { DefaultTheme, router, Stack, ThemeProvider } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useColors } from '@/ui/theme';
+import { useApp, useSettings } from './app-context';
+
+export function Navigator(): ReactElement {
+  const app = useApp();
+  const colors = useColors();
+  const { onboarded } = useSettings();
+  useEffect(
+    () =>
+      app.reminders.onOpen((target) =>
+        router.push(
+          target.kind === 'review'
+            ? '/review'
+            : { pathname: '/shot/[id]', params: { id: target.screenshotId } },
+        ),
+      ),
+    [app],
+  );
+  return (
+    <ThemeProvider
+      value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } }}
+    >
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={onboarded} redirectTo="/welcome">
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!onboarded} redirectTo="/">
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+        {/* Panning a zoomed picture must not swipe the screen away. */}
+        <Stack.Screen name="picture/[id]" options={{ animation: 'fade', gestureEnabled: false }} />
+      </Stack>
+    </ThemeProvider>
+  );
+}

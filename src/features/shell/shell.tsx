@@ -1,0 +1,69 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { App } from '@/core/api';
+import { I18nProvider, useI18n } from '@/i18n';
+import { Button } from '@/ui/button';
+import { ChromeContext } from '@/ui/chrome';
+import { EmptyState } from '@/ui/empty-state';
+import { layout } from '@/ui/layout';
+import { Body, Screen } from '@/ui/screen';
+import { ToastHost, ToastProvider } from '@/ui/toast';
+import { AppContext } from './app-context';
+import { Navigator } from './navigator';
+import { createQueryClient, followChanges } from './query-client';
+import { useAppLock } from './use-app-lock';
+
+function Lockable(): ReactElement {
+  const { t } = useI18n();
+  const { locked, unlock } = useAppLock();
+  const chrome = useMemo(() => ({ closeLabel: t('common.close'), covered: locked }), [t, locked]);
+  useEffect(() => {
+    if (locked) Keyboard.dismiss();
+  }, [locked]);
+  return (
+    <ChromeContext value={chrome}>
+      <View aria-hidden={locked} style={layout.grow}>
+        <Navigator />
+        <ToastHost />
+      </View>
+      {locked && (
+        <View style={StyleSheet.absoluteFill}>
+          <Screen>
+            <Body centered>
+              <EmptyState icon="lock" title={t('lock.title')}>
+                <Button label={t('lock.unlock')} onPress={unlock} />
+              </EmptyState>
+            </Body>
+          </Screen>
+        </View>
+      )}
+    </ChromeContext>
+  );
+}
+
+/** All that the screens of an open app stand on. */
+export function Shell({ app }: { app: App }): ReactElement {
+  const [client] = useState(createQueryClient);
+  useEffect(() => followChanges(app, client), [app, client]);
+  const subscribe = useCallback((notify: () => void) => app.onChange(notify), [app]);
+  const language = useSyncExternalStore(subscribe, () => app.settings.language());
+  return (
+    <AppContext value={app}>
+      <QueryClientProvider client={client}>
+        <I18nProvider language={language} deviceLocales={app.ports.device.locales()}>
+          <ToastProvider>
+            <Lockable />
+          </ToastProvider>
+        </I18nProvider>
+      </QueryClientProvider>
+    </AppContext>
+  );
+}

@@ -1,0 +1,95 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+import type { App, Cursor, IndexStatus, Slice, SliceRequest, Topic } from '@/core/api';
+import { useApp } from './app-context';
+
+/** Whatever can change a list of screenshots. */
+export const SHOT_TOPICS: readonly Topic[] = ['screenshots', 'indexed', 'reminders', 'entitlement'];
+
+/** Reads from the core, and again after a change to one of the topics. A covered screen waits. */
+export function useData<Value>(
+  queryKey: readonly unknown[],
+  topics: readonly Topic[],
+  read: (app: App) => Promise<Value>,
+  { keepPrevious = false }: { keepPrevious?: boolean } = {},
+): UseQueryResult<Value> {
+  const app = useApp();
+  return useQuery({
+    queryKey,
+    queryFn: () => read(app),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    meta: { topics },
+    enabled: useIsFocused(),
+  });
+}
+
+export function useIndexStatus(): UseQueryResult<IndexStatus> {
+  return useData(['status'], ['status', 'settings', ...SHOT_TOPICS], (app) =>
+    app.indexing.status(),
+  );
+}
+
+export interface Slices<Item> {
+  /** Undefined until the first slice arrives. */
+  items: Item[] | undefined;
+  /** The items still answer the previous key. */
+  outdated: boolean;
+  error: Error | null;
+  refetch(): unknown;
+  loadMore(): void;
+  /** Every item, apart from the list on screen. */
+  loadAll(): Promise<Item[]>;
+}
+
+interface SliceOptions {
+  topics?: readonly Topic[];
+  limit?: number;
+}
+
+/** A list that grows as it is scrolled. It keeps its items while a new key is being answered. */
+export function useSlices<Item>(
+  queryKey: readonly unknown[],
+  read: (app: App, slice: SliceRequest) => Promise<Slice<Item>>,
+  { topics = SHOT_TOPICS, limit = 120 }: SliceOptions = {},
+): Slices<Item> {
+  const app = useApp();
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => read(app, { cursor: pageParam, limit }),
+    initialPageParam: undefined as Cursor | undefined,
+    getNextPageParam: (slice) => slice.next,
+    placeholderData: keepPreviousData,
+    meta: { topics },
+    enabled: useIsFocused(),
+  });
+  const items = useMemo(() => query.data?.pages.flatMap((slice) => slice.items), [query.data]);
+  return {
+    items,
+    outdated: query.isPlaceholderData,
+    error: query.error,
+    refetch: query.refetch,
+    async loadAll() {
+      const all: Item[] = [];
+      let cursor: Cursor | undefined;
+      do {
+        const slice = await read(app, { cursor, limit: 500 });
+        all.push(...slice.items);
+        cursor = slice.next ?? undefined;
+      } while (cursor);
+      return all;
+    },
+    async loadMore() {
+      // A refresh under way is joined, not cancelled, and brings no new slice: so ask again.
+      const before = query.data?.pages.length;
+      const after = await query.fetchNextPage({ cancelRefetch: false });
+      if (after.hasNextPage && after.data?.pages.length === before)
+        await query.fetchNextPage({ cancelRefetch: false });
+    },
+  };
+}

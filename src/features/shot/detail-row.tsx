@@ -1,0 +1,115 @@
+import { router } from 'expo-router';
+import { DateTime } from 'luxon';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Action, ShotDetail } from '@/core/api';
+import type { Detail, DetailKind } from '@/core/model';
+import { useI18n, type I18n } from '@/i18n';
+import { Chip } from '@/ui/chip';
+import { Icon, type IconName } from '@/ui/icon';
+import { Inline, Stack, layout } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { ReminderSheet } from '../reminders/reminder-sheet';
+import { useApp } from '../shell/app-context';
+import { useRun } from '../shell/use-run';
+import { titleOf } from '../shots/describe';
+
+const KIND_ICONS: Record<DetailKind, IconName> = {
+  price: 'price',
+  date: 'calendar',
+  address: 'address',
+  order_number: 'order',
+  link: 'link',
+  phone: 'phone',
+  wifi: 'wifi',
+  flight: 'flight',
+};
+
+const ACTION_ICONS: Record<Action, IconName> = {
+  copy: 'copy',
+  call: 'phone',
+  open: 'open',
+  reminder: 'bell',
+  calendar: 'calendarAdd',
+  maps: 'address',
+};
+
+function valueOf({ kind, normalized, raw }: Detail, { format }: I18n): string {
+  if (kind === 'date')
+    return format.instant(
+      DateTime.fromISO(normalized).toMillis(),
+      normalized.includes('T') ? 'dateTime' : 'fullDate',
+    );
+  // The host is where a tap leads, whatever the rest of the address claims.
+  if (kind === 'link') return new URL(normalized).host;
+  return kind === 'phone' ? raw : normalized;
+}
+
+export function DetailRow({ shot, detail }: { shot: ShotDetail; detail: Detail }): ReactElement {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const { actions } = useApp();
+  const { run, confirm } = useRun();
+  const [reminding, setReminding] = useState(false);
+  const value = valueOf(detail, i18n);
+  const act = (action: Action): unknown => {
+    if (action === 'reminder') return setReminding(true);
+    return run(async () => {
+      // A sensitive screenshot's title stays out of the calendar, which others may see.
+      await actions.run(action, detail, shot.sensitive ? t('shot.untitled') : titleOf(shot, i18n));
+      if (action === 'copy') confirm(t('common.copied'));
+    });
+  };
+  return (
+    <Inline wrap style={styles.row}>
+      <Inline gap="md" style={styles.value}>
+        <Icon name={KIND_ICONS[detail.kind]} color="secondary" />
+        <Stack style={layout.shrink}>
+          <Text selectable variant="heading">
+            {value}
+          </Text>
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {detail.kind === 'link'
+              ? detail.normalized
+              : t(`detail.${detail.isTotal ? 'total' : detail.kind}`)}
+          </Text>
+        </Stack>
+      </Inline>
+      <Inline wrap style={styles.actions}>
+        {actions.of(detail).map(({ action, locked }) => {
+          const text = t(`action.${action}`);
+          return (
+            <Chip
+              key={action}
+              state={locked ? 'off' : 'action'}
+              icon={locked ? 'lock' : ACTION_ICONS[action]}
+              text={text}
+              label={`${locked ? t('common.locked', { name: text }) : text}, ${value}`}
+              onPress={() => (locked ? router.push('/paywall') : act(action))}
+            />
+          );
+        })}
+      </Inline>
+      {reminding && (
+        <ReminderSheet
+          screenshotId={shot.id}
+          details={[detail]}
+          onClose={() => setReminding(false)}
+        />
+      )}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    rowGap: 0,
+    justifyContent: 'space-between',
+    paddingVertical: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+  },
+  value: { flexShrink: 1, paddingVertical: space.xs },
+  actions: { flexShrink: 1, rowGap: 0, paddingLeft: space.xxl },
+});

@@ -1,0 +1,91 @@
+import { Image } from 'expo-image';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { Shot } from '@/core/api';
+import { Icon, type IconName } from '@/ui/icon';
+import { layout } from '@/ui/layout';
+import { PHONE_SHAPE, radius, space, themed } from '@/ui/theme';
+import { useApp } from '../shell/app-context';
+
+const BLUR = 24;
+
+interface Props {
+  shot: Shot;
+  /** Without one it fills its parent's width. */
+  width?: number;
+  size?: 'thumbnail' | 'full';
+  style?: ViewProps['style'];
+  children?: ReactNode;
+}
+
+export function Thumbnail({
+  shot,
+  width,
+  size = 'thumbnail',
+  style,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  // Nothing is known any more about a removed screenshot, so it may hold a secret.
+  const hidden = shot.sensitive || shot.indexState === 'removed';
+  return (
+    <View
+      aria-hidden
+      style={[styles.frame, layout.centered, width !== undefined && { width }, style]}
+    >
+      <Image
+        source={useApp().ports.photos.pictureUri(shot, size)}
+        recyclingKey={shot.id}
+        alt=""
+        cachePolicy="memory"
+        contentFit={shot.width > shot.height ? 'contain' : 'cover'}
+        contentPosition={shot.width > shot.height ? 'center' : 'top'}
+        blurRadius={hidden ? BLUR : 0}
+        draggable={false}
+        style={StyleSheet.absoluteFill}
+      />
+      {hidden && <Badge icon="hidden" />}
+      {children}
+    </View>
+  );
+}
+
+export function Badge({ icon }: { icon: IconName }): ReactElement {
+  return (
+    <View style={useStyles().badge}>
+      <Icon name={icon} color="onBadge" size={14} />
+    </View>
+  );
+}
+
+export function Tick({ checked }: { checked: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tick, layout.centered, checked && styles.ticked]}>
+      {checked && <Icon name="check" color="onAccent" size={14} />}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    frame: {
+      aspectRatio: PHONE_SHAPE,
+      borderRadius: radius.picture,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.line,
+      backgroundColor: colors.sunken,
+      overflow: 'hidden',
+    },
+    badge: { padding: 5, borderRadius: radius.round, backgroundColor: colors.badge },
+    tick: {
+      width: space.xl,
+      height: space.xl,
+      borderRadius: radius.round,
+      borderWidth: 2,
+      borderColor: colors.control,
+      backgroundColor: colors.surface,
+    },
+    ticked: { borderColor: colors.accent, backgroundColor: colors.accent },
+  }),
+);
