@@ -9,7 +9,7 @@ const unit = {
   transform: { '\\.m?[jt]s$': '@swc/jest' },
   // These packages ship ES modules only.
   transformIgnorePatterns: [
-    '/node_modules/(?!(kysely|opencc-js|@noble|fast-check|pure-rand|chokidar|readdirp)/)',
+    '/node_modules/(?!(kysely|opencc-js|@exodus|@noble|fast-check|pure-rand|chokidar|readdirp)/)',
   ],
 };
 

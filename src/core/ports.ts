@@ -149,7 +149,6 @@ export interface CalendarEvent {
   start: Instant;
   end: Instant;
   allDay: boolean;
-  location: string | null;
 }
 
 export interface Calendar {
@@ -179,8 +178,8 @@ export interface AppLock {
 
 export interface Device {
   readonly appVersion: string;
-  /** The user's BCP 47 locales, best first; never empty. The first carries the region. */
-  locales(): readonly string[];
+  /** The user's BCP 47 locales, best first. The first carries the region. */
+  locales(): readonly [string, ...string[]];
   copy(text: string): Promise<void>;
   /** Takes http, https and tel addresses. */
   openUrl(url: string): Promise<void>;

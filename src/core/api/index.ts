@@ -17,16 +17,18 @@ export * from './search';
  * listener may gather; `screenshots` is a change that the user waits to see. `day` is midnight, or
  * a change of clock or zone.
  */
-export type Topic =
-  | 'screenshots'
-  | 'indexed'
-  | 'status'
-  | 'reminders'
-  | 'collections'
-  | 'searches'
-  | 'entitlement'
-  | 'settings'
-  | 'day';
+export const TOPICS = [
+  'screenshots',
+  'indexed',
+  'status',
+  'reminders',
+  'collections',
+  'searches',
+  'entitlement',
+  'settings',
+  'day',
+] as const;
+export type Topic = (typeof TOPICS)[number];
 
 export type Action = 'copy' | 'call' | 'open' | 'reminder' | 'calendar' | 'maps';
 

@@ -82,8 +82,7 @@ export interface Library {
   /** Newest first. */
   list(shelf: Shelf, filter: Filter, slice: SliceRequest): Promise<Slice<Shot>>;
   count(shelf: Shelf, filter?: Filter): Promise<number>;
-  /** Over the `library` shelf, indexed screenshots only. */
-  categoryCounts(): Promise<Record<Category, number>>;
+
   /** Null when it is unknown, missing or removed. */
   get(id: string): Promise<ShotDetail | null>;
   setReviewState(ids: readonly string[], state: ReviewState): Promise<Undo>;
@@ -116,6 +115,8 @@ export interface IndexStatus {
   pending: number;
   failed: number;
   overLimit: number;
+  /** Indexed, and still to be analysed by the present rules. */
+  outdated: number;
   /** Gone from the library in such numbers that they are hidden, and kept until the user decides. */
   vanished: number;
 }

@@ -6,7 +6,7 @@ import { isCjk, splitWords } from '../text/words';
  *   3xga    three words or more start with "ga"; for CJK, a character or a pair occurs that often
  *   2yreon  two words or more have a long prefix that starts with "re" and ends with "on"
  *   gate2   "ate2" occurs, once the spaces are taken out
- *   d22     "22" follows a letter within a word
+ *   c22     "22" starts a part of a code, as in "b22"
  *
  * FTS5 keeps a few terms as signposts after they are deleted, so no term holds more than four
  * characters of a text. It deletes by term, so any change here needs the index rebuilt.
@@ -14,8 +14,8 @@ import { isCjk, splitWords } from '../text/words';
 
 const GRAM = 4;
 const LONGEST_COUNTED_PREFIX = 12;
-const HIGHEST_COUNT = 64;
-const DIGITS_AFTER_LETTER = /[a-z]\d{1,2}/g;
+export const HIGHEST_COUNT = 64;
+const CODE = /\d\D|\D\d/;
 const SURROGATE = /[\ud800-\udfff]/g;
 
 /** Terms are cut by code unit, which must not split a rare character in two. */
@@ -27,6 +27,16 @@ function prefixTerm(word: string, length: number): string {
   return length <= GRAM
     ? `x${word.slice(0, length)}`
     : `y${word.slice(0, 2)}${word.slice(length - 2, length)}`;
+}
+
+/** The offsets at which a word changes between letters and digits. */
+function codeParts(word: string): number[] {
+  const offsets: number[] = [];
+  if (!CODE.test(word)) return offsets;
+  for (let at = 1; at < word.length - 1; at++) {
+    if (CODE.test(word.slice(at - 1, at + 1))) offsets.push(at);
+  }
+  return offsets;
 }
 
 /** Every term of one screenshot's words, parted by spaces. */
@@ -64,12 +74,10 @@ export function indexTerms(words: string): string {
       letters += word;
       const longest = Math.min(word.length, LONGEST_COUNTED_PREFIX);
       for (let length = 1; length <= longest; length++) count(prefixTerm(word, length));
+      for (const at of codeParts(word)) terms.push(`c${word.slice(at, at + 2)}`);
     }
   }
   endLetters();
-  for (const found of words.match(DIGITS_AFTER_LETTER) ?? []) {
-    terms.push(`d${found[1]}`, `d${found.slice(1)}`);
-  }
   return terms.join(' ');
 }
 
@@ -112,7 +120,7 @@ export function occurs(original: string): Condition {
   return word.length < GRAM ? `g${word}*` : allOf(cover(word, GRAM).map((gram) => `g${gram}`));
 }
 
-/** Holds where one or two digits follow a letter within a word. */
-export function followsLetter(digits: string): Condition {
-  return `d${digits}`;
+/** Holds where two characters start a part of a code. */
+export function startsCodePart(pair: string): Condition {
+  return `c${pair}`;
 }

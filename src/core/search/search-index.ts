@@ -1,23 +1,8 @@
-import { sql, type Kysely } from 'kysely';
-import type { Schema } from '../store/schema';
+import { sql } from 'kysely';
+import type { Db } from '../store/schema';
 import { foldWords } from '../text/words';
 import { indexTerms } from './index-terms';
 import { addToVocabulary, takeFromVocabulary } from './vocabulary';
-
-/**
- * No foreign key may cascade into these tables: the full-text index stores no content, and can
- * forget a screenshot only while its words are still in `search_words`.
- */
-export const SEARCH_INDEX_DDL: readonly string[] = [
-  `create table search_words (key integer primary key, words text not null) strict`,
-  `create virtual table search_terms using fts5(
-    terms, content='', detail=none, columnsize=0, tokenize=ascii
-  )`,
-  `insert into search_terms (search_terms, rank) values ('secure-delete', 1)`,
-  `create table search_vocabulary (
-    shape text not null, word text not null, uses integer not null, primary key (shape, word)
-  ) strict, without rowid`,
-];
 
 /** Parts the text's words from the note's, so that no match runs from one into the other. */
 export const NOTE_MARK = '\n';
@@ -29,7 +14,7 @@ interface Entry {
   words: string | null;
 }
 
-async function add(db: Kysely<Schema>, key: number, words: string): Promise<void> {
+async function add(db: Db, key: number, words: string): Promise<void> {
   await sql`insert into search_words values (${key}, ${words})`.execute(db);
   await sql`
     insert into search_terms (rowid, terms)
@@ -37,7 +22,7 @@ async function add(db: Kysely<Schema>, key: number, words: string): Promise<void
   await addToVocabulary(db, words);
 }
 
-async function erase(db: Kysely<Schema>, key: number, words: string): Promise<void> {
+async function erase(db: Db, key: number, words: string): Promise<void> {
   await sql`delete from search_words where key = ${key}`.execute(db);
   await sql`
     insert into search_terms (search_terms, rowid, terms)
@@ -49,10 +34,7 @@ async function erase(db: Kysely<Schema>, key: number, words: string): Promise<vo
  * Makes the index agree with these screenshots' rows: it adds, replaces or erases, and leaves alone
  * what has not changed. Call it in the transaction that wrote or deleted a page, a note or a row.
  */
-export async function updateSearchIndex(
-  db: Kysely<Schema>,
-  keys: readonly number[],
-): Promise<void> {
+export async function updateSearchIndex(db: Db, keys: readonly number[]): Promise<void> {
   // FTS5 writes a segment of its own whenever a rowid is lower than the one before.
   const ascending = [...new Set(keys)].sort((a, b) => a - b);
   const { rows } = await sql<Entry>`

@@ -1,13 +1,18 @@
-import { sql, type Kysely } from 'kysely';
-import type { Schema } from '../store/schema';
+import { sql } from 'kysely';
+import type { Db } from '../store/schema';
 import { isCjk, splitWords } from '../text/words';
 
 const SHORTEST = 3;
 const LONGEST = 32;
+const SHORTEST_WITH_A_TYPO = 4;
+/** From this length on, a word with a typo may also be unfinished. */
+const SHORTEST_UNFINISHED = 6;
+const MOST_SIMILAR_WORDS = 8;
+const SHAPE_ALPHABET = [...'abcdefghjklmnopqrstuvwxyz234679'];
 const LOOK_ALIKES: Record<string, string> = { 0: 'o', 1: 'l', i: 'l', 5: 's', 8: 'b' };
 
 /** Words that a recogniser confuses have one shape: "reservati0n" and "reservation". */
-export function shapeOf(word: string): string {
+function shapeOf(word: string): string {
   return word.replace(/[01i58]/g, (character) => LOOK_ALIKES[character] ?? character);
 }
 
@@ -19,15 +24,52 @@ function entriesOf(words: string): string {
   return JSON.stringify(entries.map((word, index) => [shapes[index], word]));
 }
 
-export async function addToVocabulary(db: Kysely<Schema>, words: string): Promise<void> {
+export async function addToVocabulary(db: Db, words: string): Promise<void> {
   await sql`
     insert into search_vocabulary (shape, word, uses)
     select value ->> 0, value ->> 1, 1 from json_each(${entriesOf(words)}) where true
     on conflict do update set uses = uses + 1`.execute(db);
 }
 
-export async function takeFromVocabulary(db: Kysely<Schema>, words: string): Promise<void> {
+export async function takeFromVocabulary(db: Db, words: string): Promise<void> {
   const listed = sql`(shape, word) in (select value ->> 0, value ->> 1 from json_each(${entriesOf(words)}))`;
   await sql`delete from search_vocabulary where ${listed} and uses = 1`.execute(db);
   await sql`update search_vocabulary set uses = uses - 1 where ${listed}`.execute(db);
+}
+
+/** The shapes one typo away: a letter dropped, added, changed or swapped, or "rn" for "m". */
+function typosOf(shape: string): string[] {
+  const typos = [shape.replace('rn', 'm'), shape.replace('m', 'rn'), shape.replace('vv', 'w')];
+  for (let at = 0; at <= shape.length; at++) {
+    const head = shape.slice(0, at);
+    const rest = shape.slice(at);
+    const tail = rest.slice(1);
+    typos.push(head + tail, head + rest.charAt(1) + rest.charAt(0) + rest.slice(2));
+    for (const letter of SHAPE_ALPHABET) typos.push(head + letter + rest, head + letter + tail);
+  }
+  return typos;
+}
+
+/**
+ * The words of the library that may have been meant, misread ones first and then the most used.
+ * One that is not `whole` is the start of longer words.
+ */
+export async function findSimilarWords(
+  db: Db,
+  word: string,
+): Promise<{ word: string; whole: boolean }[]> {
+  if (word.length < SHORTEST || word.length > LONGEST) return [];
+  const shape = shapeOf(word);
+  // A number with another digit is another number.
+  const typos = word.length >= SHORTEST_WITH_A_TYPO && /\D/.test(word) ? typosOf(shape) : [];
+  // An unfinished word keeps its last letter, or it would stand for all that starts like it.
+  const open = word.length >= SHORTEST_UNFINISHED ? shape.slice(-1) : '';
+  const { rows } = await sql<{ similar: string; whole: number }>`
+    select substr(word, 1, length(value)) as similar, min(shape = value) as whole
+    from json_each(${JSON.stringify([shape, ...typos])}) cross join search_vocabulary
+    where shape between value and iif(substr(value, -1) = ${open}, value || char(1114111), value)
+    group by similar having instr(similar, ${word}) = 0
+    order by max(value = ${shape}) desc, max(uses) desc, similar
+    limit ${MOST_SIMILAR_WORDS}`.execute(db);
+  return rows.map(({ similar, whole }) => ({ word: similar, whole: whole === 1 }));
 }

@@ -1,3 +1,4 @@
+import type { Generated, Kysely } from 'kysely';
 import type { FailureCode } from '../faults';
 import type { Category, DetailKind, IndexState, Instant, Language, ReviewState } from '../model';
 
@@ -15,42 +16,50 @@ export interface ScreenshotRow {
   width: number;
   height: number;
   index_state: IndexState;
+  /**
+   * Set on an indexed screenshot that waits to be read again, and stays findable meanwhile.
+   * `replaced` has a new capture time, so it may turn out to be another picture.
+   */
+  reread: 'edited' | 'replaced' | null;
   attempts: number;
   failure: FailureCode | null;
   indexed_at: Instant | null;
-  /** Set while the library does not list it. Such a row is in no list and no count. */
-  missing_since: Instant | null;
-  visual_hash: string | null;
+  /**
+   * Set while the library does not list it. Such a row is in no list. `gone`: the platform said once
+   * that it does not exist. `vanished`: it went with many others, and waits for the user's word.
+   */
+  absence: 'unlisted' | 'gone' | 'vanished' | null;
   // Computed by the rules of `rules_version`.
   rules_version: number;
   language: Language | null;
   auto_category: Category;
   title: string | null;
   sensitive: Flag;
-  total_minor: number | null;
-  total_currency: string | null;
+  /** As `42.50 USD`. */
+  total: string | null;
   // Made by the user.
   manual_category: Category | null;
   review_state: ReviewState;
   note: string;
-  manual_total_minor: number | null;
-  manual_total_currency: string | null;
+  manual_total: string | null;
 }
 
 export interface PageRow {
   key: number;
+  /** JSON of `Secret[]`. */
+  secrets: string;
+  visual_hash: string | null;
   text: string;
-  /** Packed `PlacedLine[]`. */
+  /** JSON of packed `PlacedLine[]`. */
   lines: string;
   /** JSON of `PlacedCode[]`. */
   codes: string;
-  /** JSON of `Secret[]`. */
-  secrets: string;
   summary: string | null;
 }
 
 export interface DetailRow {
   key: number;
+  position: number;
   start: number;
   end: number;
   kind: DetailKind;
@@ -58,12 +67,12 @@ export interface DetailRow {
   is_total: Flag;
 }
 
+/** One that is done or cancelled has no row. One whose time has passed is overdue. */
 export interface ReminderRow {
   id: string;
   key: number;
   fire_at: Instant;
   note: string;
-  state: 'scheduled' | 'fired' | 'done' | 'cancelled';
 }
 
 export interface CollectionRow {
@@ -71,17 +80,11 @@ export interface CollectionRow {
   name: string;
   /** JSON of a `SavedSearch`; null for a collection that is filled by hand. */
   search: string | null;
-  created_at: Instant;
 }
 
 export interface CollectionItemRow {
   collection_id: string;
   key: number;
-}
-
-export interface RecentSearchRow {
-  query: string;
-  used_at: Instant;
 }
 
 export interface Schema {
@@ -91,5 +94,8 @@ export interface Schema {
   reminders: ReminderRow;
   collections: CollectionRow;
   collection_items: CollectionItemRow;
-  recent_searches: RecentSearchRow;
+  recent_searches: { turn: Generated<number>; query: string };
+  search_words: { key: number; words: string };
 }
+
+export type Db = Kysely<Schema>;

@@ -35,6 +35,18 @@ export function wordSpans(text: string): Span[] {
   });
 }
 
+/** Finds the word of each index, and reads no further into the text than it is asked to. */
+export function wordLocator(text: string): (index: number) => Span {
+  const ends: number[] = [];
+  return (index) => {
+    WORD.lastIndex = ends[ends.length - 1] ?? 0;
+    while (ends.length < index && WORD.test(text)) ends.push(WORD.lastIndex);
+    WORD.lastIndex = index === 0 ? 0 : (ends[index - 1] ?? text.length);
+    const start = WORD.exec(text)?.index ?? 0;
+    return { start, end: WORD.lastIndex };
+  };
+}
+
 /** Folds, and drops the spaces and signs that a few letters unfold into, as ŀ does. */
 export function foldLetters(letters: string): string {
   const folded = fold(letters);
@@ -61,4 +73,12 @@ export function foldWords(text: string): string {
 /** The words in what `foldWords` made. */
 export function splitWords(folded: string): string[] {
   return folded.split(/[ |\n]/).filter((word) => word !== '');
+}
+
+/** Words as a reader counts them. In Chinese and Japanese, two characters make a word. */
+export function countWords(text: string): number {
+  return (
+    text.match(/[\u3041-\u30ff\u3400-\u9fff]{1,2}|[A-Za-z\dÀ-\u1fff가-힣][^\s\u3001-\u9fff]*/g)
+      ?.length ?? 0
+  );
 }

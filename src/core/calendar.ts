@@ -1,0 +1,34 @@
+import { DateTime, type DurationLike } from 'luxon';
+import type { Instant, Period } from './model';
+
+// Luxon does arithmetic in the system's zone and nothing else: Hermes lacks what its formatting needs.
+
+export type Unit = 'day' | 'week' | 'month' | 'year';
+
+export function shifted(time: Instant, by: DurationLike): Instant {
+  return DateTime.fromMillis(time).plus(by).toMillis();
+}
+
+/** The local day, week from Monday, month or year that holds `time`, or the one `offset` after it. */
+export function periodAround(time: Instant, unit: Unit, offset = 0): Period {
+  const start = (steps: number): Instant =>
+    DateTime.fromMillis(time)
+      .plus({ [unit]: steps })
+      .startOf(unit)
+      .toMillis();
+  return { from: start(offset), to: start(offset + 1) };
+}
+
+export function atHour(day: Instant, hour: number): Instant {
+  return DateTime.fromMillis(day).startOf('day').set({ hour }).toMillis();
+}
+
+/** The local date, as `2027-01-08`. */
+export function isoDay(time: Instant): string {
+  return DateTime.fromMillis(time).toISODate() ?? '';
+}
+
+/** A date detail's moment in local time: midnight where it has no time. */
+export function momentOf(normalized: string): { time: Instant; hasTime: boolean } {
+  return { time: DateTime.fromISO(normalized).toMillis(), hasTime: normalized.includes('T') };
+}

@@ -1,0 +1,94 @@
+import { sql } from 'kysely';
+import Papa from 'papaparse';
+import type { MonthSpending, Spending } from '../api';
+import { isoDay, periodAround } from '../calendar';
+import type { Core } from '../core';
+import { formatMoney, isCurrency, parseAmount, parseMoney } from '../details/money';
+import { groupBy, sumOf } from '../lists';
+import type { Period } from '../model';
+import { rowsOf } from '../store/bulk';
+import type { Db, ScreenshotRow } from '../store/schema';
+import { keyOf, matching, TOTAL, VISIBLE } from '../store/shots';
+import { toUtf8 } from '../text/bytes';
+
+/** Without it, Excel reads the file in the system's legacy encoding. */
+const BYTE_ORDER_MARK = '\ufeff';
+/** What a spreadsheet would run as a formula. */
+const FORMULA = /^[=+\-@\t\r＝＋－＠]/;
+
+async function monthOf(db: Db, period: Period): Promise<MonthSpending> {
+  const receipts = await rowsOf<{ total: string | null }>(
+    db,
+    sql`
+      select ${TOTAL} as total from screenshots as s
+      where ${VISIBLE} and ${matching({ category: 'receipt', period })}`,
+  );
+  const totals = receipts.flatMap(({ total }) => (total ? [parseMoney(total)] : []));
+  const sums = [...groupBy(totals, (money) => money.currency)]
+    .sort(([, some], [, others]) => others.length - some.length)
+    .map(([currency, amounts]) => ({ currency, minor: sumOf(amounts, (money) => money.minor) }));
+  return { start: period.from, receipts: receipts.length, sums };
+}
+
+export function createSpending(core: Core): Spending {
+  const { db, ports } = core;
+  return {
+    async months(count) {
+      core.requirePremium();
+      const now = ports.clock.now();
+      return Promise.all(
+        Array.from({ length: count }, (_, at) =>
+          monthOf(db, periodAround(now, 'month', at + 1 - count)),
+        ),
+      );
+    },
+    async correctTotal(screenshotId, total) {
+      core.requirePremium();
+      let corrected: string | null = null;
+      if (total) {
+        const currency = total.currency.trim().toUpperCase();
+        if (!isCurrency(currency)) return { ok: false, error: 'bad_currency' };
+        const minor = parseAmount(total.amount, currency);
+        if (minor === null) return { ok: false, error: 'bad_amount' };
+        corrected = formatMoney({ minor, currency });
+      }
+      await core.write(['screenshots'], async (tx) => {
+        const key = await keyOf(tx, screenshotId);
+        await tx
+          .updateTable('screenshots')
+          .set({ manual_total: corrected })
+          .where('key', '=', key)
+          .execute();
+      });
+      return { ok: true, value: undefined };
+    },
+    async exportCsv({ date, title, amount, currency, note, file }) {
+      core.requirePremium();
+      const receipts = await rowsOf<
+        Pick<ScreenshotRow, 'created_at' | 'title' | 'total' | 'note' | 'name'>
+      >(
+        db,
+        sql`
+          select created_at, title, ${TOTAL} as total, note, name from screenshots as s
+          where ${VISIBLE} and ${matching({ category: 'receipt' })} order by s.key desc`,
+      );
+      const rows = [[date, title, amount, currency, note, file]];
+      for (const receipt of receipts) {
+        const [units = '', code = ''] = receipt.total?.split(' ') ?? [];
+        rows.push([
+          isoDay(receipt.created_at),
+          receipt.title ?? '',
+          units,
+          code,
+          receipt.note,
+          receipt.name,
+        ]);
+        if (rows.length % 500 === 0) await core.breathe();
+      }
+      const csv = BYTE_ORDER_MARK + Papa.unparse(rows, { escapeFormulae: FORMULA });
+      await ports.files.save(`receipts-${isoDay(ports.clock.now())}.csv`, 'text/csv', [
+        toUtf8(csv),
+      ]);
+    },
+  };
+}

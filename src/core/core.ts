@@ -1,0 +1,83 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { sql } from 'kysely';
+import type { SettingsStore, Topic } from './api';
+import { loadPremium, type PremiumKeeper } from './entitlement/premium';
+import { Fault, faultCodeOf } from './faults';
+import type { Ports } from './ports';
+import { loadDiagnostics, type DiagnosticLog } from './settings/diagnostics';
+import { loadSettings } from './settings/settings';
+import { createSignal, type Signal } from './signal';
+import { openDatabase, type Database } from './store/database';
+import type { Db } from './store/schema';
+
+type Write = <Value>(topics: readonly Topic[], work: (tx: Db) => Promise<Value>) => Promise<Value>;
+
+/** What every service stands on. */
+export interface Core {
+  ports: Ports;
+  database: Database;
+  db: Db;
+  settings: SettingsStore;
+  premium: PremiumKeeper;
+  log: DiagnosticLog;
+  changes: Signal<readonly Topic[]>;
+  /** One transaction, then one change event. */
+  write: Write;
+  /** A write that deletes text: afterwards no file holds it. */
+  erase: Write;
+  requirePremium(): void;
+  /** Lets the screen draw in the middle of long work. */
+  breathe(): Promise<void>;
+  /** For upkeep that nobody waits for, and that the next start or foreground repeats. */
+  detach(work: Promise<unknown>): void;
+  /** Resolves when no detached work is left. */
+  quiet(): Promise<void>;
+  newId(): string;
+}
+
+export async function openCore(ports: Ports): Promise<Core> {
+  const changes = createSignal<readonly Topic[]>();
+  const database = await openDatabase(ports.database);
+  const settings = await loadSettings(ports, () => changes.send(['settings']));
+  const premium = await loadPremium(ports, () => changes.send(['entitlement']));
+  const log = await loadDiagnostics(ports, settings);
+  const { db } = database;
+  const detached = new Set<Promise<unknown>>();
+
+  const write: Write = async (topics, work) => {
+    const value = await db.transaction().execute(work);
+    if (topics.length > 0) changes.send(topics);
+    return value;
+  };
+
+  return {
+    ports,
+    database,
+    db,
+    settings,
+    premium,
+    log,
+    changes,
+    write,
+    async erase(topics, work) {
+      const value = await write(topics, work);
+      // The write-ahead log still holds the pages as they were.
+      await sql`pragma wal_checkpoint(truncate)`.execute(db);
+      return value;
+    },
+    requirePremium() {
+      if (!premium.current().isPremium) throw new Fault('premium_required');
+    },
+    breathe: () => new Promise((resolve) => ports.clock.after(0, resolve)),
+    detach(work) {
+      const watched: Promise<unknown> = work
+        .catch((error: unknown) => log.add({ event: 'fault', code: faultCodeOf(error) }))
+        .finally(() => detached.delete(watched));
+      detached.add(watched);
+    },
+    async quiet() {
+      while (detached.size > 0) await Promise.all(detached);
+    },
+    newId: () => bytesToHex(ports.device.randomBytes(8)),
+  };
+}

@@ -1,0 +1,22 @@
+import type { Frame, RecognizedLine } from '../model';
+
+export const middleOf = ({ y, height }: Frame): number => y + height / 2;
+
+/** Two lines share a row when the middle of the smaller lies within the taller, and neither covers the other. */
+function shareARow(one: Frame, other: Frame): boolean {
+  const level =
+    Math.abs(middleOf(one) - middleOf(other)) < 0.45 * Math.max(one.height, other.height);
+  const covered = Math.min(one.x + one.width, other.x + other.width) - Math.max(one.x, other.x);
+  return level && covered < 0.5 * Math.min(one.width, other.width);
+}
+
+/** Top to bottom, each from left to right, so that "Total" and its amount come together. */
+export function buildRows(lines: readonly RecognizedLine[]): RecognizedLine[][] {
+  const rows: RecognizedLine[][] = [];
+  for (const line of [...lines].sort((a, b) => middleOf(a.frame) - middleOf(b.frame))) {
+    const row = rows[rows.length - 1];
+    if (row?.every((other) => shareARow(other.frame, line.frame))) row.push(line);
+    else rows.push([line]);
+  }
+  return rows.map((row) => row.sort((a, b) => a.frame.x - b.frame.x));
+}

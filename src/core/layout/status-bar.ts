@@ -1,0 +1,23 @@
+import type { RecognizedLine } from '../model';
+import { middleOf } from './rows';
+
+/** No phone is squarer than this, so a squarer picture was cropped. */
+const PHONE_SHAPE = 1.6;
+/** The bar's text lies above this share of the width, even beside a camera cut-out. */
+const BAR_DEPTH = 0.1;
+const CLOCK = /(?<!\d)[0-2]?\d[:.][0-5]\d(?: ?[AP]M)?/i;
+const INDICATORS = /\d{1,3} ?%|\b(?:[345]G|LTE|VoLTE|Wi-?Fi|VPN|[KM]B\/s)\b/gi;
+/** Room for a carrier's name, and for icons that were read as letters. */
+const MOST_OTHER_LETTERS = 14;
+
+export function isStatusBar(
+  row: readonly RecognizedLine[],
+  picture: { width: number; height: number },
+): boolean {
+  if (picture.height < PHONE_SHAPE * picture.width) return false;
+  if (row.some((line) => middleOf(line.frame) > BAR_DEPTH * picture.width)) return false;
+  const text = row.map((line) => line.text).join(' ');
+  if (/[$€£¥₩] ?\d+[.,]\d\d/.test(text)) return false;
+  const rest = text.replace(CLOCK, '').replace(INDICATORS, '');
+  return rest !== text && (rest.match(/\p{L}{3,}/gu) ?? []).join('').length <= MOST_OTHER_LETTERS;
+}

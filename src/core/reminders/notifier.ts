@@ -1,0 +1,107 @@
+import type { AppOptions, NotificationTexts } from '../api';
+import type { Core } from '../core';
+import type { Language } from '../model';
+import type { PlannedNotification } from '../ports';
+import { coalesce } from '../turns';
+
+export interface Notifier {
+  /** Makes the system's list equal to the stored reminders. A second call changes nothing. */
+  reconcile(): Promise<void>;
+  close(): void;
+}
+
+export const MORNING_HOUR = 9;
+/** Timers overflow at 25 days. */
+const LONGEST_WAIT = 24 * 60 * 60 * 1000;
+
+export function notificationIdOf(reminderId: string): string {
+  return `reminder-${reminderId}`;
+}
+
+function weeklyReview(texts: NotificationTexts, now: number): PlannedNotification {
+  return {
+    // Android does not move an alarm when the zone changes. A new id has it set again.
+    id: `review${new Date(now).getTimezoneOffset()}`,
+    title: texts.reviewTitle,
+    body: texts.reviewBody,
+    trigger: { weekday: 1, hour: MORNING_HOUR, minute: 0 },
+    target: { kind: 'review' },
+  };
+}
+
+function signature({ id, title, body, trigger, target }: PlannedNotification): string {
+  const when = 'at' in trigger ? trigger.at : [trigger.weekday, trigger.hour, trigger.minute];
+  return JSON.stringify([id, title, body, when, target.kind === 'reminder' && target.screenshotId]);
+}
+
+export function createNotifier(core: Core, options: AppOptions): Notifier {
+  const { notifications, clock } = core.ports;
+  let spoken: { language: Language; texts: NotificationTexts } | undefined;
+  let cancelTimer = (): void => undefined;
+  let closed = false;
+
+  async function currentTexts(): Promise<NotificationTexts> {
+    const language = core.settings.language();
+    if (spoken?.language === language) return spoken.texts;
+    const texts = options.notificationTexts(language);
+    await notifications.setLabels(texts);
+    spoken = { language, texts };
+    return texts;
+  }
+
+  async function reconcile(): Promise<void> {
+    const texts = await currentTexts();
+    const now = clock.now();
+    const stored = await core.db
+      .selectFrom('reminders')
+      .innerJoin('screenshots', 'screenshots.key', 'reminders.key')
+      .select(['reminders.id', 'reminders.note', 'fire_at', 'screenshots.id as screenshotId'])
+      .orderBy('fire_at')
+      .execute();
+    const plan = ({
+      id,
+      note,
+      fire_at,
+      screenshotId,
+    }: (typeof stored)[number]): PlannedNotification => ({
+      id: notificationIdOf(id),
+      title: texts.reminderTitle,
+      body: note || texts.reminderBody,
+      trigger: { at: fire_at },
+      target: { kind: 'reminder', reminderId: id, screenshotId },
+    });
+    const upcoming = stored.filter((reminder) => reminder.fire_at > now);
+
+    // When one comes due the lists change, and there is room for another in the system's.
+    cancelTimer();
+    if (closed) return;
+    if (upcoming[0]) {
+      const wait = Math.min(upcoming[0].fire_at - now, LONGEST_WAIT);
+      cancelTimer = clock.after(wait, () => core.changes.send(['reminders']));
+    }
+
+    const review = core.settings.current().weeklyReview ? [weeklyReview(texts, now)] : [];
+    const allowed = (await notifications.getPermission()) === 'granted';
+    const wanted = [...review, ...upcoming.map(plan)].slice(
+      0,
+      allowed ? notifications.capacity : 0,
+    );
+    // One that is due may still be on its way, as inexact alarms are.
+    const due = stored.filter((reminder) => reminder.fire_at <= now).map(plan);
+    const right = new Set([...wanted, ...due].map(signature));
+    const scheduled = await notifications.listScheduled();
+    for (const notification of scheduled)
+      if (!right.has(signature(notification))) await notifications.cancel(notification.id);
+    const present = new Set(scheduled.map(signature));
+    for (const notification of wanted)
+      if (!present.has(signature(notification))) await notifications.schedule(notification);
+  }
+
+  return {
+    reconcile: coalesce(reconcile),
+    close() {
+      closed = true;
+      cancelTimer();
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { sql } from 'kysely';
+import type { Reminders, Review, Week } from '../api';
+import { periodAround, shifted } from '../calendar';
+import type { Core } from '../core';
+import { groupBy } from '../lists';
+import { CATEGORIES, type Category, type Instant, type Period, type ReviewState } from '../model';
+import { rowsOf } from '../store/bulk';
+import { CATEGORY, listShots, matching, VISIBLE } from '../store/shots';
+
+const SHOWN_A_GROUP = 8;
+
+const within = (time: Instant, { from, to }: Period): boolean => time >= from && time < to;
+
+export function createReview({ db, ports: { clock } }: Core, reminders: Reminders): Review {
+  return {
+    async week(time) {
+      const now = clock.now();
+      // Yesterday is in this week, except on a Monday.
+      const usual = periodAround(shifted(now, { days: -1 }), 'week');
+      const period = time === undefined ? usual : periodAround(time, 'week');
+      const rows = await rowsOf<{ takenAt: Instant; category: Category; state: ReviewState }>(
+        db,
+        sql`
+          select s.created_at as takenAt, ${CATEGORY} as category, s.review_state as state
+          from screenshots as s
+          where ${matching({ period })} and +s.absence is null and +s.index_state = 'indexed'`,
+      );
+
+      const days = Array.from({ length: 7 }, (_, offset) => {
+        const day = periodAround(period.from, 'day', offset);
+        const counts = Object.fromEntries(CATEGORIES.map((category) => [category, 0])) as Record<
+          Category,
+          number
+        >;
+        for (const row of rows) if (within(row.takenAt, day)) counts[row.category]++;
+        return { start: day.from, counts };
+      });
+
+      const groups: Week['groups'] = [];
+      for (const [category, { length }] of groupBy(rows, (row) => row.category)) {
+        const where = sql`${VISIBLE} and ${matching({ period, category })}`;
+        const { items } = await listShots(db, where, { limit: SHOWN_A_GROUP });
+        groups.push({ category, count: length, shots: items });
+      }
+
+      const due = period.from === usual.from ? { from: 0, to: shifted(now, { days: 7 }) } : period;
+      return {
+        period,
+        hasNext: period.to <= now,
+        total: rows.length,
+        unreviewed: rows.filter((row) => row.state === 'unreviewed').length,
+        days,
+        groups: groups.sort((a, b) => b.count - a.count),
+        reminders: (await reminders.list()).filter((reminder) => within(reminder.fireAt, due)),
+      };
+    },
+  };
+}

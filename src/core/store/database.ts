@@ -1,0 +1,117 @@
+import {
+  Kysely,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type CompiledQuery,
+  type DatabaseConnection,
+  type Driver,
+} from 'kysely';
+import { Fault } from '../faults';
+import type { DatabaseFile, SqlConnection, SqlValue } from '../ports';
+import { takeTurns } from '../turns';
+import { migrate } from './migrations';
+import type { Db } from './schema';
+
+export interface Database {
+  db: Db;
+  /** Deletes the files and starts an empty database behind the same `db`. */
+  replace(): Promise<void>;
+  close(): Promise<void>;
+}
+
+const PRAGMAS = [
+  'journal_mode = wal',
+  'synchronous = normal',
+  'foreign_keys = on',
+  // Deleted text is overwritten, and no sort spills it into a temporary file.
+  'secure_delete = on',
+  'temp_store = memory',
+  'cache_size = -16000',
+];
+
+function explained(error: unknown): unknown {
+  const message = String(error);
+  if (/disk is full|SQLITE_FULL|quota|no space/i.test(message))
+    return new Fault('disk_full', { cause: error });
+  if (/image is malformed|malformed database|not a database|SQLITE_CORRUPT/i.test(message))
+    return new Fault('database_damaged', { cause: error });
+  return error;
+}
+
+async function connect(file: DatabaseFile): Promise<SqlConnection> {
+  let connection: SqlConnection | undefined;
+  try {
+    connection = await file.open();
+    for (const pragma of PRAGMAS) await connection.execute(`pragma ${pragma}`, []);
+    await migrate(connection);
+    return connection;
+  } catch (error) {
+    await connection?.close();
+    throw explained(error);
+  }
+}
+
+/** One connection, lent to one statement or transaction at a time. */
+export async function openDatabase(file: DatabaseFile): Promise<Database> {
+  let connection = await connect(file);
+  const inTurn = takeTurns();
+  let giveBack = (): void => undefined;
+
+  async function execute(sql: string, parameters: readonly unknown[] = []): Promise<unknown[]> {
+    try {
+      return await connection.execute(sql, parameters as SqlValue[]);
+    } catch (error) {
+      throw explained(error);
+    }
+  }
+
+  const lent: DatabaseConnection = {
+    executeQuery: async <Row>({ sql, parameters }: CompiledQuery) => ({
+      rows: (await execute(sql, parameters)) as Row[],
+    }),
+    streamQuery() {
+      throw new Error('The database port does not stream.');
+    },
+  };
+  const driver: Driver = {
+    init: async () => undefined,
+    destroy: async () => undefined,
+    acquireConnection: () =>
+      new Promise((lend) => {
+        void inTurn(
+          () =>
+            new Promise<void>((returned) => {
+              giveBack = returned;
+              lend(lent);
+            }),
+        );
+      }),
+    releaseConnection: async () => giveBack(),
+    beginTransaction: async () => void (await execute('begin immediate')),
+    commitTransaction: async () => void (await execute('commit')),
+    // A full disk rolls back by itself. Its error must reach the caller, not this one.
+    rollbackTransaction: async () => void (await execute('rollback').catch(() => undefined)),
+  };
+
+  return {
+    db: new Kysely({
+      dialect: {
+        createDriver: () => driver,
+        createAdapter: () => new SqliteAdapter(),
+        createQueryCompiler: () => new SqliteQueryCompiler(),
+        createIntrospector: (db) => new SqliteIntrospector(db),
+      },
+    }),
+    replace: () =>
+      inTurn(async () => {
+        await connection.close();
+        try {
+          await file.destroy();
+        } finally {
+          connection = await connect(file);
+        }
+      }),
+    close: () => inTurn(() => connection.close()),
+  };
+}

@@ -1,0 +1,72 @@
+import { Fault } from '../faults';
+import type { SqlConnection } from '../ports';
+
+const OF_A_SCREENSHOT = 'references screenshots (key) on delete cascade on update cascade';
+
+const VERSION_1 = [
+  `create table screenshots (
+    key integer primary key, id text not null unique, name text not null, folder text not null,
+    created_at integer not null, modified_at integer not null,
+    width integer not null, height integer not null,
+    index_state text not null default 'pending', reread text,
+    attempts integer not null default 0, failure text, indexed_at integer, absence text,
+    rules_version integer not null default 0, language text,
+    auto_category text not null default 'other', title text,
+    sensitive integer not null default 0, total text,
+    manual_category text, review_state text not null default 'unreviewed',
+    note text not null default '', manual_total text
+  ) strict`,
+  `create index screenshots_by_state on screenshots (index_state, absence, review_state)`,
+  `create index screenshots_absent on screenshots (absence) where absence is not null`,
+  `create index screenshots_by_rules on screenshots (rules_version) where index_state = 'indexed'`,
+  `create index screenshots_tried on screenshots (attempts) where attempts > 0`,
+  `create index screenshots_queued on screenshots (key)
+    where (index_state = 'pending' or reread is not null) and failure is null and absence is null`,
+  `create table pages (
+    key integer primary key ${OF_A_SCREENSHOT}, secrets text not null default '[]',
+    visual_hash text, text text not null, lines text not null, codes text not null, summary text
+  ) strict`,
+  `create table details (
+    key integer not null ${OF_A_SCREENSHOT}, position integer not null,
+    start integer not null, "end" integer not null,
+    kind text not null, normalized text not null, is_total integer not null,
+    primary key (key, position)
+  ) strict, without rowid`,
+  `create table reminders (
+    id text primary key, key integer not null ${OF_A_SCREENSHOT},
+    fire_at integer not null, note text not null
+  ) strict`,
+  `create index reminders_by_key on reminders (key)`,
+  `create table collections (id text primary key, name text not null, search text) strict`,
+  `create table collection_items (
+    collection_id text not null references collections (id) on delete cascade,
+    key integer not null ${OF_A_SCREENSHOT}, primary key (collection_id, key)
+  ) strict, without rowid`,
+  `create index collection_items_by_key on collection_items (key)`,
+  `create table recent_searches (turn integer primary key, query text not null unique) strict`,
+  // Nothing cascades into the search index: it stores no content, and can forget a screenshot only
+  // while its words are still in search_words.
+  `create table search_words (key integer primary key, words text not null) strict`,
+  `create virtual table search_terms using fts5(
+    terms, content='', detail=none, columnsize=0, tokenize=ascii
+  )`,
+  `insert into search_terms (search_terms, rank) values ('secure-delete', 1)`,
+  `create table search_vocabulary (
+    shape text not null, word text not null, uses integer not null, primary key (shape, word)
+  ) strict, without rowid`,
+];
+
+/** Entry n takes a database from version n to n + 1. A released entry is never edited. */
+const MIGRATIONS: readonly (readonly string[])[] = [VERSION_1];
+
+/** On a failure the caller closes the connection, which rolls the step back. */
+export async function migrate(connection: SqlConnection): Promise<void> {
+  const [row] = await connection.execute('pragma user_version', []);
+  const version = Number(row?.user_version);
+  if (version > MIGRATIONS.length) throw new Fault('database_newer');
+  for (const [from, statements] of MIGRATIONS.entries()) {
+    if (from < version) continue;
+    const step = ['begin immediate', ...statements, `pragma user_version = ${from + 1}`, 'commit'];
+    for (const statement of step) await connection.execute(statement, []);
+  }
+}

@@ -1,0 +1,3 @@
+export function createFileReader(): any {
+  return { concurrency: 1, close() {} };
+}

@@ -1,0 +1,46 @@
+import type { Asset } from '@/core/model';
+import type { PhotoAccess, PhotoLibrary } from '@/core/ports';
+import { createSignal } from '@/core/signal';
+
+export interface PhotosStandIn extends PhotoLibrary {
+  assets: Map<string, Asset>;
+  access: PhotoAccess;
+  /** What the listing holds under limited access. */
+  selected: Set<string>;
+  /** Makes listings reject. */
+  broken: boolean;
+  announce(): void;
+}
+
+export function createPhotosStandIn(): PhotosStandIn {
+  const changes = createSignal();
+  const photos: PhotosStandIn = {
+    assets: new Map(),
+    access: 'all',
+    selected: new Set(),
+    broken: false,
+    announce: () => changes.send(),
+    folderName: null,
+    getAccess: async () => photos.access,
+    requestAccess: async () =>
+      (photos.access = photos.access === 'undetermined' ? 'all' : photos.access),
+    async widenAccess() {
+      photos.access = 'all';
+      changes.send();
+    },
+    async list() {
+      if (photos.broken) throw new Error('The library cannot be read.');
+      const all = [...photos.assets.values()];
+      return photos.access === 'all' ? all : all.filter((asset) => photos.selected.has(asset.id));
+    },
+    isGone: async (id) => !photos.assets.has(id),
+    onChange: changes.listen,
+    pictureUri: ({ id }) => `stand-in:${id}`,
+    share: async () => undefined,
+    async deleteAssets(ids) {
+      for (const id of ids) photos.assets.delete(id);
+      return true;
+    },
+  };
+  return photos;
+}
