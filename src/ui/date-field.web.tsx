@@ -10,8 +10,8 @@ export function DateField({ label, mode, value, onChange }: DateFieldProps): Rea
   const current = DateTime.fromMillis(value, { locale: 'en' });
   const parts = { date: current.toFormat('yyyy-MM-dd'), time: current.toFormat('HH:mm') };
   const change = (typed: string): void => {
-    const { date, time } = { ...parts, [mode]: typed };
-    const next = DateTime.fromISO(`${date}T${time}`);
+    const changed = { ...parts, [mode]: typed };
+    const next = DateTime.fromISO(`${changed.date}T${changed.time}`);
     if (next.isValid) onChange(next.toMillis());
   };
   return (

@@ -3,7 +3,7 @@ import { groupBy, sumOf } from '../lists';
 import { LANGUAGES, type Category, type Detail, type DetailKind, type Language } from '../model';
 import { isCurrency } from '../details/money';
 import { countWords, foldWords, isCjk, splitWords } from '../text/words';
-import { lazy, VOCABULARIES } from '../vocabulary';
+import { inAllLanguages, lazy, VOCABULARIES } from '../vocabulary';
 
 interface Keyword {
   /** As it stands in folded words, with a space for each edge that it must respect. */
@@ -48,6 +48,8 @@ const keywords = lazy(() => {
   );
 });
 
+const lookalikes = lazy(() => inAllLanguages((words) => words.lookalikes));
+
 function keywordScores(words: string, language: Language): Map<Category, number> {
   const heads = new Set([...splitWords(words), '*', /[\u3041-\ud7a3]/.test(words) ? '*cjk' : '']);
   const weights = new Map<Category, Map<string, number>>();
@@ -77,7 +79,7 @@ export function categorize({ plain, language }: Scan, details: readonly Detail[]
   const prose = [...links, undefined]
     .map((link, at) => plain.slice(links[at - 1]?.end, link?.start))
     .join(' ');
-  const words = foldWords(prose);
+  const words = lookalikes().reduce((rest, word) => rest.replaceAll(word, '_'), foldWords(prose));
   const length = countWords(words);
   const scores = keywordScores(words, language);
   const speaksOf = (category: Category, more = 0): boolean =>

@@ -29,7 +29,7 @@ function flightDay(dayOfYear: number, takenAt: Instant): string {
 export function spellCode(payload: string, takenAt: Instant): string {
   const pass = BOARDING_PASS.exec(payload);
   if (pass) {
-    const [, name = '', booking = '', from, to, day] = pass;
+    const [, name = '', booking = '', from, to, , , day] = pass;
     return [
       flightOf(pass),
       `${from} → ${to}`,

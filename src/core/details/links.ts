@@ -1,26 +1,20 @@
 import { LinkifyIt } from 'linkify-it';
+import tlds from 'tlds';
 import { lazy } from '../vocabulary';
 import type { Finding, Scan } from './scan';
 
-/** Endings that make a link of a bare name. Those that are also file types or words are not here. */
-const PLAIN_ENDINGS =
-  'com org net edu gov mil int info biz io co ai app dev me tv fm gg ly xyz tech online site shop ' +
-  'store blog news cloud wiki social travel museum eu uk us ca au nz ie de at ch fr be nl lu es it ' +
-  'pt br mx ar cl pe uy ve jp cn tw hk kr sg vn th ph se dk fi cz sk hu ro gr tr ru ua za il ae cat';
-/** These need "www." or a path. */
-const DOUBTFUL_ENDINGS =
-  'in is no to so id my am im pl py rs sh md cc gl gd ee ms link page live life one art pro top club space world design studio email';
+/** With these endings, and with most countries', a bare name is a link. Others need "www." or a path. */
+const PLAIN_ENDING =
+  /^(?:com|org|net|edu|gov|mil|int|info|biz|app|dev|xyz|tech|online|site|shop|store|blog|news|cloud|wiki|social|travel|museum|cat|[a-z]{2})$/i;
+/** Countries' endings that are also short words or file types. */
+const DOUBTFUL_ENDING =
+  /^(?:al|am|as|by|do|id|im|in|is|la|my|no|se|si|so|su|to|cc|md|mk|ml|mm|pl|pm|ps|py|rs|sh|tf)$/i;
 const FILE_TYPE = /\.(?:pdf|png|jpe?g|docx?|xlsx?|txt|zip|java|kt|js|ts)$/i;
 /** Chinese and Japanese put no space around a link. Deeper in a path, their letters belong to it. */
 const CJK_RUN = /(?<!\w\/\w{1,20}\/|=|[\u2e80-\ud7ff])[\u2e80-\ud7ff]+|[、。「」]/g;
 const CANDIDATE = /\S*[a-z\d](?:\.[a-z]|:\/\/)\S*/iy;
 
-const linkify = lazy(() =>
-  new LinkifyIt({ fuzzyLink: true, fuzzyEmail: true }).tlds(
-    `${PLAIN_ENDINGS} ${DOUBTFUL_ENDINGS}`.split(' '),
-  ),
-);
-const plainEndings = new Set(PLAIN_ENDINGS.split(' '));
+const linkify = lazy(() => new LinkifyIt({ fuzzyLink: true, fuzzyEmail: true }).tlds(tlds));
 
 function isBareLink(raw: string, following: string): boolean {
   if (/^www\./i.test(raw)) return true;
@@ -33,7 +27,7 @@ function isBareLink(raw: string, following: string): boolean {
     return false;
   return (
     path.join('') !== '' ||
-    (plainEndings.has(ending.toLowerCase()) && /[a-z].*\.|\d{3}\./i.test(host))
+    (PLAIN_ENDING.test(ending) && !DOUBTFUL_ENDING.test(ending) && /[a-z].*\.|\d{3}\./i.test(host))
   );
 }
 

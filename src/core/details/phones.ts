@@ -12,7 +12,7 @@ import type { Finding, Scan } from './scan';
 type Label = 'phone' | 'other' | undefined;
 
 const CANDIDATE =
-  /(?<![\w#$€£¥₩*•/+=]|\w-|\d[.,:])(?:\(?\+ ?|\( ?)?\d(?:[ ()./-]{0,3}\d){6,24}(?![\w@%])/g;
+  /(?:(?<![\w#$€£¥₩*•/+=]|\w-|\d[.,:])(?:\(?\+ ?|\( ?)?|(?<=[a-z]{2})\+)\d(?:[ ()./-]{0,3}\d){6,24}(?![\w@%])/g;
 const NORTH_AMERICAN = /^(?:1[ .-]?)?(?:\(\d{3}\) ?-?|\d{3}[.-])\d{3}[ .-]\d{4}$/;
 const OTHER_SHAPES = [
   /^\d{1,3}(?:\.\d{1,3}){3}$/, // an IP address
@@ -46,7 +46,7 @@ function nationalReadings({ language, foreign, region }: Scan, written: string):
   const home = homeRegion(language);
   const regions = foreign && language !== 'en' ? [home, region] : [region, home];
   return [...new Set(regions)]
-    .filter(isSupportedCountry)
+    .filter((country) => isSupportedCountry(country))
     .flatMap(
       (country) =>
         parsePhoneNumberFromString(written, { defaultCountry: country, extract: false }) ?? [],
@@ -72,7 +72,8 @@ function parse(scan: Scan, written: string, label: Label): string | undefined {
   const possible = readings.find((number) => number.isPossible());
   if (NORTH_AMERICAN.test(written) && !digits.startsWith('0') && (!valid || scan.language === 'en'))
     return `+1${digits.slice(-10)}`;
-  if (label === 'phone') return (valid ?? possible)?.number;
+  // A labelled number of no known country is kept as it is dialled there. A guess could call a stranger.
+  if (label === 'phone') return (valid ?? possible)?.number ?? digits;
   // Unlabelled, it must be written as its country writes it: the trunk prefix, and grouped digits.
   const grouped = written !== digits && !/^\d{5}-\d{3,4}$|^[1-9]\d?(?: \d{3})+$/.test(written);
   const number =

@@ -11,7 +11,7 @@ interface Amount extends Span {
   power: number;
 }
 
-const NUMBER = /\d+(?:[.,']\d+){0,6}/g;
+const NUMBER = /(?<=\$)\.\d\d|\d+(?:[.,']\d+){0,6}/g;
 const SPACED_NUMBER = /[1-9]\d{0,2}(?: \d{3}){1,4}(?:[.,]\d{1,2})?(?![\d.,]\d|\d)/y;
 const MYRIADS = /(?:\d[\d,.]{0,8} ?[千천百백]?[亿억万만千천] ?){1,3}(?:\d[\d,]{0,4})?/y;
 const MYRIAD_PART = /([\d,.]+) ?([千천百백]?)([亿억万만]?)/g;
@@ -84,6 +84,8 @@ function markBefore(scan: Scan, amount: Amount): Found<string> | undefined {
   );
   if (!sign) return codeAt(scan, end - 3, amount);
   if (!LEADING_NAME.test(lower.slice(sign.start, sign.end))) return undefined;
+  // "Euro 2028" is a tournament.
+  if (lower.startsWith('euro', sign.start) && !/[.,]/.test(amount.written)) return undefined;
   const code = codeAt(scan, skipBack(lower, sign.start, ' ') - 3, amount);
   return code && canMean(sign.value, code.value) ? { ...code, end: sign.end } : sign;
 }

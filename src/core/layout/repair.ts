@@ -6,7 +6,7 @@ const asDigits = (run: string): string => run.replace(/[Oo]/g, '0').replace(/[Il
 
 const EVERYWHERE: Repair[] = [
   // Links that were read with gaps.
-  [/\b(https?) ?: ?[/Il|] ?[/Il|] ?(?=\w)/g, '$1://'],
+  [/\b(https?) ?: ?[/Il|] ?[/Il|] ?(?=[\w-]+\.\w)/g, '$1://'],
   [/\bwww ?\. (?=\w)/gi, 'www.'],
   [/(?<=(?:www\.|:\/\/)[\w.-]{1,60})(?:\. | \.)(?=(?:com|org|net|io|de|fr|es|it)\b)/g, '.'],
   // Letters that stand where only a digit can.

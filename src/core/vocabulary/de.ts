@@ -76,6 +76,7 @@ export const de: Vocabulary = {
         'aufgabe, aufgaben, projekt, kunde, bericht, präsentation, priorität, zugewiesen, erledigt, in bearbeitung, frist, fällig, büro, sitzung, protokoll, ausnahme, fehlgeschlagen, arbeit, kollegen, vertrag, konferenzraum, termin',
     },
   },
+  lookalikes: 'berechnung, umrechnung',
   query: {
     categories: {
       receipt: 'belege, beleg, quittungen, rechnungen, kassenbons',

@@ -85,6 +85,7 @@ export const en: Vocabulary = {
         'task, tasks, todo, to-do, project, projects, agenda, sprint, backlog, bug, issue, issues, commit, branch, deploy, deployment, release, review, assigned, priority, due, in progress, team, client, report, slides, presentation, roadmap, quarterly, office, manager, colleague, interview, attendees, invite, zoom, slack, server, failed, debug, repository, work, draft, proposal, contract, sync',
     },
   },
+  lookalikes: 'golden gate, trial and error, flight mode, flights climbed, nice meeting you',
   query: {
     categories: {
       receipt: 'receipts, receipt, invoices, bills',

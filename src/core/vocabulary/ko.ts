@@ -57,6 +57,7 @@ export const ko: Vocabulary = {
         '업무, 작업, 할 일, 프로젝트, 팀, 담당, 보고, 자료, 발표, 우선순위, 진행 중, 마감, 배포, 서버, 장애, 예외, 티켓, 검토, 제출',
     },
   },
+  lookalikes: '사회의, 국회의, 교회의, 기회의, 대회의, 위원회의, 서스펜션',
   query: {
     categories: { receipt: '영수증', travel: '여행', shopping: '쇼핑', work: '업무', link: '링크' },
     periods: {

@@ -74,6 +74,8 @@ export interface Vocabulary {
   /** Labels of an app's controls, which make no title. */
   buttons: Words;
   categories: Record<Exclude<Category, 'other'>, CategoryWords>;
+  /** Words that hold one of the category words, and mean something else. */
+  lookalikes?: Words;
   /** What people type to mean a filter. */
   query: {
     categories: Record<Exclude<Category, 'other'>, Words>;

@@ -70,6 +70,7 @@ export const zh: Vocabulary = {
         '任务, 待办, 项目, 专案, 团队, 负责人, 客户, 报告, 汇报, 优先级, 进度, 截止, 需求, 评审, 上线, 服务器, 工作, 同事, 合同, 提交',
     },
   },
+  lookalikes: '电动车, 机动车, 自动车, 社会议题',
   query: {
     categories: {
       receipt: '收据, 发票, 小票',

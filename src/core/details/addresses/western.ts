@@ -20,7 +20,7 @@ const ZIP =
 const POSTAL = new RegExp(
   `(?:${UNIT})?(?:(?:${BREAK}${TOWN}){1,2}?${BREAK}(?:${ZIP})` +
     `|${BREAK}(?:[A-Z]{1,2}-)?(?:\\d{5}|\\d{4}-\\d{3}|(?!19|20)\\d{4}),? ${TOWN}(?: \\([A-Z]{2}\\))?` +
-    `|(?:${BREAK}${TOWN}){1,3}${BREAK}(?:CEP:? )?\\d{5}-\\d{3})(?![\\dA-Za-z])`,
+    `|(?:${BREAK}${TOWN}){1,3}${BREAK}(?:CEP:? )?\\d{5}-\\d{3})(?![\\dA-Za-z]|-\\d)`,
   'y',
 );
 const LOCALITY = new RegExp(
