@@ -44,3 +44,11 @@ export class RecognitionFailure extends Error {
 /** The outcome of a command that the user can be refused. */
 export type Result<Value, Refusal extends string> =
   { ok: true; value: Value } | { ok: false; error: Refusal };
+
+/** An error that crossed from a worker keeps only its name and message. Throws it as what it was. */
+export function revive(error: Error): never {
+  if (error.name === 'Fault') throw new Fault(error.message as FaultCode);
+  throw error.name === 'RecognitionFailure'
+    ? new RecognitionFailure(error.message as FailureCode)
+    : error;
+}

@@ -1,0 +1,37 @@
+import { readInTiles, type Tile } from '@/core/layout/tiles';
+import { visualHash, type Pixels } from '@/core/layout/visual-hash';
+import type { Recognition } from '@/core/model';
+import { toGray } from './gray';
+import type { Models } from './models';
+import { readLines } from './read-lines';
+
+/** A decoded, upright picture. */
+export interface Picture {
+  width: number;
+  height: number;
+  pixelsOf(tile: Tile): Pixels;
+}
+
+/** A sign of life goes out after this many lines, so that a dense page is not taken for a stuck one. */
+const LINES_A_REPORT = 20;
+
+export async function readPicture(
+  picture: Picture,
+  models: Models,
+  locale: string,
+  onProgress: () => void,
+): Promise<Recognition> {
+  let hash: string | null = null;
+  let linesRead = 0;
+  const onLine = (): void => void (linesRead++ % LINES_A_REPORT === 0 && onProgress());
+  const sighting = await readInTiles(picture, async (tile) => {
+    const pixels = picture.pixelsOf(tile);
+    hash ??= visualHash(pixels);
+    const gray = toGray(pixels);
+    const barcodes = await (await models.barcodes())(gray);
+    const lines = await readLines(gray, locale, models, onLine);
+    onProgress();
+    return { lines, barcodes };
+  });
+  return { width: picture.width, height: picture.height, ...sighting, visualHash: hash };
+}

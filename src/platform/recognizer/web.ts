@@ -1,0 +1,18 @@
+import type { PhotoLibrary, Recognizer } from '@/core/ports';
+import { createPool } from './pool';
+
+/** More would pass 1.5 GB. */
+const MOST_WORKERS = 4;
+
+export function createWebRecognizer(photos: PhotoLibrary): Recognizer {
+  const pool = createPool(() => {
+    const worker = new Worker('/workers/reader.js', { type: 'module' });
+    const died = new Promise((resolve) => worker.addEventListener('error', resolve));
+    return { endpoint: worker, died, terminate: () => worker.terminate() };
+  });
+  return {
+    concurrency: Math.min(MOST_WORKERS, navigator.hardwareConcurrency),
+    recognize: (asset, options) => pool.read(photos.pictureUri(asset, 'full'), options),
+    release: pool.release,
+  };
+}
