@@ -6,6 +6,7 @@ export type FaultCode =
   | 'database_newer'
   | 'storage_unavailable'
   | 'launcher_stopped'
+  | 'not_admitted'
   | 'library_unavailable'
   | 'recognizer_unavailable'
   | 'premium_required'

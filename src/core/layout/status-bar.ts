@@ -10,12 +10,16 @@ const INDICATORS = /\d{1,3} ?%|\b(?:[345]G|LTE|VoLTE|Wi-?Fi|VPN|[KM]B\/s)\b/gi;
 /** Room for a carrier's name, and for icons that were read as letters. */
 const MOST_OTHER_LETTERS = 14;
 
+/** How far down a status bar may reach. Zero for a picture that cannot have one. */
+export function statusBarDepth({ width, height }: { width: number; height: number }): number {
+  return height < PHONE_SHAPE * width ? 0 : BAR_DEPTH * width;
+}
+
 export function isStatusBar(
   row: readonly RecognizedLine[],
   picture: { width: number; height: number },
 ): boolean {
-  if (picture.height < PHONE_SHAPE * picture.width) return false;
-  if (row.some((line) => middleOf(line.frame) > BAR_DEPTH * picture.width)) return false;
+  if (row.some((line) => middleOf(line.frame) > statusBarDepth(picture))) return false;
   const text = row.map((line) => line.text).join(' ');
   if (/[$€£¥₩] ?\d+[.,]\d\d/.test(text)) return false;
   const rest = text.replace(CLOCK, '').replace(INDICATORS, '');

@@ -111,6 +111,8 @@ export const en = {
     'Allow this app to store data. A private browser window may not allow it.',
   'fault.launcher_stopped': 'The launcher has stopped',
   'fault.launcher_stopped.hint': 'Start it again to see your pictures. Search still works.',
+  'fault.not_admitted': 'This browser has no key to the folder',
+  'fault.not_admitted.hint': 'Open the full address that the launcher printed.',
   'fault.library_unavailable': 'Your screenshots cannot be reached',
   'fault.library_unavailable.hint': 'Reconnect the folder or storage. Nothing was deleted.',
   'fault.recognizer_unavailable': 'Text recognition could not start',

@@ -5,22 +5,25 @@ import type { Mark } from './marks';
 
 export type Candidate = Cutout & { marks: readonly Mark[] };
 
-export const isPlain = ({ plainness }: Candidate): boolean => plainness >= 0.62;
+export const isWordLike = (candidate: Candidate): boolean =>
+  lengthOf(candidate) >= 1.5 && candidate.marks.length >= 3;
 
 /** Writing fills its line with marks of some height. Dashes, dots and the shreds of a photo do not. */
-export function isLegible({ box, marks }: Candidate): boolean {
+export function isLegible({ box, marks, plainness, ink }: Candidate): boolean {
+  if (plainness < 0.55 || marks.length > 9 * lengthOf({ ink })) return false;
   const tall = marks.filter((mark) => heightOf(mark) >= 0.35 * heightOf(box));
   return sumOf(tall, widthOf) >= 0.4 * widthOf(box);
 }
 
 /** Surely text, whatever its script. */
 export function isClear(candidate: Candidate): boolean {
-  const length = lengthOf(candidate);
+  const { plainness, marks, ink } = candidate;
   return (
-    candidate.plainness >= 0.7 &&
-    length >= 1.8 &&
-    candidate.marks.length >= Math.max(3, length) &&
-    candidate.ink.height >= 11
+    isWordLike(candidate) &&
+    isLegible(candidate) &&
+    plainness >= 0.7 &&
+    marks.length >= lengthOf(candidate) &&
+    ink.height >= 11
   );
 }
 
@@ -28,9 +31,7 @@ export function isClear(candidate: Candidate): boolean {
 export function busyAreas(unread: readonly Candidate[], { width, height }: Gray): Box[] {
   const margin = Math.max(16, Math.round(Math.min(width, height) / 24));
   const areas: Box[] = [];
-  const wordLike = unread.filter(
-    (candidate) => lengthOf(candidate) >= 1.5 && candidate.marks.length >= 3,
-  );
+  const wordLike = unread.filter(isWordLike);
   for (const { box } of wordLike.sort((a, b) => a.box.top - b.box.top)) {
     const [top, bottom] = [Math.max(0, box.top - margin), Math.min(height, box.bottom + margin)];
     const [left, right] = [

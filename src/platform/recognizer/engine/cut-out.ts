@@ -36,7 +36,7 @@ function toInk(line: Gray, dark: boolean, inked: number): Omit<Cutout, 'box'> {
   );
   const data = new Uint8Array(line.data.length);
   for (let at = 0; at < data.length; at++) data[at] = stretched[line.data[at]!]!;
-  const tolerance = Math.ceil(0.06 * contrast);
+  const tolerance = Math.max(3, Math.ceil(0.06 * contrast));
   const plain = sumOf(
     histogram.subarray(Math.max(0, ground - tolerance), ground + tolerance + 1),
     Number,

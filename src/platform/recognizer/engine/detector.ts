@@ -12,6 +12,8 @@ export interface Slanted {
 
 type Point = readonly [x: number, y: number];
 
+/** The network sees a phone's picture this wide. A desktop's text does not grow with its width. */
+const [SHORTER_SIDE, DESKTOP_SCALE] = [608, 0.5];
 const [TEXT_ODDS, LINE_ODDS] = [0.3, 0.55];
 /** The network marks each line's core, shrunk by this ratio of area to outline. */
 const SHRINKAGE = 1.6;
@@ -75,12 +77,14 @@ function enclose(points: Point[], angle: number, cell: number): Slanted {
 }
 
 /** Finds text on photos and maps with PP-OCRv4's detector. Its time goes with the scaled area. */
-export async function detectLines(
-  network: Network,
-  gray: Gray,
-  area: Box,
-  scale: number,
-): Promise<Slanted[]> {
+export async function detectLines(network: Network, gray: Gray, area: Box): Promise<Slanted[]> {
+  const scale = Math.min(
+    1,
+    Math.max(
+      gray.width > gray.height ? DESKTOP_SCALE : 0,
+      SHORTER_SIDE / Math.min(gray.width, gray.height),
+    ),
+  );
   const fit = (pixels: number): number => 32 * Math.max(1, Math.round((pixels * scale) / 32));
   const [width, height] = [fit(widthOf(area)), fit(heightOf(area))];
   const [across, down] = [widthOf(area) / width, heightOf(area) / height];

@@ -1,3 +1,4 @@
+import { statusBarDepth } from '@/core/layout/status-bar';
 import { readInTiles, type Tile } from '@/core/layout/tiles';
 import { visualHash, type Pixels } from '@/core/layout/visual-hash';
 import type { Recognition } from '@/core/model';
@@ -29,7 +30,18 @@ export async function readPicture(
     hash ??= visualHash(pixels);
     const gray = toGray(pixels);
     const barcodes = await (await models.barcodes())(gray);
-    const lines = await readLines(gray, locale, models, onLine);
+    const minor = barcodes.flatMap(({ frame }) =>
+      frame
+        ? {
+            left: frame.x,
+            top: frame.y,
+            right: frame.x + frame.width,
+            bottom: frame.y + frame.height,
+          }
+        : [],
+    );
+    minor.push({ left: 0, top: 0, right: gray.width, bottom: statusBarDepth(picture) - tile.top });
+    const lines = await readLines(gray, minor, models, locale, onLine);
     onProgress();
     return { lines, barcodes };
   });

@@ -49,10 +49,13 @@ export function createPageReader(locale: string, models: Models): PageReader {
   /** The scripts seen so far, each with how much of the picture it has read. */
   const scripts = new Map<Model | 'latin', number>([[isEastAsian(own) ? own : 'latin', 1]]);
   if (isEastAsian(own)) scripts.set('latin', 0);
+  const readings = new Map<Gray, Partial<Record<Model, Reading>>>();
   let [vainTrials, letters, judged] = [0, '', 0];
 
   async function attempt(ink: Gray, by: Model): Promise<Attempt> {
-    const reading = (await models.tesseract(by))(ink);
+    const known = readings.get(ink) ?? {};
+    readings.set(ink, known);
+    const reading = (known[by] ??= (await models.tesseract(by))(ink));
     // The East Asian models know Latin letters too, but less well than they believe.
     const astray = isEastAsian(by) && countEastAsian(textOf(reading)) === 0;
     return { by, reading, confidence: Math.min(confidenceOf(reading), astray ? LOST : 1) };

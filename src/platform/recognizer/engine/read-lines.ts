@@ -1,90 +1,128 @@
+import { median, sumOf } from '@/core/lists';
 import type { RecognizedLine } from '@/core/model';
-import { busyAreas, isClear, isLegible, isPlain } from './clutter';
-import { cutOut, inkWithin, lengthOf } from './cut-out';
-import { boxOf, detectLines, straighten } from './detector';
+import { busyAreas, isClear, isLegible, isWordLike, type Candidate } from './clutter';
+import { cutOut, lengthOf } from './cut-out';
+import { boxOf, detectLines, straighten, type Slanted } from './detector';
 import { findLines } from './find-lines';
-import { areaOf, heightOf, sharedArea, widthOf, type Box, type Gray } from './gray';
+import { areaOf, gapBetween, heightOf, sharedArea, widthOf, type Box, type Gray } from './gray';
 import type { Models } from './models';
-import { createPageReader, type PageReader } from './page-reader';
-import type { Opinion } from './paddle';
+import { createPageReader, type Attempt, type PageReader } from './page-reader';
 import { confidenceOf, textOf } from './reading';
-import { overrules, withSecondOpinion } from './second-opinion';
-import { sumOf } from '@/core/lists';
+import { readScene, withSecondOpinion } from './second-opinion';
 
-type Line = Opinion & { box: Box };
-
-/** The confidence that a line needs to be kept, and to need no second look. */
-const [KEPT, SETTLED] = [0.35, 0.8];
-/** The detector sees the picture's shorter side at this size, and a desktop's text at no less than 0.6. */
-const DETECTOR_SIDE = 448;
-
-/** Reads a line that the detector found. PP-OCR gets it as it is, since it copes with any ground. */
-async function readScene(scene: Gray, read: PageReader, models: Models): Promise<Opinion> {
-  const { reading, confidence } = await read(inkWithin(scene), false);
-  const first = { text: textOf(reading), confidence };
-  if (reading.length > 0 && reading.every((word) => word.confidence >= SETTLED)) return first;
-  const second = await (await models.paddle())(scene);
-  return overrules(second, reading) ? second : first;
+interface Line {
+  box: Box;
+  text: string;
+  confidence: number;
+  /** Set where it was found on plain ground, and has had no second opinion yet. */
+  first?: { strip: Candidate; attempt: Attempt };
 }
 
-/** Text on plain ground is found without a model. The detector looks only where the picture is busy. */
+interface Job {
+  gray: Gray;
+  models: Models;
+  read: PageReader;
+  /** Status bars and barcodes, which are worth no second look. */
+  isMinor(box: Box): boolean;
+}
+
+/** The confidence that a line needs to be kept, and to be spared the detector. */
+const [KEPT, SETTLED] = [0.4, 0.7];
+
+async function readPlainGround(strips: Candidate[], { read, isMinor }: Job): Promise<Line[]> {
+  const lines: Line[] = [];
+  const usualHeight = median(strips.filter(isClear).map((strip) => strip.ink.height));
+  // Long lines first: they tell the language best.
+  for (const strip of strips.filter(isLegible).sort((a, b) => lengthOf(b) - lengthOf(a))) {
+    if (!isWordLike(strip) && (strip.ink.height < 0.5 * usualHeight || isMinor(strip.box)))
+      continue;
+    const attempt = await read(
+      strip.ink,
+      isClear(strip) && lengthOf(strip) > 4 && lines.length < 3 && !isMinor(strip.box),
+    );
+    lines.push({
+      box: strip.box,
+      text: textOf(attempt.reading),
+      confidence: attempt.confidence,
+      first: { strip, attempt },
+    });
+  }
+  return lines;
+}
+
+/** Sure of itself, and with enough letters to fill its box. */
+function isSettled({ box, text, confidence }: Line): boolean {
+  return confidence >= SETTLED && text.length * heightOf(box) >= 0.8 * widthOf(box);
+}
+
+/** Adds a line that the detector found, unless the lines in its place read as well. */
+async function withDetected(
+  lines: Line[],
+  slanted: Slanted,
+  { gray, read, models }: Job,
+): Promise<Line[]> {
+  const box = boxOf(slanted);
+  const rivals = lines.filter(
+    (line) =>
+      line.first && sharedArea(line.box, box) > 0.4 * Math.min(areaOf(line.box), areaOf(box)),
+  );
+  const settled = rivals.filter(
+    (line) => isSettled(line) && heightOf(line.box) < 1.5 * heightOf(box),
+  );
+  const unread = slanted.length - sumOf(settled, (line) => -gapBetween(line.box, box));
+  if (unread < 1.3 * slanted.thickness) return lines;
+  const clear = rivals.some(({ first }) => first && isClear(first.strip));
+  const line = { ...(await readScene(straighten(gray, slanted), clear, read, models)), box };
+  const worth = ({ confidence, text }: Line): number => confidence * text.length;
+  const within = rivals.filter(
+    (rival) => widthOf(rival.box) + gapBetween(rival.box, box) < 2 * heightOf(rival.box),
+  );
+  const wins =
+    line.confidence >= 0.5 && worth(line) > sumOf(new Set([...within, ...settled]), worth);
+  return wins ? [...lines.filter((other) => !within.includes(other)), line] : lines;
+}
+
+async function checked(line: Line, { models, isMinor }: Job): Promise<Line> {
+  if (!line.first || isMinor(line.box) || !(isSettled(line) || isClear(line.first.strip)))
+    return line;
+  const reading = await withSecondOpinion(line.first.attempt, line.first.strip.ink, models);
+  return { ...line, text: textOf(reading), confidence: confidenceOf(reading) };
+}
+
+/** Text on plain ground is found without a model. The detector looks only where something went unread. */
 export async function readLines(
   gray: Gray,
-  locale: string,
+  minor: readonly Box[],
   models: Models,
-  onProgress: () => void,
+  locale: string,
+  onLine: () => void,
 ): Promise<RecognizedLine[]> {
-  const log = (globalThis as any).LOG ?? (() => {});
   const read = createPageReader(locale, models);
+  const job: Job = {
+    gray,
+    models,
+    read: (ink, clear) => read(ink, clear).finally(onLine),
+    isMinor: (box) => minor.some((area) => sharedArea(area, box) > 0.7 * areaOf(box)),
+  };
   const strips = findLines(gray).map((strip) => ({ ...cutOut(gray, strip), marks: strip.marks }));
-  let lines: Line[] = [];
-  const unread = new Set(strips);
+  let lines = await readPlainGround(strips, job);
 
-  // Long lines first: they tell the language best.
-  for (const strip of strips
-    .filter(isLegible)
-    .filter(isPlain)
-    .sort((a, b) => lengthOf(b) - lengthOf(a))) {
-    const first = await read(strip.ink, isClear(strip));
-    const reading = await withSecondOpinion(first.reading, strip.ink, first.by, models);
-    const confidence = confidenceOf(reading);
-    log(
-      `${first.by} ${textOf(first.reading)} c${first.confidence.toFixed(2)} ${confidence !== confidenceOf(first.reading) ? '=> ' + textOf(reading) : ''} | p${strip.plainness.toFixed(2)} l${lengthOf(strip).toFixed(1)} h${strip.ink.height} m${strip.marks.length}`,
-    );
-    if (confidence >= KEPT) lines.push({ text: textOf(reading), confidence, box: strip.box });
-    if (confidence >= 0.6) unread.delete(strip);
-    onProgress();
+  const settled = new Set(lines.filter(isSettled).map((line) => line.first?.strip));
+  const unread = strips.filter((strip) => !settled.has(strip) && !job.isMinor(strip.box));
+  for (const area of busyAreas(unread, gray)) {
+    for (const slanted of await detectLines(await models.detector(), gray, area))
+      lines = await withDetected(lines, slanted, job);
   }
 
-  const scale = Math.min(
-    1,
-    Math.max(gray.width > gray.height ? 0.6 : 0, DETECTOR_SIDE / Math.min(gray.width, gray.height)),
-  );
-  for (const area of busyAreas([...unread], gray)) {
-    log('area ' + JSON.stringify(area));
-    for (const slanted of await detectLines(await models.detector(), gray, area, scale)) {
-      const box = boxOf(slanted);
-      const rivals = lines.filter(
-        (line) => sharedArea(line.box, box) > 0.4 * Math.min(areaOf(line.box), areaOf(box)),
-      );
-      const known = sumOf(rivals, (line) => line.confidence * widthOf(line.box));
-      if (
-        slanted.length < 1.3 * slanted.thickness ||
-        known >= 0.7 * (slanted.length - slanted.thickness)
-      )
-        continue;
-      const line = { ...(await readScene(straighten(gray, slanted), read, models)), box };
-      log(
-        `  det ${line.text} c${line.confidence.toFixed(2)} a${slanted.angle.toFixed(2)} vs ${rivals.map((r) => r.text).join('|')}`,
-      );
-      const worth = (opinion: Opinion): number => opinion.confidence * opinion.text.length;
-      if (line.confidence >= 0.5 && worth(line) > sumOf(rivals, worth))
-        lines = [...lines.filter((other) => !rivals.includes(other)), line];
-      onProgress();
-    }
+  const recognized: RecognizedLine[] = [];
+  for (const line of lines) {
+    const { box, text, confidence } = await checked(line, job);
+    if (confidence >= KEPT)
+      recognized.push({
+        text,
+        confidence,
+        frame: { x: box.left, y: box.top, width: widthOf(box), height: heightOf(box) },
+      });
   }
-  return lines.map(({ box, ...line }) => ({
-    ...line,
-    frame: { x: box.left, y: box.top, width: widthOf(box), height: heightOf(box) },
-  }));
+  return recognized;
 }

@@ -1,4 +1,5 @@
-import type { Model } from './files';
+import { inkWithin } from './cut-out';
+import type { Attempt, PageReader } from './page-reader';
 import { cropOf, pad, type Gray } from './gray';
 import type { Models } from './models';
 import type { Opinion } from './paddle';
@@ -26,7 +27,7 @@ function doubtfulRuns(reading: Reading): Word[][] {
   return runs.filter((run) => countEastAsian(textOf(run)) === 0 || confidenceOf(run) <= 0.5);
 }
 
-export function overrules({ text, confidence }: Opinion, first: Reading): boolean {
+function overrules({ text, confidence }: Opinion, first: Reading): boolean {
   const wouldLose = UNKNOWN_TO_PADDLE.test(textOf(first)) && confidenceOf(first) > 0.4;
   return (
     confidence >= Math.min(PADDLE_IS_SURE, 0.7 + confidenceOf(first) / 2) &&
@@ -37,9 +38,8 @@ export function overrules({ text, confidence }: Opinion, first: Reading): boolea
 
 /** Has PP-OCR read the words that Tesseract is unsure of, and takes its word where it is sure. */
 export async function withSecondOpinion(
-  reading: Reading,
+  { reading, by }: Attempt,
   ink: Gray,
-  by: Model,
   models: Models,
 ): Promise<Reading> {
   const han = by.startsWith('chi') || (by === 'jpn' && !UNKNOWN_TO_PADDLE.test(textOf(reading)));
@@ -59,8 +59,30 @@ export async function withSecondOpinion(
     // It takes Hangul and icons for Chinese.
     const strays =
       countEastAsian(opinion.text) > 0 && !/chi|jpn/.test(by) && opinion.confidence < 0.97;
-    if (overrules(opinion, run) && !strays)
+    const spills =
+      !wholeLine &&
+      opinion.text !== textOf(run) &&
+      ` ${opinion.text} `.includes(` ${textOf(run)} `);
+    if (overrules(opinion, run) && !strays && !spills)
       words.splice(from, run.length, { ...opinion, left, right, spaceBefore: first.spaceBefore });
   }
   return words;
+}
+
+/** Reads a line that the detector found. PP-OCR gets it as it is, since it copes with any ground. */
+export async function readScene(
+  scene: Gray,
+  clear: boolean,
+  read: PageReader,
+  models: Models,
+): Promise<Opinion> {
+  const ink = inkWithin(scene);
+  let first = await read(ink, false);
+  if (first.reading.length === 0 || first.reading.some((word) => word.confidence < DOUBT.number)) {
+    const second = await (await models.paddle())(scene);
+    const foreign = countEastAsian(second.text) >= 2;
+    if (foreign || (clear && second.confidence < PADDLE_IS_SURE)) first = await read(ink, true);
+    if (overrules(second, first.reading)) return second;
+  }
+  return { text: textOf(first.reading), confidence: first.confidence };
 }

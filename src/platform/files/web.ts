@@ -1,0 +1,26 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { Files } from '@/core/ports';
+
+export function download(file: File): void {
+  const href = URL.createObjectURL(file);
+  Object.assign(document.createElement('a'), { href, download: file.name }).click();
+  // Safari starts to read only after the click has returned.
+  setTimeout(() => URL.revokeObjectURL(href), 60_000);
+}
+
+export const webFiles: Files = {
+  save: async (name, type, chunks) =>
+    download(new File(chunks as Uint8Array<ArrayBuffer>[], name, { type })),
+  async pick() {
+    const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+    return file
+      ? {
+          name: file.name,
+          size: file.size,
+          bytes: async () => new Uint8Array(await file.arrayBuffer()),
+        }
+      : null;
+  },
+  // The launcher forbids the browser to store any response, so there is no cache.
+  clearCaches: async () => undefined,
+};

@@ -1,0 +1,62 @@
+import type { Unsubscribe } from '@/core/ports';
+import type { FolderInfo, ListedFile } from './protocol';
+import { request } from './requests';
+
+export interface Launcher extends Omit<FolderInfo, 'key'> {
+  list(): Promise<ListedFile[]>;
+  pictureUrl(path: string, version: number, size: 'thumbnail' | 'full'): string;
+  isMissing(path: string): Promise<boolean>;
+  /** Also when the launcher stops or returns. */
+  onChange(listener: () => void): Unsubscribe;
+}
+
+const KEYS = 'launcher-keys';
+
+/** This browser's keys, one for each folder that it was let into. A new one comes in the address. */
+function ownKeys(): string[] {
+  const keys = new Set(localStorage.getItem(KEYS)?.split(' '));
+  const given = /^#key=(\w+)$/.exec(location.hash)?.[1];
+  if (given) {
+    localStorage.setItem(KEYS, [...keys.add(given)].slice(-100).join(' '));
+    history.replaceState(history.state, '', location.pathname + location.search);
+  }
+  return [...keys];
+}
+
+export async function connectToLauncher(): Promise<Launcher> {
+  const offer = new URLSearchParams(ownKeys().map((own) => ['key', own]));
+  const { key, ...folder }: FolderInfo = await (await request(`/api/folder?${offer}`)).json();
+  const urlOf = (route: string, query: Record<string, string> = {}): string =>
+    `/api/${route}?${new URLSearchParams({ ...query, key })}`;
+  const pictureUrl: Launcher['pictureUrl'] = (path, version, size) =>
+    urlOf(`pictures/${size}`, { path, version: String(version) });
+  return {
+    ...folder,
+    pictureUrl,
+    list: async () => (await request(urlOf('files'))).json(),
+    isMissing: async (path) => (await request(pictureUrl(path, 0, 'full'), 'HEAD')).status === 404,
+    onChange(listener) {
+      let events: EventSource;
+      let connected = true;
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const listen = (): void => {
+        events = new EventSource(urlOf('changes'));
+        events.onmessage = () => {
+          connected = true;
+          listener();
+        };
+        events.onerror = () => {
+          if (connected) listener();
+          connected = false;
+          // The browser retries a lost connection by itself, but not a refused one.
+          if (events.readyState === EventSource.CLOSED) timer = setTimeout(listen, 5000);
+        };
+      };
+      listen();
+      return () => {
+        clearTimeout(timer);
+        events.close();
+      };
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import { Fault, RecognitionFailure } from '@/core/faults';
+import type { LoadFile } from '../recognizer/engine/files';
+
+/** Asks the launcher, which is the only host that the page may reach. */
+export async function request(path: string, method = 'GET'): Promise<Response> {
+  const response = await fetch(path, { method }).catch(stopped);
+  // A launcher on another folder has taken this one's place, or this browser was never let in.
+  if (response.status === 401) throw new Fault('not_admitted');
+  if (response.status === 503) throw new Fault('library_unavailable');
+  return response;
+}
+
+function stopped(cause: unknown): never {
+  throw new Fault('launcher_stopped', { cause });
+}
+
+export async function fetchPicture(path: string): Promise<Blob> {
+  const response = await request(path);
+  if (!response.ok)
+    throw new RecognitionFailure(response.status === 413 ? 'too_large' : 'unreadable');
+  return response.blob().catch(stopped);
+}
+
+export const fetchEngineFile: LoadFile = async (name) =>
+  new Uint8Array(await (await request(`/engine/${name}`)).arrayBuffer().catch(stopped));

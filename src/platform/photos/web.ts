@@ -1,0 +1,52 @@
+import type { Asset } from '@/core/model';
+import type { PhotoAccess, PhotoLibrary, Preferences } from '@/core/ports';
+import { download } from '../files/web';
+import type { Launcher } from '../launcher/client';
+import type { ListedFile } from '../launcher/protocol';
+import { fetchPicture } from '../launcher/requests';
+import { captureTime } from './capture-time';
+
+const nameOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
+
+function assetOf({ path, bornAt, modifiedAt }: ListedFile): Asset {
+  const name = nameOf(path);
+  const createdAt = captureTime(name, [bornAt, modifiedAt]);
+  return {
+    id: path,
+    name,
+    folder: path.slice(0, -name.length - 1),
+    createdAt,
+    modifiedAt,
+    width: 0,
+    height: 0,
+  };
+}
+
+export function createWebPhotos(launcher: Launcher, preferences: Preferences): PhotoLibrary {
+  async function requestAccess(): Promise<PhotoAccess> {
+    await preferences.set('access', 'all');
+    return 'all';
+  }
+  return {
+    folderName: launcher.name,
+    getAccess: async () => ((await preferences.get('access')) ? 'all' : 'undetermined'),
+    requestAccess,
+    widenAccess: async () => void (await requestAccess()),
+    list: async () => (await launcher.list()).map(assetOf),
+    isGone: (id) => launcher.isMissing(id).catch(() => false),
+    onChange: launcher.onChange,
+    pictureUri: ({ id, modifiedAt }, size) => launcher.pictureUrl(id, modifiedAt, size),
+    async share(ids) {
+      const files: File[] = [];
+      for (const id of ids) {
+        const picture = await fetchPicture(launcher.pictureUrl(id, 0, 'full'));
+        files.push(new File([picture], nameOf(id), { type: picture.type }));
+      }
+      // Most desktop browsers have no share sheet.
+      if (!navigator.canShare?.({ files })) return files.forEach(download);
+      await navigator.share({ files }).catch((error: Error) => {
+        if (error.name !== 'AbortError') throw error;
+      });
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { preferredLanguage } from '@/core/locale';
+import { StartAfreshContext } from '@/features/shell/app-context';
+import { FaultState } from '@/features/shell/fault-state';
+import { Shell } from '@/features/shell/shell';
+import { I18nProvider } from '@/i18n';
+import { commonDevice } from '@/platform/device/common';
+import { layout } from '@/ui/layout';
+import { Body, Screen } from '@/ui/screen';
+import { useOpenApp } from './use-open-app';
+
+void preventAutoHideAsync();
+
+/** For an app that did not open, or a screen that broke. The user's settings may be out of reach. */
+export function ErrorBoundary({ error, retry }: { error: unknown; retry(): void }): ReactElement {
+  const locales = commonDevice.locales();
+  return (
+    <I18nProvider language={preferredLanguage(locales)} deviceLocales={locales}>
+      <Screen>
+        <Body centered>
+          <FaultState error={error} onRetry={retry} />
+        </Body>
+      </Screen>
+    </I18nProvider>
+  );
+}
+
+export function RootLayout(): ReactElement {
+  const { outcome, open, startAfresh } = useOpenApp();
+  useEffect(() => {
+    if (outcome) hide();
+  }, [outcome]);
+  return (
+    <GestureHandlerRootView style={layout.grow}>
+      <StatusBar style="auto" />
+      <StartAfreshContext value={startAfresh}>
+        {!outcome && <Screen>{null}</Screen>}
+        {outcome &&
+          ('app' in outcome ? (
+            <Shell app={outcome.app} />
+          ) : (
+            <ErrorBoundary error={outcome.error} retry={open} />
+          ))}
+      </StartAfreshContext>
+    </GestureHandlerRootView>
+  );
+}

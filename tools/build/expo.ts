@@ -1,0 +1,23 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+/** Runs Expo's command line with no network and no telemetry, and answers with its output. */
+export async function expo(args: string[], { cwd = '.', env = {} } = {}): Promise<string> {
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), ...args],
+    {
+      cwd,
+      env: {
+        ...process.env,
+        NODE_ENV: 'production',
+        CI: '1',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        ...env,
+      },
+      maxBuffer: 2 ** 26,
+    },
+  );
+  return stdout;
+}

@@ -1,0 +1,66 @@
+import { copyFile, mkdir, writeFile } from 'node:fs/promises';
+import { build } from 'esbuild';
+import { dependencies } from '../../package.json';
+import { ENGINE_FILES, loadFromPackages } from '../recognizer/engine-files';
+import { drawSamples } from '../samples';
+import { expo } from './expo';
+import { step } from './step';
+
+const WEB = 'dist/web';
+
+async function buildWeb(): Promise<void> {
+  await expo(['export', '--platform', 'web', '--output-dir', WEB]);
+  // Metro cannot bundle SQLite or ONNX Runtime.
+  await build({
+    entryPoints: {
+      'workers/reader': 'src/platform/recognizer/reader.worker.ts',
+      'workers/sqlite': 'src/platform/database/sqlite.worker.ts',
+      notifications: 'src/platform/notifications/service.worker.ts',
+    },
+    outdir: WEB,
+    bundle: true,
+    minify: true,
+    format: 'esm',
+    external: ['fs', 'path', 'crypto', 'node:*'],
+    logLevel: 'error',
+  });
+  await copyFile(
+    require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'),
+    `${WEB}/workers/sqlite3.wasm`,
+  );
+  await copyFile('assets/icon.png', `${WEB}/icon.png`);
+  await mkdir(`${WEB}/engine`);
+  for (const name of ENGINE_FILES)
+    await writeFile(`${WEB}/engine/${name}`, await loadFromPackages(name));
+}
+
+function buildLauncher(): Promise<unknown> {
+  return build({
+    entryPoints: ['launcher/main.ts'],
+    outfile: 'dist/launcher.mjs',
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    external: Object.keys(dependencies),
+    banner: { js: '#!/usr/bin/env node' },
+  });
+}
+
+void Promise.all([
+  step(
+    WEB,
+    [
+      '{src,assets,tools/build,tools/recognizer}/**/*.*',
+      '{app,metro}.config.*',
+      'package-lock.json',
+    ],
+    buildWeb,
+  ),
+  step(
+    'dist/launcher.mjs',
+    ['{launcher,src/core,tools/build}/*.ts', 'package*.json'],
+    buildLauncher,
+  ),
+  step('dist/samples', ['tools/samples/*.ts'], () => drawSamples('dist/samples')),
+]);
