@@ -9,7 +9,7 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 function findChromium(): string {
   const onPath = (process.env.PATH ?? '')
     .split(delimiter)
-    .flatMap((directory) => NAMES.map((name) => join(directory, name)));
+    .flatMap((directory: string) => NAMES.map((name) => join(directory, name)));
   const found =
     process.env.CHROMIUM_PATH ?? [...onPath, chromium.executablePath()].find(existsSync);
   if (found) return found;

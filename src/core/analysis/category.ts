@@ -23,6 +23,8 @@ const ROUTE = /\b([A-Z]{3}) ?(?:[→➔➝➜✈⇒]\ufe0f?|-+>) ?([A-Z]{3})\b/g
 const NO_AIRPORTS =
   /BTC|ETH|RMB|PDF|PNG|JPG|SVG|GIF|DOC|CSV|XML|TXT|MOV|WAV|RGB|HEX|USB|UTC|GMT|[ECMP][SD]T|CET|MON|TUE|WED|THU|FRI|OLD|NEW|OFF|ENG/;
 const FLIGHT_NUMBER = /\b(?:Vol|VOL) [A-Z][A-Z\d] ?\d{2,4}\b/;
+const STOP = /^[012]?\d:([0-5]\d)(?: ?[AP]M)? [^\s\da-z][^\n:?!]{1,50}$/gm;
+const DURATION = /(?<![\d:])0:[0-5]\d(?![\d:])|\d ?(?:min\b|分|분)/;
 const STACK_FRAME = /\bat [\w$.<>]{3,120} ?\([^()\n]{1,160}:\d+\)|File "[^"\n]{1,200}", line \d/;
 
 /** By first word. What has no such word stands under "*" (compounds) and "cjk". */
@@ -71,6 +73,13 @@ function hasRoute(plain: string): boolean {
   );
 }
 
+/** A journey planner's rows: a time, then a place. A diary has such rows too, but at round times. */
+function isTimetable(plain: string, hinted: boolean): boolean {
+  const minutes = [...plain.matchAll(STOP)].map(([, minute]) => Number(minute));
+  const odd = minutes.filter((minute) => minute % 5 !== 0).length;
+  return minutes.length >= 4 && 2 * odd >= minutes.length && (hinted || DURATION.test(plain));
+}
+
 /** The first rule that holds: receipt, travel, shopping, link, work. */
 export function categorize({ plain, language }: Scan, details: readonly Detail[]): Category {
   const has = (kind: DetailKind): boolean => details.some((detail) => detail.kind === kind);
@@ -90,6 +99,7 @@ export function categorize({ plain, language }: Scan, details: readonly Detail[]
   if (has('price') && speaksOf('receipt')) return 'receipt';
   if (speaksOf('travel') || has('flight') || hasRoute(plain) || FLIGHT_NUMBER.test(plain))
     return 'travel';
+  if (isTimetable(plain, scores.has('travel'))) return 'travel';
   if (has('order_number') || speaksOf('shopping', has('price') && scores.has('shopping') ? 1 : 0))
     return 'shopping';
   const room = WORDS_AROUND_A_LINK * links.length * (scores.has('link') ? 2 : 1);

@@ -16,7 +16,7 @@ const CANDIDATE = /\S*[a-z\d](?:\.[a-z]|:\/\/)\S*/iy;
 
 const linkify = lazy(() => new LinkifyIt({ fuzzyLink: true, fuzzyEmail: true }).tlds(tlds));
 
-function isBareLink(raw: string, following: string): boolean {
+function isBareLink(raw: string, following: string, amongSites: boolean): boolean {
   if (/^www\./i.test(raw)) return true;
   const [host = '', ...path] = raw.split(/[/?#]/);
   const ending = host.replace(/:\d+$/, '').split('.').at(-1) ?? '';
@@ -27,7 +27,9 @@ function isBareLink(raw: string, following: string): boolean {
     return false;
   return (
     path.join('') !== '' ||
-    (PLAIN_ENDING.test(ending) && !DOUBTFUL_ENDING.test(ending) && /[a-z].*\.|\d{3}\./i.test(host))
+    ((amongSites || PLAIN_ENDING.test(ending)) &&
+      !DOUBTFUL_ENDING.test(ending) &&
+      /[a-z].*\.|\d{3}\./i.test(host))
   );
 }
 
@@ -35,6 +37,8 @@ function isBareLink(raw: string, following: string): boolean {
 export function findLinks({ plain }: Scan): Finding[] {
   const links: Finding[] = [];
   let next = 0;
+  // After a link on a line of its own, another such line is a link whatever its ending.
+  let isListOfSites = false;
   for (const word of plain.split(/\s/)) {
     const offset = next;
     next += word.length + 1;
@@ -44,10 +48,17 @@ export function findLinks({ plain }: Scan): Finding[] {
       .replace(CJK_RUN, (run) => ' '.repeat(run.length))
       .replace(/^([^/]*?):(?=[a-z])/i, '$1 ');
     for (const { schema, raw, index, lastIndex } of linkify().match(spaced) ?? []) {
+      const standsAlone =
+        raw === word && (plain[offset - 1] ?? '\n') + (plain[next - 1] ?? '\n') === '\n\n';
       // A link that the screen cut short leads nowhere.
       if (/…|\.{3}/.test(spaced.slice(index, lastIndex + 3)) && /[^/]\/[^/]/.test(raw)) continue;
-      if (schema === '' ? !isBareLink(raw, spaced.slice(lastIndex)) : !/^https?:$/.test(schema))
+      if (
+        schema === ''
+          ? !isBareLink(raw, spaced.slice(lastIndex), isListOfSites && standsAlone)
+          : !/^https?:$/.test(schema)
+      )
         continue;
+      isListOfSites ||= standsAlone && schema === '';
       const url = schema === '' ? `https://${raw}` : raw;
       const normalized = url.replace(/^\w+:\/\/[^/?#]+/, (origin) => origin.toLowerCase());
       links.push({ kind: 'link', start: offset + index, end: offset + lastIndex, normalized });

@@ -1,8 +1,8 @@
 import { spellCode } from '../analysis/codes';
-import type { Instant, Page, Recognition, Span } from '../model';
+import type { Instant, Page, Recognition, RecognizedLine, Span } from '../model';
 import { isNoise, repairLine, scriptOf } from './repair';
-import { buildRows } from './rows';
-import { isStatusBar } from './status-bar';
+import { buildRows, continuesLink } from './rows';
+import { isSystemBar } from './system-bars';
 
 /** A payload with control characters is a signed or packed ticket, and no text. */
 const BINARY = /[\0-\x08\x0e-\x1f\x7f-\x9f\ufffd]/;
@@ -20,11 +20,19 @@ export function composePage(recognition: Recognition, takenAt: Instant): Page {
     page.text += text;
     return { start: page.text.length - text.length, end: page.text.length };
   };
-  for (const row of buildRows(lines)) {
-    if (isStatusBar(row, recognition)) continue;
-    row.forEach(({ text, frame }, place) =>
-      page.lines.push({ ...append(text, place > 0 ? ' ' : '\n'), frame }),
-    );
+  let above: RecognizedLine | undefined;
+  for (const all of buildRows(lines)) {
+    if (isSystemBar(all, recognition)) continue;
+    // With no number in its row, a lone currency sign is an icon.
+    const row = all.some(({ text }) => /\d/.test(text))
+      ? all
+      : all.filter(({ text }) => !/^[$€£¥₩]$/.test(text));
+    row.forEach((line, place) => {
+      const separator =
+        place > 0 ? ' ' : above && continuesLink(page.text, above, line) ? '' : '\n';
+      page.lines.push({ ...append(line.text, separator), frame: line.frame });
+      above = line;
+    });
   }
   for (const { value, frame } of recognition.barcodes) {
     if (!value.trim() || BINARY.test(value) || page.codes.some((code) => code.value === value))

@@ -7,7 +7,16 @@ const asDigits = (run: string): string => run.replace(/[Oo]/g, '0').replace(/[Il
 const EVERYWHERE: Repair[] = [
   // Links that were read with gaps.
   [/\b(https?) ?: ?[/Il|] ?[/Il|] ?(?=[\w-]+\.\w)/g, '$1://'],
+  [/\b(https?):\/(?=[\w-]+\.\w)/g, '$1://'],
   [/\bwww ?\. (?=\w)/gi, 'www.'],
+  [/(?<=^https?:\/\/\S{1,200}\/) (?=[a-z\d]\S*$)/g, ''],
+  [/(?<=\w) (?=_[a-z\d]\w*[@.]\w)/g, ''],
+  // A sharp s, read by a model that has none.
+  [/(?<=[a-z](?:a|ö|ü|eu|ei|ie))B(?=e[nr]?\b)/g, 'ß'],
+  // A date and a time that lost the gap between them.
+  [/(?<=\b20\d\d[./-]\d\d[./-]\d\d|\d[./]\d\d?[./]\d{2,4},)(?=\d\d?:\d\d\b)/g, ' '],
+  // A speck before a line, taken for a quotation mark that never closes.
+  [/^[‘‚](?!.*[’‘'])/g, ''],
   [/(?<=(?:www\.|:\/\/)[\w.-]{1,60})(?:\. | \.)(?=(?:com|org|net|io|de|fr|es|it)\b)/g, '.'],
   // Letters that stand where only a digit can.
   [/(?<=[$€£¥₩] ?)[\dOoIl]{1,7}[.,][\dOo]{2,3}\b/g, asDigits],
@@ -16,6 +25,8 @@ const EVERYWHERE: Repair[] = [
   [/(?<![\w$])S(?=\d{1,3}(?:,\d{3})*\.\d\d\b(?!\.))/g, '$$'],
   [/\bR[S5§](?= ?\d{1,3}(?:\.\d{3})*,\d\d\b)/g, 'R$$'],
   [/(?<=[$€£¥₩] ?\d{1,3}[.,]) (?=\d{2,3}\b(?![.,]\d\d\b))/g, ''],
+  // A back arrow, taken for a euro sign.
+  [/^€ (?=\D*$)/g, ''],
   // Chevrons, bullets and other icons at a line's ends.
   [/^(?:[<>‹›«»|=®©@°•·*~_^¢§■□●○◎◆▶►▼]{1,2} )+|(?: [<>‹›«»|=®©@°•·~_^¢§■□●○◎◆▶►▼]{1,2})+$/g, ''],
 ];
@@ -56,7 +67,7 @@ export function scriptOf(text: string): Script {
 /** Mends what engines commonly misread, where the context leaves no doubt. */
 export function repairLine(line: string, script: Script): string {
   let text = line.replace(/[\s\0-\x1f]+/g, ' ').trim();
-  if (/^[A-Za-z ,']*$/.test(text)) return text;
+  if (/^[A-Za-z ,']*$/.test(text) && !/[a-z]B/.test(text)) return text;
   for (const [pattern, replacement] of [...BY_SCRIPT[script], ...EVERYWHERE])
     text = text.replace(pattern, replacement as string);
   return text;

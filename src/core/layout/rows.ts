@@ -20,3 +20,20 @@ export function buildRows(lines: readonly RecognizedLine[]): RecognizedLine[][] 
   }
   return rows.map((row) => row.sort((a, b) => a.frame.x - b.frame.x));
 }
+
+/** Whether a line is the rest of a link that the line above had no room for. `text` ends with that line. */
+export function continuesLink(text: string, above: RecognizedLine, line: RecognizedLine): boolean {
+  const [upper, lower] = [above.frame, line.frame];
+  const wrapped =
+    Math.abs(lower.x - upper.x) < upper.height &&
+    lower.y - upper.y < 1.8 * upper.height &&
+    lower.width < upper.width + upper.height;
+  if (!wrapped || above.text.length < 20 || above.text.slice(-20).includes(' ')) return false;
+  const rest = line.text.split(' ')[0] ?? '';
+  const isAnother = /:\/\/|^[\w-]+(?:\.[\w-]+)*\.(?:com|org|net|[a-z]{2})(?:\/|$)|^[\d./-]+$/.test(
+    rest,
+  );
+  return (
+    /https?:\/\/\S+$/.test(text.slice(-2000)) && /\w[/=?&_%-]|[/=?&_%-]\w/.test(rest) && !isAnother
+  );
+}

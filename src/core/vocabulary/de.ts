@@ -57,9 +57,9 @@ export const de: Vocabulary = {
         'zahlung, bezahlt, gezahlt, betrag, mwst, ust, trinkgeld, bar, rückgeld, kartenzahlung, girocard, überweisung, überwiesen, lastschrift, verwendungszweck, empfänger, gebühr, netto, brutto, ausgaben, saldo, erstattung, fällig, gesendet',
     },
     travel: {
-      sure: 'flug, flüge, abflug, hinflug, rückflug, flugnummer, flugsteig, bordkarte, *gepäck, fahrkarte, fahrschein, zugticket, bahnticket, busticket, fahrplan, gleis, hinfahrt, rückfahrt, mietwagen, unterkunft, ferienwohnung, übernachtung, übernachtungen, reiseplan, ihre reise, deine reise, ihr aufenthalt, deutsche bahn, lufthansa',
+      sure: 'flug, flüge, abflug, hinflug, rückflug, flugnummer, flugsteig, bordkarte, *gepäck, fahrkarte, fahrschein, zugticket, bahnticket, busticket, fahrplan, gleis, hinfahrt, rückfahrt, mietwagen, unterkunft, ferienwohnung, übernachtung, übernachtungen, reiseplan, ihre reise, deine reise, ihr aufenthalt, deutsche bahn, lufthansa, deutschlandticket, monatskarte, tageskarte, *verkehrsverbund, bahncard',
       hints:
-        'zug, bahn, ice, ic, re, bus, tram, fähre, bahnhof, hbf, hauptbahnhof, haltestelle, gl, linie, flughafen, abfahrt, abfahrten, ankunft, sitzplatz, platz, wagen, klasse, reisende, fahrgast, nächte, gäste, zimmer, doppelzimmer, anreise, abreise, buchung, reservierung, reise, fahrt, umstieg, umstiege, verbindung, verbindungen, verspätung',
+        'zug, bahn, ice, ic, re, bus, tram, fähre, bahnhof, hbf, hauptbahnhof, haltestelle, gl, linie, flughafen, abfahrt, abfahrten, ankunft, sitzplatz, platz, wagen, klasse, reisende, fahrgast, nächte, gäste, zimmer, doppelzimmer, anreise, abreise, buchung, reservierung, reise, fahrt, umstieg, umstiege, verbindung, verbindungen, verspätung, haltestellen, u-bahn, s-bahn, straßenbahn, umsteigen',
     },
     shopping: {
       sure: 'warenkorb, einkaufswagen, jetzt kaufen, auf lager, ausverkauft, lieferbar, kostenloser versand, versandkostenfrei, ihre bestellung, deine bestellung, ihr paket, dein paket, ihre sendung, sendungsnummer, sendungsverfolgung, wunschliste, merkzettel, einkaufsliste, zur kasse',

@@ -66,9 +66,9 @@ export const en: Vocabulary = {
         'paid, payment, bill, tax, vat, tip, cash, change, visa, mastercard, amex, card, transaction, transactions, transfer, amount, charged, merchant, cashier, qty, fee, due, refund, statement, debit, expense, expenses, balance, completed',
     },
     travel: {
-      sure: 'flight, flights, boarding, gate, hotel, hotels, hostel, itinerary, airline, airlines, airways, layover, baggage, train ticket, bus ticket, rail ticket, return ticket, round trip, car rental, rental car, car hire, your stay, your trip, airbnb, amtrak, eurostar, flixbus, ryanair, easyjet',
+      sure: 'flight, flights, boarding, gate, hotel, hotels, hostel, itinerary, airline, airlines, airways, layover, baggage, train ticket, bus ticket, rail ticket, return ticket, round trip, car rental, rental car, car hire, your stay, your trip, airbnb, amtrak, eurostar, flixbus, ryanair, easyjet, underground station, train station, railway station, bus stop, travelcard, rail pass',
       hints:
-        'train, trains, bus, coach, tram, ferry, cruise, metro, subway, rail, platform, track, station, stop, stops, terminal, airport, departure, departures, departs, depart, arrival, arrivals, arrives, arrive, seat, passenger, passengers, luggage, check-in, check-out, nights, guests, booking, reservation, trip, journey, travel, fare, one way, economy, class, destination, route, ticket, adult, adults, delayed, transfers, directions',
+        'train, trains, bus, coach, tram, ferry, cruise, metro, subway, rail, platform, track, station, stop, stops, terminal, airport, departure, departures, departs, depart, arrival, arrivals, arrives, arrive, seat, passenger, passengers, luggage, check-in, check-out, nights, guests, booking, reservation, trip, journey, travel, fare, one way, economy, class, destination, route, ticket, adult, adults, delayed, transfers, directions, stations, underground, tube, transit, timetable, nearby',
     },
     shopping: {
       sure: 'cart, add to bag, add to basket, your basket, shopping bag, buy now, buy it now, in stock, out of stock, free shipping, free delivery, free returns, out for delivery, your order, your package, your parcel, track package, tracking number, order confirmed, order placed, estimated delivery, wishlist, wish list, proceed to checkout, shopping list, promo code, discount code',

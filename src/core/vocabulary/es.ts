@@ -61,9 +61,9 @@ export const es: Vocabulary = {
         'pago, pagado, importe, monto, iva, propina, efectivo, cambio, tarjeta, transferencia, cargo, cobro, comisión, bizum, concepto, gasto, gastos, saldo, reembolso, operación',
     },
     travel: {
-      sure: 'vuelo, vuelos, embarque, aerolínea, equipaje, itinerario, hostal, alojamiento, billete de tren, billete de autobús, boleto de autobús, ida y vuelta, alquiler de coche, tu viaje, tu estancia, renfe',
+      sure: 'vuelo, vuelos, embarque, aerolínea, equipaje, itinerario, hostal, alojamiento, billete de tren, billete de autobús, boleto de autobús, ida y vuelta, alquiler de coche, tu viaje, tu estancia, renfe, abono transporte, estación de tren',
       hints:
-        'tren, trenes, autobús, autobuses, bus, metro, ferri, andén, vía, estación, parada, paradas, línea, líneas, aeropuerto, terminal, puerta, salida, salidas, llegada, llegadas, asiento, plaza, coche, pasajero, pasajeros, noches, huéspedes, habitación, reserva, viaje, trayecto, billete, boleto, destino, origen, ida, ave, ruta',
+        'tren, trenes, autobús, autobuses, bus, metro, ferri, andén, vía, estación, parada, paradas, línea, líneas, aeropuerto, terminal, puerta, salida, salidas, llegada, llegadas, asiento, plaza, coche, pasajero, pasajeros, noches, huéspedes, habitación, reserva, viaje, trayecto, billete, boleto, destino, origen, ida, ave, ruta, estaciones, transbordo, tranvía, cercanías',
     },
     shopping: {
       sure: 'carrito, cesta, comprar ahora, comprar ya, envío gratis, envío gratuito, agotado, tu pedido, su pedido, tu paquete, en reparto, número de seguimiento, entrega estimada, lista de deseos, lista de la compra, lista de compras, tramitar pedido',

@@ -56,9 +56,9 @@ export const fr: Vocabulary = {
         'paiement, payé, réglé, montant, tva, ttc, pourboire, espèces, carte, cb, virement, prélèvement, débit, frais, addition, dépense, dépenses, solde, remboursement',
     },
     travel: {
-      sure: "votre vol, vol direct, numéro de vol, embarquement, hôtel, compagnie aérienne, bagage, bagages, escale, billet de train, billet d'avion, aller-retour, aller simple, location de voiture, votre séjour, votre voyage, auberge, sncf, tgv, ouigo",
+      sure: "votre vol, vol direct, numéro de vol, embarquement, hôtel, compagnie aérienne, bagage, bagages, escale, billet de train, billet d'avion, aller-retour, aller simple, location de voiture, votre séjour, votre voyage, auberge, sncf, tgv, ouigo, titre de transport",
       hints:
-        'vol, vols, train, bus, car, métro, tram, ter, rer, quai, voie, gare, arrêt, ligne, aéroport, porte, départ, départs, arrivée, siège, place, voiture, passager, voyageur, voyageurs, nuits, chambre, réservation, voyage, trajet, itinéraire, billet, correspondance, séjour',
+        'vol, vols, train, bus, car, métro, tram, ter, rer, quai, voie, gare, arrêt, ligne, aéroport, porte, départ, départs, arrivée, siège, place, voiture, passager, voyageur, voyageurs, nuits, chambre, réservation, voyage, trajet, itinéraire, billet, correspondance, séjour, arrêts, station, stations, tramway, correspondances',
     },
     shopping: {
       sure: "panier, acheter maintenant, en stock, rupture de stock, livraison gratuite, livraison offerte, votre commande, votre colis, en cours de livraison, numéro de suivi, livraison prévue, point relais, liste d'envies, liste de courses",

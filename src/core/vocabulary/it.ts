@@ -50,9 +50,9 @@ export const it: Vocabulary = {
         'pagamento, pagato, importo, iva, mancia, contanti, resto, carta, bancomat, bonifico, addebito, causale, commissione, conto, coperto, spesa, spese, saldo, rimborso',
     },
     travel: {
-      sure: 'volo, voli, imbarco, albergo, ostello, compagnia aerea, bagaglio, bagagli, binario, biglietto del treno, andata e ritorno, sola andata, noleggio auto, il tuo soggiorno, il tuo viaggio, trenitalia, frecciarossa',
+      sure: 'volo, voli, imbarco, albergo, ostello, compagnia aerea, bagaglio, bagagli, binario, biglietto del treno, andata e ritorno, sola andata, noleggio auto, il tuo soggiorno, il tuo viaggio, trenitalia, frecciarossa, titolo di viaggio',
       hints:
-        'treno, treni, regionale, autobus, pullman, traghetto, stazione, fermata, linea, aeroporto, partenza, partenze, arrivo, arrivi, posto, carrozza, passeggero, passeggeri, notti, ospiti, camera, prenotazione, viaggio, soggiorno, biglietto, destinazione, ritardo, andata, centrale',
+        'treno, treni, regionale, autobus, pullman, traghetto, stazione, fermata, linea, aeroporto, partenza, partenze, arrivo, arrivi, posto, carrozza, passeggero, passeggeri, notti, ospiti, camera, prenotazione, viaggio, soggiorno, biglietto, destinazione, ritardo, andata, centrale, fermate, stazioni, metro, metropolitana, tram, coincidenza',
     },
     shopping: {
       sure: 'carrello, acquista ora, compra ora, disponibilità immediata, esaurito, spedizione gratuita, consegna gratuita, il tuo ordine, il tuo pacco, in consegna, consegna prevista, lista dei desideri, lista della spesa',

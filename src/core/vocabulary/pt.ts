@@ -51,9 +51,9 @@ export const pt: Vocabulary = {
         'pagamento, pago, valor, pix, boleto, gorjeta, dinheiro, troco, cartão, débito, crédito, transferência, taxa, cobrança, vencimento, despesa, despesas, saldo, reembolso, cnpj',
     },
     travel: {
-      sure: 'voo, voos, embarque, pousada, hospedagem, companhia aérea, bagagem, passagem aérea, passagem de ônibus, bilhete de comboio, ida e volta, aluguel de carro, sua viagem, sua estadia, rodoviária',
+      sure: 'voo, voos, embarque, pousada, hospedagem, companhia aérea, bagagem, passagem aérea, passagem de ônibus, bilhete de comboio, ida e volta, aluguel de carro, sua viagem, sua estadia, rodoviária, bilhete único',
       hints:
-        'trem, comboio, ônibus, autocarro, metrô, plataforma, estação, parada, paragem, linha, aeroporto, portão, partida, saída, chegada, assento, poltrona, carruagem, passageiro, noites, diárias, hóspedes, quarto, reserva, viagem, passagem, bilhete, destino, origem, conexão',
+        'trem, comboio, ônibus, autocarro, metrô, plataforma, estação, parada, paragem, linha, aeroporto, portão, partida, saída, chegada, assento, poltrona, carruagem, passageiro, noites, diárias, hóspedes, quarto, reserva, viagem, passagem, bilhete, destino, origem, conexão, paradas, estações, baldeação, metro',
     },
     shopping: {
       sure: 'carrinho, sacola, comprar agora, em estoque, esgotado, frete grátis, portes grátis, seu pedido, sua encomenda, seu pacote, saiu para entrega, código de rastreio, previsão de entrega, lista de desejos, sem juros',

@@ -1,6 +1,12 @@
 /** The source of every key. A key that takes `count` is the plural; its `_one` twin is the singular. */
 export const en = {
   'app.name': 'Screenshot Search',
+  'app.shortName': 'Shot Search',
+  'permission.photos':
+    'Your screenshots are read on this device so that you can search them. Other photos are never opened.',
+  'permission.calendar': 'Adds a date from a screenshot to your calendar when you ask.',
+  'permission.faceId': 'Unlocks the app, if you turn the lock on.',
+
   'common.back': 'Back',
   'common.close': 'Close',
   'common.cancel': 'Cancel',

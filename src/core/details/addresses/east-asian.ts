@@ -20,6 +20,11 @@ const CHINESE = new RegExp(
     `(?:院|楼)?(?: ?[a-z\\d]{1,4}(?:号楼|[楼层室栋座]|单元)){0,3}`,
   'g',
 );
+/** Within a city and its district, a building and a floor may stand in for the house number. */
+const CHINESE_BY_BUILDING = new RegExp(
+  `(?:${HAN}{2,3}省)? ?${HAN}{2,3}市 ?${HAN}{1,4}[区县] ?${HAN}{1,12}(?:路|街|大道)${HAN}{1,10}(?:[a-z\\d]{1,4}(?:[楼层栋幢座]|单元)){1,3}(?:\\d{1,4}室?)?`,
+  'g',
+);
 /** Chinese has no spaces, so the words that lead up to an address are matched with it. */
 const CHINESE_LEAD = /^.{0,12}(?:地址[是为]?|地点[是为]?|位于|[送寄搬][到至]|前往|在|到|去)/;
 
@@ -33,8 +38,8 @@ const KOREAN = new RegExp(
 
 export function eastAsianAddresses({ lower, language }: Scan): Span[] {
   const spans: Span[] = [];
-  if (/\d ?号/.test(lower) && language !== 'ja') {
-    for (const match of lower.matchAll(CHINESE)) {
+  if (/\d ?[号楼层栋幢座单]/.test(lower) && language !== 'ja') {
+    for (const match of [...lower.matchAll(CHINESE), ...lower.matchAll(CHINESE_BY_BUILDING)]) {
       const lead = CHINESE_LEAD.exec(match[0])?.[0] ?? '';
       spans.push({
         ...spanOf(match),

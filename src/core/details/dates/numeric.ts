@@ -1,7 +1,7 @@
 import { lineAfter, lineBefore, skipBack, spanOf } from '@/core/text/spans';
 import { wordsFor, type Scan } from '../scan';
 import { exists, fullYear, type WrittenDate } from './day';
-import { endWithWeekday, isVouchedFor } from './surroundings';
+import { endWithWeekday, isVouchedFor, weekdayBefore } from './surroundings';
 
 type Order = 'dmy' | 'mdy' | 'ymd';
 
@@ -43,6 +43,13 @@ function withYear(scan: Scan, match: RegExpExecArray): WrittenDate | undefined {
 
   const usual = usualOrder(scan);
   let orders: Order[] = [sign === '.' && usual === 'mdy' ? 'dmy' : usual, 'dmy', 'mdy'];
+  // These languages have no AM or PM, so such a stamp comes from an app that writes as America does.
+  if (
+    sign === '/' &&
+    /de|fr|it|ja|zh|ko/.test(scan.language) &&
+    /^,? \d\d?:\d\d ?[ap]m/.test(lineAfter(scan.lower, span.end, 11))
+  )
+    orders.unshift('mdy');
   if (a.length === 4) orders = ['ymd'];
   else if (c.length === 4)
     orders = orders.map((order) => (order === 'ymd' ? (sign === '.' ? 'dmy' : 'mdy') : order));
@@ -57,7 +64,14 @@ function withYear(scan: Scan, match: RegExpExecArray): WrittenDate | undefined {
       ? []
       : [{ ...span, year: fullYear(year, scan.takenAt), month: Number(month), day: Number(day) }];
   });
-  return readings.find(exists);
+  const possible = readings.filter(exists);
+  // A weekday beside the date settles its order.
+  const weekday = weekdayBefore(scan, span.start)?.value;
+  return (
+    possible.find(
+      ({ year, month, day }) => (new Date(year, month - 1, day).getDay() || 7) === weekday,
+    ) ?? possible[0]
+  );
 }
 
 /** With nothing to vouch for it, "3/4" is a fraction and "7/20" a score, but "22/04" is a date. */

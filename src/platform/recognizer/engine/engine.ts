@@ -1,4 +1,4 @@
-import { statusBarDepth } from '@/core/layout/status-bar';
+import { statusBarDepth } from '@/core/layout/system-bars';
 import { readInTiles, type Tile } from '@/core/layout/tiles';
 import { visualHash, type Pixels } from '@/core/layout/visual-hash';
 import type { Recognition } from '@/core/model';

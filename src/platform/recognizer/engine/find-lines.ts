@@ -1,4 +1,13 @@
-import { gapBetween, heightOf, sharedHeight, widthOf, type Box, type Gray } from './gray';
+import {
+  areaOf,
+  gapBetween,
+  sharedArea,
+  heightOf,
+  sharedHeight,
+  widthOf,
+  type Box,
+  type Gray,
+} from './gray';
 import { findMarks, type Mark } from './marks';
 
 /** Marks of one shade that stand in a row. It may be text. */
@@ -10,12 +19,23 @@ export interface Strip extends Box {
 const LOWEST_LINE = 6;
 
 /** Leaves out rules, frames, and the buttons and chips that text stands on. */
-function mayBeWriting(mark: Mark, tallest: number): boolean {
+function mayBeWriting(mark: Mark, all: readonly Mark[], tallest: number): boolean {
   const [width, height] = [widthOf(mark), heightOf(mark)];
   const filled = mark.area / (width * height);
   if (mark.area < 2 || height > tallest || filled < 0.1 || width > 25 * height) return false;
   const isPlate = height >= 14 && width > 1.3 * height && mark.longestRun > 0.75 * width;
-  return !(isPlate && (filled > 0.6 || width > 1.8 * height));
+  if (!isPlate || width > 1.8 * height) return !isPlate;
+  // A bold "m" has the shape of a small chip, but nothing stands on it.
+  return (
+    filled <= 0.6 ||
+    !all.some(
+      (other) =>
+        other.dark !== mark.dark &&
+        heightOf(other) > 0.3 * height &&
+        other.bottom < mark.bottom &&
+        sharedArea(other, mark) === areaOf(other),
+    )
+  );
 }
 
 function absorb(strip: Strip, other: Strip): void {
@@ -139,7 +159,7 @@ export function findLines(gray: Gray): Strip[] {
   const block =
     gray.height > gray.width ? Math.max(3, Math.min(8, Math.round(gray.width / 200))) : 4;
   const tallest = Math.max(200, gray.width / 4);
-  const marks = findMarks(gray, block).filter((mark) => mayBeWriting(mark, tallest));
+  const marks = findMarks(gray, block).filter((mark, _, all) => mayBeWriting(mark, all, tallest));
   const strips = [true, false].flatMap((dark) =>
     gather(chain(marks.filter((mark) => mark.dark === dark))),
   );

@@ -15,7 +15,7 @@ export function statusBarDepth({ width, height }: { width: number; height: numbe
   return height < PHONE_SHAPE * width ? 0 : BAR_DEPTH * width;
 }
 
-export function isStatusBar(
+function isStatusBar(
   row: readonly RecognizedLine[],
   picture: { width: number; height: number },
 ): boolean {
@@ -24,4 +24,19 @@ export function isStatusBar(
   if (/[$€£¥₩] ?\d+[.,]\d\d/.test(text)) return false;
   const rest = text.replace(CLOCK, '').replace(INDICATORS, '');
   return rest !== text && (rest.match(/\p{L}{3,}/gu) ?? []).join('').length <= MOST_OTHER_LETTERS;
+}
+
+/** The status bar, or the icons of either bar, which come out as stray letters at the very edge. */
+export function isSystemBar(
+  row: readonly RecognizedLine[],
+  picture: { width: number; height: number },
+): boolean {
+  const edge = 0.75 * statusBarDepth(picture);
+  const isIcon = ({ text, frame }: RecognizedLine): boolean =>
+    middleOf(frame) < edge
+      ? /^\d{3,6}$|^\W*\w{0,2}\W*$/.test(text) && !/[\u3041-\ud7a3]{2}|[$€£¥₩]/.test(text)
+      : edge > 0 &&
+        middleOf(frame) > picture.height - edge &&
+        /^[<>@©]?[A-Za-z04]{1,2}$/.test(text);
+  return row.every(isIcon) || isStatusBar(row, picture);
 }

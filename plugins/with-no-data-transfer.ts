@@ -1,0 +1,36 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
+
+const NOTHING = ['root', 'file', 'database', 'sharedpref', 'external']
+  .map((domain) => `<exclude domain="${domain}" path="." />`)
+  .join('');
+const RULES = `<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+  <cloud-backup>${NOTHING}</cloud-backup>
+  <device-transfer>${NOTHING}</device-transfer>
+</data-extraction-rules>
+`;
+
+/** From Android 12 on, `allowBackup: false` does not stop a transfer to a new phone. These rules do. */
+export const withNoDataTransfer: ConfigPlugin = (config) => {
+  const declared = withAndroidManifest(config, (manifest) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
+    application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
+    return manifest;
+  });
+  return withDangerousMod(declared, [
+    'android',
+    async (project) => {
+      const directory = join(project.modRequest.platformProjectRoot, 'app/src/main/res/xml');
+      await mkdir(directory, { recursive: true });
+      await writeFile(join(directory, 'data_extraction_rules.xml'), RULES);
+      return project;
+    },
+  ]);
+};
