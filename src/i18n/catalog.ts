@@ -1,17 +1,25 @@
 import type { Language } from '@/core/model';
 import type { StringsWithoutSingular } from './keys';
+import { de } from './strings/de';
 import { en } from './strings/en';
+import { es } from './strings/es';
+import { fr } from './strings/fr';
+import { it } from './strings/it';
+import { ja } from './strings/ja';
+import { ko } from './strings/ko';
+import { pt } from './strings/pt';
+import { zh } from './strings/zh';
 
 export const CATALOG: Record<Language, StringsWithoutSingular> = {
   en,
-  es: en,
-  fr: en,
-  de: en,
-  it: en,
-  pt: en,
-  ja: en,
-  zh: en,
-  ko: en,
+  es,
+  fr,
+  de,
+  it,
+  pt,
+  ja,
+  zh,
+  ko,
 };
 
 /** Each language by its own name, so that a reader finds theirs in any interface. */
