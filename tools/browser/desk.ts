@@ -1,0 +1,58 @@
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import {
+  chromium,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { chromiumOptions } from './chromium';
+import { runLauncher } from './launcher';
+
+/** An empty folder, the launcher on it, and a browser that has never seen the app. */
+export interface Desk {
+  folder: string;
+  /** The browser's files. */
+  profile: string;
+  address: URL;
+  context: BrowserContext;
+  page: Page;
+  stopLauncher(): Promise<void>;
+  /** On the same port. Answers with the address to open. */
+  startLauncher(folder?: string): Promise<URL>;
+  close(): Promise<void>;
+}
+
+export const PHONE = { width: 390, height: 844 };
+export const WIDE = { width: 1280, height: 800 };
+
+export async function openDesk(options: BrowserContextOptions = {}): Promise<Desk> {
+  const home = await mkdtemp(join(tmpdir(), 'screenshot-search-'));
+  const [folder, profile] = [join(home, 'Screenshots'), join(home, 'profile')];
+  await mkdir(folder);
+  let launcher = await runLauncher(folder, home);
+  const { address } = launcher;
+  const context = await chromium.launchPersistentContext(profile, {
+    ...chromiumOptions(),
+    baseURL: address.origin,
+    viewport: PHONE,
+    locale: 'en-US',
+    permissions: ['notifications', 'clipboard-read', 'clipboard-write'],
+    ...options,
+  });
+  return {
+    folder,
+    profile,
+    address,
+    context,
+    page: context.pages()[0]!,
+    stopLauncher: () => launcher.stop(),
+    startLauncher: async (other = folder) =>
+      (launcher = await runLauncher(other, home, address.port)).address,
+    async close() {
+      await Promise.all([context.close(), launcher.stop()]);
+      await rm(home, { recursive: true, force: true, maxRetries: 5 });
+    },
+  };
+}
