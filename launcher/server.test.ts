@@ -1,0 +1,119 @@
+import {
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  realpathSync,
+  renameSync,
+  rmSync,
+  statSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
+import { get } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { loadKeys } from './keys';
+import { startServer } from './server';
+
+let home, folder, keys, server, origin;
+
+beforeAll(async () => {
+  home = realpathSync(mkdtempSync(join(tmpdir(), 'launcher-')));
+  folder = join(home, 'shots');
+  for (const directory of ['shots/trip', 'shots/.trash', 'app', 'private'])
+    mkdirSync(join(home, directory), { recursive: true });
+  for (const file of [
+    'shots/a.PNG',
+    'shots/trip/東京 #1 100%.webp',
+    'shots/notes.txt',
+    'shots/.trash/b.png',
+    'app/index.html',
+    'private/c.png',
+  ])
+    writeFileSync(join(home, file), file);
+  symlinkSync(join(home, 'private/c.png'), join(folder, 'link.png'));
+  symlinkSync(join(home, 'private'), join(folder, 'linked'));
+  keys = await loadKeys(join(home, 'config'), folder);
+  server = await startServer({ folder, keys, port: 0, app: join(home, 'app') });
+  origin = new URL(server.address).origin;
+});
+
+afterAll(async () => {
+  await server.close();
+  rmSync(home, { recursive: true });
+});
+
+const ask = (route, query = {}, options = {}) =>
+  fetch(`${origin}/api/${route}?${new URLSearchParams({ key: keys.key, ...query })}`, options);
+
+test('lists and serves the pictures of the folder and its subfolders', async () => {
+  const paths = (await (await ask('files')).json()).map(({ path }) => path);
+  expect(paths).toEqual(['a.PNG', 'trip/東京 #1 100%.webp']);
+  for (const path of paths)
+    expect(await (await ask('pictures/full', { path })).text()).toBe(`shots/${path}`);
+});
+
+test.each([
+  '../private/c.png',
+  'link.png',
+  'linked/c.png',
+  'notes.txt',
+  '.trash/b.png',
+  'trip',
+  'a.PNG\0',
+  '',
+])('does not serve %j', async (path) => {
+  expect((await ask('pictures/full', { path })).status).toBe(404);
+});
+
+test("the app's own files lead nowhere else", async () => {
+  expect(await (await fetch(`${origin}/..%2fprivate%2fc.png`)).text()).toBe('app/index.html');
+});
+
+test.each(['folder', 'files', 'changes', 'pictures/full', 'pictures/thumbnail'])(
+  "%s needs this folder's key",
+  async (route) => {
+    const other = await loadKeys(join(home, 'config'), home);
+    for (const key of ['', other.key])
+      expect((await ask(route, { key, path: 'a.PNG' })).status).toBe(401);
+  },
+);
+
+test('the key lasts across launches, and only its owner can read the secret', async () => {
+  expect(await loadKeys(join(home, 'config'), folder)).toEqual(keys);
+  expect(statSync(join(home, 'config/secret')).mode & 0o077).toBe(0);
+});
+
+test('the address for the command line gives the key away once', async () => {
+  const enter = async () =>
+    (await fetch(server.singleUseAddress, { redirect: 'manual' })).headers.get('location');
+  expect([await enter(), await enter()]).toEqual([`/#key=${keys.key}`, '/']);
+});
+
+test('other pages can neither read nor embed a picture, and the browser stores none', async () => {
+  const { headers } = await ask('pictures/full', { path: 'a.PNG' });
+  expect(
+    ['access-control-allow-origin', 'cross-origin-resource-policy', 'cache-control'].map((name) =>
+      headers.get(name),
+    ),
+  ).toEqual([null, 'same-origin', 'no-store']);
+  const response = await new Promise((resolve) =>
+    get(`${origin}/api/files?key=${keys.key}`, { headers: { host: 'other.example' } }, resolve),
+  );
+  expect(response.statusCode).toBe(403);
+});
+
+test.each(['POST', 'PUT', 'DELETE'])('%s changes nothing', async (method) => {
+  expect((await ask('pictures/full', { path: 'a.PNG' }, { method })).status).toBe(404);
+  expect(readdirSync(folder)).toContain('a.PNG');
+});
+
+test('an unplugged folder is unavailable, and not empty', async () => {
+  renameSync(folder, `${folder}-away`);
+  const statuses = [
+    (await ask('files')).status,
+    (await ask('pictures/full', { path: 'a.PNG' })).status,
+  ];
+  renameSync(`${folder}-away`, folder);
+  expect(statuses).toEqual([503, 503]);
+});

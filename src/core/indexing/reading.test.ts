@@ -1,0 +1,133 @@
+import { many, openWorld, until } from '../../../test/support/world';
+import { connectTo } from '../../../tools/sqlite/node-database';
+import { recognitionOf } from '../../../tools/stand-ins/recognizer';
+import { Fault, RecognitionFailure } from '../faults';
+import { MAX_TEXT_LENGTH } from '../limits';
+
+const failing = (code) => () => Promise.reject(new RecognitionFailure(code));
+const endless = () => new Promise(() => {});
+
+async function stuckOn(world, id) {
+  world.ports.photos.announce();
+  await until(() => world.ports.recognizer.asked.includes(id));
+}
+
+test('reads the newest first, and each once', async () => {
+  const world = await openWorld(many(45));
+  await world.launch();
+  expect(world.ports.recognizer.asked).toEqual(Object.keys(many(45)).reverse());
+});
+
+test('a pause lasts across launches, until resumed', async () => {
+  const world = await openWorld();
+  await world.app.indexing.pause();
+  world.ports.put('a', 'Hello');
+  await world.launch();
+  expect(await world.status()).toMatchObject({ phase: 'paused', indexed: 0, total: 1 });
+  await world.app.indexing.resume().then(world.settle);
+  expect(await world.status()).toMatchObject({ phase: 'idle', indexed: 1 });
+});
+
+test('with automatic indexing off, it waits to be asked', async () => {
+  const world = await openWorld();
+  await world.app.settings.update({ autoIndex: false });
+  world.ports.put('a', 'Hello');
+  await world.sync();
+  expect(await world.status()).toMatchObject({ phase: 'waiting', pending: 1 });
+  await world.app.indexing.resume().then(world.settle);
+  expect(await world.find('hello')).toEqual(['a']);
+});
+
+test('a bad picture fails alone, gets two more tries, and can be retried by hand', async () => {
+  const world = await openWorld({ good: 'Hello', blank: '', bad: failing('unreadable') });
+  for (let launch = 0; launch < 4; launch++) await world.launch();
+  expect(world.ports.recognizer.asked.filter((id) => id === 'bad')).toHaveLength(3);
+  expect(await world.status()).toMatchObject({ indexed: 2, failed: 1 });
+  world.ports.recognizer.scenes.set('bad', 'Mended');
+  await world.app.indexing.readAgain(['bad']).then(world.settle);
+  expect(await world.find('mended')).toEqual(['bad']);
+});
+
+test('waiting for iCloud uses no try', async () => {
+  const world = await openWorld({ a: failing('in_cloud') });
+  for (let launch = 0; launch < 5; launch++) await world.launch();
+  world.ports.recognizer.scenes.set('a', 'Downloaded');
+  world.ports.toForeground();
+  await world.settle();
+  expect(await world.find('downloaded')).toEqual(['a']);
+});
+
+test('gives up on a picture after 15 seconds', async () => {
+  const world = await openWorld();
+  world.ports.put('slow', endless);
+  await stuckOn(world, 'slow');
+  world.ports.clock.move(14_999);
+  expect(await world.shot('slow')).toMatchObject({ indexState: 'pending' });
+  await world.pass(1);
+  expect(await world.shot('slow')).toMatchObject({ indexState: 'failed', failure: 'timeout' });
+});
+
+test('an end in the middle of a batch loses only the picture in hand', async () => {
+  const world = await openWorld();
+  for (const [id, scene] of Object.entries({ ...many(5), stuck: endless }))
+    world.ports.put(id, scene);
+  await stuckOn(world, 'stuck');
+  await until(async () => (await world.status()).indexed === 5);
+  world.ports.recognizer.scenes.set('stuck', 'Free');
+  world.ports.recognizer.asked.length = 0;
+  await world.launch();
+  expect(world.ports.recognizer.asked).toEqual(['stuck']);
+});
+
+test('refuses too many pixels without decoding, and too much text', async () => {
+  const world = await openWorld({ wordy: 'a'.repeat(MAX_TEXT_LENGTH + 1) });
+  world.ports.put('huge', 'Hello', { width: 20_000, height: 20_000 });
+  await world.sync();
+  expect(world.ports.recognizer.asked).toEqual(['wordy']);
+  for (const id of ['huge', 'wordy'])
+    expect(await world.shot(id)).toMatchObject({ failure: 'too_large' });
+});
+
+test('a recogniser that cannot work blames no picture', async () => {
+  const world = await openWorld({ a: () => Promise.reject(new Fault('launcher_stopped')) });
+  for (let launch = 0; launch < 4; launch++) await world.launch();
+  expect(await world.status()).toMatchObject({
+    phase: 'blocked',
+    fault: 'launcher_stopped',
+    pending: 1,
+  });
+});
+
+test('newer rules analyse the stored text again, and keep what the user set', async () => {
+  const world = await openWorld({ a: 'Total $5.00', b: 'Total $6.00' });
+  await world.app.library.setCategory(['b'], 'work');
+  const database = connectTo(`${world.directory}/library.db`);
+  await database.execute("update screenshots set rules_version = 0, auto_category = 'other'", []);
+  await database.close();
+  await world.launch();
+  expect(await world.shot('a')).toMatchObject({ category: 'receipt' });
+  expect(await world.shot('b')).toMatchObject({ category: 'work', autoCategory: 'receipt' });
+  expect(world.ports.recognizer.asked).toHaveLength(2);
+});
+
+describe('the free limit', () => {
+  test('takes the newest 200, and a removal frees a slot', async () => {
+    const world = await openWorld(many(203));
+    expect(await world.status()).toMatchObject({ indexed: 200, overLimit: 3 });
+    expect(world.ports.recognizer.asked).toHaveLength(200);
+    await world.app.library.remove(['p100']).then(world.settle);
+    expect(await world.status()).toMatchObject({ indexed: 200, overLimit: 2 });
+    expect(await world.shot('p2')).toMatchObject({ indexState: 'indexed' });
+  });
+
+  test('goes with an upgrade, and a lapse hides nothing', async () => {
+    const world = await openWorld(many(203));
+    await world.app.premium.purchase('monthly').then(world.settle);
+    world.ports.purchases.subscription = null;
+    await world.launch();
+    world.ports.put('late', 'Picture too many');
+    await world.sync();
+    expect(await world.find('picture')).toHaveLength(203);
+    expect(await world.shot('late')).toMatchObject({ indexState: 'skipped_limit' });
+  });
+});

@@ -1,0 +1,93 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { openApp } from '@/core/app';
+import { notificationTexts } from '@/i18n/notification-texts';
+import { createStandIns } from '../../tools/stand-ins';
+
+export const [MINUTE, HOUR, DAY] = [60_000, 3_600_000, 86_400_000];
+/** A Wednesday, at noon local time. */
+export const START = new Date(2027, 0, 13, 12).getTime();
+
+/** Stands still until it is moved. A wait of no time only yields. */
+export function createClock(time = START) {
+  const timers = new Set();
+  return {
+    now: () => time,
+    after(milliseconds, callback) {
+      const timer = { due: time + milliseconds, fire: () => timers.delete(timer) && callback() };
+      timers.add(timer);
+      if (milliseconds <= 0) setImmediate(timer.fire);
+      return () => void timers.delete(timer);
+    },
+    move(milliseconds) {
+      time += milliseconds;
+      for (const timer of [...timers]) if (timer.due <= time) timer.fire();
+    },
+  };
+}
+
+export async function until(condition) {
+  while (!(await condition())) await new Promise(setImmediate);
+}
+
+/** The whole core on real SQLite, on a device in memory that holds these screenshots, oldest first. */
+export async function createWorld(scenes = {}, { premium = false, prepare = () => {} } = {}) {
+  const directory = mkdtempSync(join(tmpdir(), 'screenshot-search-test-'));
+  const ports = Object.assign(createStandIns(directory), { clock: createClock() });
+  if (premium) ports.purchases.subscription = { plan: 'yearly', expiresAt: null };
+  for (const [id, scene] of Object.entries(scenes)) ports.put(id, scene);
+  const ids = ({ items }) => items.map((item) => (item.shot ?? item).id);
+  const world = {
+    ports,
+    directory,
+    app: undefined,
+    settle: () => world.app.indexing.settled(),
+    async launch() {
+      await world.app?.close();
+      world.app = await openApp(ports, { notificationTexts });
+      await world.settle();
+    },
+    sync() {
+      ports.photos.announce();
+      return world.settle();
+    },
+    pass(milliseconds) {
+      ports.clock.move(milliseconds);
+      return new Promise(setImmediate).then(world.settle);
+    },
+    find: (query, filter = {}) => world.app.search.find(query, filter, { limit: 1000 }).then(ids),
+    shelf: (name = 'library') => world.app.library.list(name, {}, { limit: 1000 }).then(ids),
+    collection: (id) => world.app.collections.shots(id, { limit: 1000 }).then(ids),
+    shot: (id) => world.app.library.get(id),
+    status: () => world.app.indexing.status(),
+    remind: (screenshotId, ahead = HOUR, note = '') =>
+      world.app.reminders.save({ screenshotId, fireAt: ports.clock.now() + ahead, note }),
+    scheduled: () => [...ports.notifications.scheduled.values()],
+    exported: (options = {}) =>
+      world.app.backup.export(options).then(() => ports.handed.files.at(-1)),
+    bytesOnDisk: () =>
+      Buffer.concat(readdirSync(directory).map((name) => readFileSync(join(directory, name)))),
+    async end() {
+      await world.app?.close();
+      rmSync(directory, { recursive: true, force: true });
+    },
+  };
+  await prepare(ports, directory);
+  await world.launch();
+  return world;
+}
+
+const open = [];
+afterEach(() => Promise.all(open.splice(0).map((world) => world.end())));
+
+/** A world that ends with the test. */
+export async function openWorld(scenes, options) {
+  open.push(await createWorld(scenes, options));
+  return open.at(-1);
+}
+
+export const many = (count, textOf = (n) => `Picture number ${n}`) =>
+  Object.fromEntries(Array.from({ length: count }, (_, n) => [`p${n}`, textOf(n)]));
+
+export const textOfFile = async (file) => Buffer.from(await file.bytes()).toString();
