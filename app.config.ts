@@ -36,6 +36,7 @@ const locales = Object.fromEntries(
         CFBundleDisplayName: strings['app.shortName'],
         NSPhotoLibraryUsageDescription: strings['permission.photos'],
         NSCalendarsUsageDescription: strings['permission.calendar'],
+        NSCalendarsFullAccessUsageDescription: strings['permission.calendar'],
         NSFaceIDUsageDescription: strings['permission.faceId'],
       },
     },

@@ -1,16 +1,49 @@
-/** Plain TypeScript on Node: the core, the launcher, the tools and the web adapters' logic. */
-const unit = {
-  displayName: 'unit',
-  testEnvironment: 'node',
-  testMatch: ['<rootDir>/{src,launcher,tools,test}/**/*.test.ts'],
-  testPathIgnorePatterns: ['\\.phone\\.test\\.ts$'],
-  modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache)/'],
+const common = {
+  modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache|bench)/'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+};
+const ES_MODULES_ONLY =
+  'kysely|opencc-js|@exodus|@noble|fast-check|pure-rand|chokidar|readdirp|@shopify/flash-list';
+
+/** Plain TypeScript on Node: the core, the launcher and the web's recogniser. */
+const unit = {
+  ...common,
+  displayName: 'unit',
+  testEnvironment: '<rootDir>/test/support/environment.js',
+  testMatch: ['<rootDir>/{src,launcher,tools,test}/**/*.test.ts'],
+  testPathIgnorePatterns: ['/test/(phone|release)/'],
   transform: { '\\.m?[jt]s$': '@swc/jest' },
-  // These packages ship ES modules only.
-  transformIgnorePatterns: [
-    '/node_modules/(?!(kysely|opencc-js|@exodus|@noble|fast-check|pure-rand|chokidar|readdirp)/)',
-  ],
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES_ONLY})/)`],
 };
 
-module.exports = { projects: [unit], testTimeout: 120_000 };
+const release = {
+  ...unit,
+  displayName: 'release',
+  testMatch: ['<rootDir>/test/release/*.test.ts'],
+  testPathIgnorePatterns: [],
+};
+
+/** The screens and the phone adapters, on fakes of the native modules. */
+function phone(platform) {
+  const [packages, ...others] = require(
+    `jest-expo/${platform}/jest-preset`,
+  ).transformIgnorePatterns;
+  return {
+    ...common,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: '<rootDir>/test/phone/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
+    testMatch: ['<rootDir>/test/phone/*.test.ts'],
+    moduleNameMapper: {
+      ...common.moduleNameMapper,
+      '/NativeMediaLibraryModule(\\.js)?$': '<rootDir>/tools/fake-phone/media-library.ts',
+    },
+    transformIgnorePatterns: [packages.replace('(?!(', `(?!(${ES_MODULES_ONLY}|`), ...others],
+  };
+}
+
+module.exports = {
+  projects: [unit, phone('ios'), phone('android'), release],
+  testTimeout: 120_000,
+};

@@ -6,6 +6,12 @@ import { isHidden } from './folder';
 /** A file that is being written changes more often than this. */
 const QUIET_MS = 200;
 
+function warn(error: unknown): void {
+  // What has gone is an ordinary change.
+  if (!/ENOENT/.test(String(error)))
+    console.error(`Changes may go unnoticed until you reload the page: ${String(error)}`);
+}
+
 /** Reports when anything under a folder has changed, or the folder itself has left or returned. */
 export function watchFolder(folder: string, onChange: () => void): () => Promise<void> {
   let timer: NodeJS.Timeout | undefined;
@@ -23,9 +29,7 @@ export function watchFolder(folder: string, onChange: () => void): () => Promise
     })
       .on('raw', report)
       .on('all', report)
-      .on('error', (error) =>
-        console.error(`Changes may go unnoticed until you reload the page: ${String(error)}`),
-      );
+      .on('error', warn);
 
   let watcher = start();
   watchFile(folder, { interval: 2000 }, (now, before) => {

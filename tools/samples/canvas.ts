@@ -5,7 +5,7 @@ import { prepareZXingModule, writeBarcode, type WriterOptions } from 'zxing-wasm
 /** From packages, so that every machine draws the same pictures. */
 const FONTS = [
   ['Sample', '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'],
-  ['Sample', '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'],
+  ['SampleBold', '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'],
   ['SampleJP', '@fontsource/noto-sans-jp/files/noto-sans-jp-japanese-500-normal.woff2'],
   ['SampleSC', '@fontsource/noto-sans-sc/files/noto-sans-sc-chinese-simplified-500-normal.woff2'],
   ['SampleKR', '@fontsource/noto-sans-kr/files/noto-sans-kr-korean-500-normal.woff2'],
@@ -27,7 +27,7 @@ export interface Type {
 }
 
 export function setType(context: SKRSContext2D, { size, color, bold, align = 'left' }: Type): void {
-  context.font = `${bold ? 700 : 400} ${size}px Sample, SampleJP, SampleSC, SampleKR`;
+  context.font = `${size}px ${bold ? 'SampleBold' : 'Sample'}, SampleJP, SampleSC, SampleKR`;
   context.fillStyle = color;
   context.textAlign = align;
   context.textBaseline = 'middle';

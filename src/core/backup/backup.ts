@@ -13,7 +13,7 @@ function half(onProgress: OnProgress | undefined, stage: 0 | 1): OnProgress {
 }
 
 export function createBackup(core: Core, indexer: Indexer): Backup {
-  const { files, clock } = core.ports;
+  const { files, clock, notifications } = core.ports;
   return {
     async export({ passphrase, onProgress }) {
       core.requirePremium();
@@ -34,6 +34,9 @@ export function createBackup(core: Core, indexer: Indexer): Backup {
       const report = await indexer.withFreshListing(() =>
         mergeBackup(core, read.value, half(onProgress, 1)),
       );
+      // A new phone has never been asked, and would keep the restored reminders silent.
+      if (report?.reminders && (await notifications.getPermission()) === 'undetermined')
+        core.detach(notifications.requestPermission().then(() => core.changes.send(['reminders'])));
       return report ? { ok: true, value: report } : { ok: false, error: 'no_access' };
     },
   };

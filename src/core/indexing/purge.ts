@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Core } from '../core';
 import { chunksOf } from '../lists';
+import { forgetSearchesOf } from '../search/recent';
 import { updateSearchIndex } from '../search/search-index';
 import { listOf, rowsOf, updateScreenshots } from '../store/bulk';
 import { countShots } from '../store/shots';
@@ -12,7 +13,8 @@ const PURGED_A_STEP = 20;
 /** Deletes screenshots with all that is stored of them. */
 export async function purge(core: Core, keys: readonly number[]): Promise<void> {
   for (const step of chunksOf(keys, PURGED_A_STEP)) {
-    await core.erase(['screenshots', 'reminders'], async (tx) => {
+    await core.erase(['screenshots', 'reminders', 'searches'], async (tx) => {
+      await forgetSearchesOf(tx, step);
       await tx.deleteFrom('screenshots').where('key', 'in', listOf(step)).execute();
       await updateSearchIndex(tx, step);
     });

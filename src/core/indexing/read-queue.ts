@@ -19,10 +19,6 @@ export async function readQueue(core: Core, { stop, moreQueued }: Reading): Prom
   let news: Promise<void> | undefined;
 
   async function take(): Promise<Job | undefined> {
-    news ??= moreQueued().then(() => {
-      batch = [];
-      news = undefined;
-    });
     // One that ends during these queries is counted twice, which only makes the loop ask again.
     const busy = new Map(running);
     const reserved = [...busy.values()].filter(({ job }) => !job.reread).length;
@@ -48,10 +44,14 @@ export async function readQueue(core: Core, { stop, moreQueued }: Reading): Prom
   const ends = (): Promise<void>[] => [...running.values()].map(({ done }) => done);
   try {
     while (!stop.aborted && faults.length === 0) {
+      const arrival = (news ??= moreQueued().then(() => {
+        batch = [];
+        news = undefined;
+      }));
       const underWay = ends();
       const job = running.size < recognizer.concurrency ? await take() : undefined;
       if (job) start(job);
-      else if (underWay.length > 0) await Promise.race([...underWay, news]);
+      else if (underWay.length > 0) await Promise.race([...underWay, arrival]);
       else break;
     }
   } finally {

@@ -18,11 +18,12 @@ const EVERYWHERE: Repair[] = [
   // A speck before a line, taken for a quotation mark that never closes.
   [/^[‘‚](?!.*[’‘'])/g, ''],
   [/(?<=(?:www\.|:\/\/)[\w.-]{1,60})(?:\. | \.)(?=(?:com|org|net|io|de|fr|es|it)\b)/g, '.'],
+  [/(?<![\w$])S(?=\d{1,3}(?:,\d{3})*\.[\dOo]{2}\b(?!\.))/g, '$$'],
   // Letters that stand where only a digit can.
   [/(?<=[$€£¥₩] ?)[\dOoIl]{1,7}[.,][\dOo]{2,3}\b/g, asDigits],
   [/\b\d[\dOo]{0,3}[.,:][\dOo]{2}\b/g, asDigits],
   [/(?<=\b\d{2,9})[Oo]+(?=\d{2,9}\b)/g, asDigits],
-  [/(?<![\w$])S(?=\d{1,3}(?:,\d{3})*\.\d\d\b(?!\.))/g, '$$'],
+
   [/\bR[S5§](?= ?\d{1,3}(?:\.\d{3})*,\d\d\b)/g, 'R$$'],
   [/(?<=[$€£¥₩] ?\d{1,3}[.,]) (?=\d{2,3}\b(?![.,]\d\d\b))/g, ''],
   // A back arrow, taken for a euro sign.

@@ -6,6 +6,7 @@ import { connectTo } from '../../../tools/sqlite/node-database';
 test('a version 1 database opens whole', async () => {
   const prepare = (ports, directory) => {
     putVersion1Pictures(ports);
+    ports.notifications.permission = 'granted';
     copyFileSync('test/fixtures/version-1.db', `${directory}/library.db`);
   };
   await expectVersion1Contents(await openWorld({}, { premium: true, prepare }));

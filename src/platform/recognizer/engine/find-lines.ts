@@ -8,6 +8,7 @@ import {
   type Box,
   type Gray,
 } from './gray';
+import { median } from '@/core/lists';
 import { findMarks, type Mark } from './marks';
 
 /** Marks of one shade that stand in a row. It may be text. */
@@ -24,18 +25,16 @@ function mayBeWriting(mark: Mark, all: readonly Mark[], tallest: number): boolea
   const filled = mark.area / (width * height);
   if (mark.area < 2 || height > tallest || filled < 0.1 || width > 25 * height) return false;
   const isPlate = height >= 14 && width > 1.3 * height && mark.longestRun > 0.75 * width;
-  if (!isPlate || width > 1.8 * height) return !isPlate;
-  // A bold "m" has the shape of a small chip, but nothing stands on it.
-  return (
-    filled <= 0.6 ||
-    !all.some(
-      (other) =>
-        other.dark !== mark.dark &&
-        heightOf(other) > 0.3 * height &&
-        other.bottom < mark.bottom &&
-        sharedArea(other, mark) === areaOf(other),
-    )
+  if (!isPlate || width > 4 * height) return !isPlate;
+  // A bold "m" and many parts of East Asian characters have a chip's shape, but nothing stands on them.
+  const inside = all.filter(
+    (other) =>
+      other !== mark &&
+      other.bottom < mark.bottom &&
+      heightOf(other) > 0.2 * height &&
+      sharedArea(other, mark) === areaOf(other),
   );
+  return inside.length < (filled > 0.75 || filled < 0.3 ? 1 : 2);
 }
 
 function absorb(strip: Strip, other: Strip): void {
@@ -92,12 +91,28 @@ function chain(marks: Mark[]): Strip[] {
   return strips;
 }
 
+/** Hangul stacks its letters. A row of marks wider than tall is only one storey of its line. */
+function isStoreyOf(strip: Strip, core: Box, piece: Strip): boolean {
+  const together = Math.max(core.bottom, piece.bottom) - Math.min(core.top, piece.top);
+  if (
+    gapBetween(strip, piece) >= 0 ||
+    sharedHeight(core, piece) < -0.2 * heightOf(core) ||
+    together > 2.3 * heightOf(core)
+  )
+    return false;
+  return (
+    strip.marks.length > 1 &&
+    heightOf(piece) < heightOf(core) &&
+    together <= 1.3 * median(strip.marks.map(widthOf))
+  );
+}
+
 function belongsTo(strip: Strip, core: Box, piece: Strip): boolean {
   const height = heightOf(core);
   const gap = gapBetween(strip, piece);
   const [over, under] = [(core.top - piece.top) / height, (piece.bottom - core.bottom) / height];
   const reach = Math.min(0.9 * height, Math.max(0.6 * height, 1.5 * heightOf(piece)));
-  if (gap > reach || over > 0.5 || under > 0.4) return false;
+  if (gap > reach || over > 0.5 || under > 0.4) return isStoreyOf(strip, core, piece);
   // A word of its own beside a picture or a tall icon.
   const isWord =
     piece.marks.length >= 3 &&

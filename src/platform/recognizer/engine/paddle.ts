@@ -1,13 +1,9 @@
 import { resize, type Gray } from './gray';
 import type { Network } from './onnx';
-
-export interface Opinion {
-  text: string;
-  confidence: number;
-}
+import type { Word } from './reading';
 
 /** Takes a line with a margin around it, in any shades. */
-export type AskPaddle = (line: Gray) => Promise<Opinion>;
+export type AskPaddle = (line: Gray) => Promise<Word>;
 
 const HEIGHT = 48;
 const STRETCH = 0.8;

@@ -23,8 +23,8 @@ const [SURE, LOST] = [0.75, 0.55];
 const VAIN_TRIALS = 2;
 /** A trial reads this many line heights. */
 const TRIAL_LENGTH = 8;
-/** The language is judged anew after each this many letters. */
-const LETTERS_A_VERDICT = 60;
+/** The language is judged after this many letters, and ever more seldom from then on. */
+const LETTERS_A_VERDICT = 25;
 
 export interface Attempt {
   by: Model;
@@ -86,9 +86,11 @@ export function createPageReader(locale: string, models: Models): PageReader {
     scripts.set(script, (scripts.get(script) ?? 0) + (script === 'latin' ? length : 5 * length));
     if (script !== 'latin') return;
     letters += ` ${textOf(reading)}`;
-    if (letters.length < 2 * judged + LETTERS_A_VERDICT) return;
+    if (letters.length < 1.2 * judged + LETTERS_A_VERDICT) return;
     judged = letters.length;
-    latin = MODELS[detectLanguage(letters, letters.toLowerCase(), languageOf(locale))];
+    const language = detectLanguage(letters, letters.toLowerCase(), languageOf(locale));
+    // Every Latin model reads English, and the English one loses accents.
+    if (language !== 'en') latin = MODELS[language];
   }
 
   return async (ink, clear) => {

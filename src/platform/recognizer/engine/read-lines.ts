@@ -82,10 +82,17 @@ async function withDetected(
   return wins ? [...lines.filter((other) => !within.includes(other)), line] : lines;
 }
 
-async function checked(line: Line, { models, isMinor }: Job): Promise<Line> {
+async function checked(line: Line, { models, read, isMinor }: Job): Promise<Line> {
   if (!line.first || isMinor(line.box) || !(isSettled(line) || isClear(line.first.strip)))
     return line;
-  const reading = await withSecondOpinion(line.first.attempt, line.first.strip.ink, models);
+  const { attempt, strip } = line.first;
+  // The first lines were read before the language was known. If it is English after all, this costs nothing.
+  const latest = attempt.by === 'eng' ? await read(strip.ink, false) : attempt;
+  const reading = await withSecondOpinion(
+    latest.confidence > attempt.confidence - 0.05 ? latest : attempt,
+    strip.ink,
+    models,
+  );
   return { ...line, text: textOf(reading), confidence: confidenceOf(reading) };
 }
 

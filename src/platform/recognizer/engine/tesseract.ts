@@ -1,7 +1,7 @@
 import createCore from 'tesseract.js-core/tesseract-core-simd-lstm.js';
 import { isEastAsian, type LoadFile, type Model } from './files';
 import { pad, resize, toFile, type Gray } from './gray';
-import type { Reading, Word } from './reading';
+import { confidenceOf, type Reading, type Word } from './reading';
 
 export type ReadLine = (ink: Gray) => Reading;
 
@@ -19,23 +19,22 @@ const SETTINGS = {
   user_defined_dpi: '300',
 };
 
-function wordsOf(line: string, table: string, scale: number): Reading {
-  const words: Word[] = [];
+/** The table parts East Asian text where it has no spaces. The line shows where the real ones are. */
+function wordsOf(line: string, table: string): Reading {
+  const words: Word[][] = [];
   let at = 0;
   for (const row of table.split('\n')) {
-    const [level, , , , , , x, , width, , confidence, text = ''] = row.split('\t');
-    if (level !== WORD_LEVEL || !text.trim()) continue;
+    const [confidence, text = ''] = row.split('\t').slice(-2);
+    if (!row.startsWith(WORD_LEVEL) || !text.trim()) continue;
     const start = line.indexOf(text, at);
-    words.push({
-      text,
-      confidence: Number(confidence) / 100,
-      left: (Number(x) - SIDES) / scale,
-      right: (Number(x) + Number(width) - SIDES) / scale,
-      spaceBefore: start > at,
-    });
+    if (start > at || words.length === 0) words.push([]);
+    words.at(-1)?.push({ text, confidence: Number(confidence) / 100 });
     at = start + text.length;
   }
-  return words;
+  return words.map((parts) => ({
+    text: parts.map(({ text }) => text).join(''),
+    confidence: confidenceOf(parts),
+  }));
 }
 
 export async function loadTesseract(load: LoadFile): Promise<(model: Model) => Promise<ReadLine>> {
@@ -60,7 +59,7 @@ export async function loadTesseract(load: LoadFile): Promise<(model: Model) => P
         toFile(pad(resize(ink, ink.width * scale, height), SIDES, margin)),
       );
       api.SetImageFile(1, 0);
-      return wordsOf(api.GetUTF8Text(), api.GetTSVText(0), scale);
+      return wordsOf(api.GetUTF8Text(), api.GetTSVText(0));
     };
   };
 }

@@ -1,0 +1,111 @@
+import type BarcodeScanning from '@react-native-ml-kit/barcode-scanning';
+import type TextRecognition from '@react-native-ml-kit/text-recognition';
+import type { ImageManipulatorContext, ImageRef } from 'expo-image-manipulator';
+import { encode } from 'jpeg-js';
+import type { Tile } from '@/core/layout/tiles';
+import type { RecognizedLine } from '@/core/model';
+import { MINIATURE, type ScreenshotReader } from '@/platform/screenshot-reader';
+import { coded, phone, type Picture } from './state';
+import { cache } from './storage';
+
+const GREY = Array<number>(MINIATURE.width * MINIATURE.height * 4).fill(200);
+/** An engine shrinks a taller picture until its text is lost. */
+const TALLEST_LEGIBLE = 5000;
+
+function open(id: string): Picture {
+  const picture = phone.pictures.get(id);
+  if (!picture) throw coded('ERR_UNREADABLE');
+  phone.opened.add(id);
+  return picture;
+}
+
+function linesIn({ lines }: Picture, { top, height }: Tile): RecognizedLine[] {
+  return lines
+    .filter(
+      ({ frame }) =>
+        height <= TALLEST_LEGIBLE && frame.y >= top && frame.y + frame.height <= top + height,
+    )
+    .map(({ text, frame }) => ({ text, frame: { ...frame, y: frame.y - top } }));
+}
+
+export const screenshotReader: ScreenshotReader = {
+  async readBand(identifier, top, height) {
+    const picture = open(`ph://${identifier}`);
+    if (picture.inCloud) throw coded('ERR_IN_CLOUD');
+    return {
+      lines: linesIn(picture, { top, height }).map(({ text, frame }) => ({
+        text,
+        box: [
+          frame.x / picture.width,
+          1 - (frame.y + frame.height) / height,
+          frame.width / picture.width,
+          frame.height / height,
+        ],
+      })),
+      barcodes: picture.barcodes.map((value) => ({ text: value ?? '', box: [0.4, 0.4, 0.2, 0.1] })),
+      miniature: GREY,
+    };
+  },
+  excludeFromBackup: async (uri) => void phone.events.push({ excludedFromBackup: uri }),
+};
+
+const copies = new Map<string, [Picture, Tile]>();
+
+function viewOf(uri: string): [Picture, Tile] {
+  return copies.get(uri) ?? [open(uri), { top: 0, height: open(uri).height }];
+}
+
+export function manipulate(id: string): ImageManipulatorContext {
+  const [picture, tile] = viewOf(id);
+  const image: Pick<ImageRef, 'saveAsync' | 'release'> = {
+    async saveAsync() {
+      const { uri } = await cache('ImageManipulator', encode({ ...MINIATURE, data: GREY }).data);
+      copies.set(uri, [picture, tile]);
+      return { uri, ...MINIATURE };
+    },
+    release: () => undefined,
+  };
+  const context = {
+    crop({ originY, height }) {
+      Object.assign(tile, { top: originY, height });
+      return context;
+    },
+    resize: (_size) => context,
+    renderAsync: async () => image,
+    release(): void {},
+  } as ImageManipulatorContext;
+  return context;
+}
+
+/** Each model passes over the other scripts in silence. The Japanese one lacks simplified characters. */
+const UNKNOWN = {
+  Latin: /[\u3041-\ud7a3]/g,
+  Devanagari: /[\u3041-\ud7a3]/g,
+  Japanese: /[가-힣订单发]/g,
+  Chinese: /[ぁ-ヿ가-힣]/g,
+  Korean: /[\u3041-\u9fff]/g,
+};
+
+export const mlKit: {
+  TextRecognition: typeof TextRecognition;
+  BarcodeScanning: typeof BarcodeScanning;
+} = {
+  TextRecognition: {
+    async recognize(uri, script) {
+      const lines = linesIn(...viewOf(uri)).map(({ text, frame }) => ({
+        text: text.replace(UNKNOWN[script ?? 'Latin'], ''),
+        frame: { left: frame.x, top: frame.y, width: frame.width, height: frame.height },
+        elements: [],
+        recognizedLanguages: [],
+      }));
+      return {
+        text: lines.map(({ text }) => text).join('\n'),
+        blocks: lines.map((line) => ({ ...line, lines: [line] })),
+      };
+    },
+  },
+  BarcodeScanning: {
+    scan: async (uri) =>
+      viewOf(uri)[0].barcodes.map((value) => ({ format: 256, value: value as string })),
+  },
+};
