@@ -37,6 +37,8 @@ function phone(platform) {
     testMatch: ['<rootDir>/test/phone/*.test.ts'],
     moduleNameMapper: {
       ...common.moduleNameMapper,
+      '^lucide-react-native/icons/(.*)':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       '/NativeMediaLibraryModule(\\.js)?$': '<rootDir>/tools/fake-phone/media-library.ts',
     },
     transformIgnorePatterns: [packages.replace('(?!(', `(?!(${ES_MODULES_ONLY}|`), ...others],

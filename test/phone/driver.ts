@@ -9,7 +9,13 @@ import { IOS, phone, takePicture } from '../../tools/fake-phone/state';
 const eventually = (check) =>
   waitFor(check, {
     timeout: 30_000,
-    onTimeout: (error) => new Error(error.message.split('\n')[0]),
+    onTimeout: (error) =>
+      new Error(
+        `${error.message.split('\n')[0]}\nOn screen: ${screen
+          .queryAllByText(/./)
+          .map(({ children }) => children)
+          .join(' | ')}`,
+      ),
   });
 const control = (name, role = 'button') =>
   eventually(() => screen.getAllByRole(role, { name: namePattern(name), disabled: false }).at(-1));

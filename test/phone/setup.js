@@ -57,7 +57,10 @@ for (const name of [
   'supportedValuesOf',
 ])
   delete Intl[name];
-delete Intl.DateTimeFormat.prototype.formatRange;
+// Jest's fake timers wrap this one, so it has to exist.
+Intl.DateTimeFormat.prototype.formatRange = () => {
+  throw new TypeError('Hermes has no formatRange.');
+};
 if (IOS) delete Intl.NumberFormat.prototype.formatToParts;
 
 beforeEach(() => {

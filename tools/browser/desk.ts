@@ -41,6 +41,7 @@ export async function openDesk(options: BrowserContextOptions = {}): Promise<Des
     permissions: ['notifications', 'clipboard-read', 'clipboard-write'],
     ...options,
   });
+  context.setDefaultTimeout(45_000);
   return {
     folder,
     profile,

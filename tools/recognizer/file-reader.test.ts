@@ -16,7 +16,7 @@ const TEXTS = {
   Japanese: 'ご注文ありがとうございます\n配送予定は明日の午後です\n合計 3980円\nFree delivery',
   'simplified Chinese': '您的快递已经到达小区门口\n合计金额 128元\n联系客服\nFree delivery',
   'traditional Chinese': '請於出發前三十分鐘辦理報到\n電子發票\n會員專區',
-  Korean: '이용해 주셔서 고맙습니다\n영수증\n결제 금액 12,000원\nFree delivery',
+  Korean: '이용해 주셔서 감사합니다\n영수증\n결제 금액 12,000원\nFree delivery',
 };
 const STYLES = {
   'black on white': {},

@@ -1,7 +1,7 @@
 import { spellCode } from '../analysis/codes';
 import type { Instant, Page, Recognition, RecognizedLine, Span } from '../model';
 import { isNoise, repairLine, scriptOf } from './repair';
-import { buildRows, continuesLink } from './rows';
+import { buildRows, continuesLink, liesWithin } from './rows';
 import { isSystemBar } from './system-bars';
 
 /** A payload with control characters is a signed or packed ticket, and no text. */
@@ -12,7 +12,11 @@ export function composePage(recognition: Recognition, takenAt: Instant): Page {
   const script = scriptOf(recognition.lines.map((line) => line.text).join(''));
   const lines = recognition.lines
     .map((line) => ({ ...line, text: repairLine(line.text, script) }))
-    .filter((line) => !isNoise(line.text, line.confidence));
+    .filter((line) => !isNoise(line.text, line.confidence))
+    // A barcode's pattern passes for letters.
+    .filter(
+      (line) => !recognition.barcodes.some(({ frame }) => frame && liesWithin(line.frame, frame)),
+    );
 
   const page: Page = { text: '', lines: [], codes: [] };
   const append = (text: string, separator: string): Span => {

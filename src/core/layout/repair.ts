@@ -11,6 +11,8 @@ const EVERYWHERE: Repair[] = [
   [/\bwww ?\. (?=\w)/gi, 'www.'],
   [/(?<=^https?:\/\/\S{1,200}\/) (?=[a-z\d]\S*$)/g, ''],
   [/(?<=\w) (?=_[a-z\d]\w*[@.]\w)/g, ''],
+  // A capital I, which many typefaces draw like a small l.
+  [/(?<=^|[.!?] )l(?=[lnft]? [a-z])/g, 'I'],
   // A sharp s, read by a model that has none.
   [/(?<=[a-z](?:a|ö|ü|eu|ei|ie))B(?=e[nr]?\b)/g, 'ß'],
   // A date and a time that lost the gap between them.
@@ -68,7 +70,7 @@ export function scriptOf(text: string): Script {
 /** Mends what engines commonly misread, where the context leaves no doubt. */
 export function repairLine(line: string, script: Script): string {
   let text = line.replace(/[\s\0-\x1f]+/g, ' ').trim();
-  if (/^[A-Za-z ,']*$/.test(text) && !/[a-z]B/.test(text)) return text;
+  if (/^[A-Za-z ,']*$/.test(text) && !/[a-z]B|^l/.test(text)) return text;
   for (const [pattern, replacement] of [...BY_SCRIPT[script], ...EVERYWHERE])
     text = text.replace(pattern, replacement as string);
   return text;

@@ -37,3 +37,10 @@ export function continuesLink(text: string, above: RecognizedLine, line: Recogni
     /https?:\/\/\S+$/.test(text.slice(-2000)) && /\w[/=?&_%-]|[/=?&_%-]\w/.test(rest) && !isAnother
   );
 }
+
+export function liesWithin(inner: Frame, outer: Frame): boolean {
+  const beside =
+    inner.x < outer.x - inner.height ||
+    inner.x + inner.width > outer.x + outer.width + inner.height;
+  return !beside && Math.abs(middleOf(inner) - middleOf(outer)) < outer.height / 2;
+}

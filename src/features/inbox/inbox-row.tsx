@@ -82,7 +82,8 @@ export function InboxRow({ shot, selection }: { shot: Shot; selection: Selection
 const useStyles = themed((colors) =>
   StyleSheet.create({
     container: { borderRadius: radius.card },
-    under: { justifyContent: 'center', paddingHorizontal: space.xl },
+    // Rounder than the row, so that no colour shows around its corners.
+    under: { borderRadius: radius.card + 4, justifyContent: 'center', paddingHorizontal: space.xl },
     keep: { alignItems: 'flex-start', backgroundColor: colors.accent },
     archive: { alignItems: 'flex-end', backgroundColor: colors.inverse },
   }),

@@ -104,12 +104,13 @@ export function DetailRow({ shot, detail }: { shot: ShotDetail; detail: Detail }
 
 const styles = StyleSheet.create({
   row: {
-    rowGap: 0,
+    gap: 0,
+    columnGap: space.sm,
     justifyContent: 'space-between',
     paddingVertical: space.sm,
     paddingLeft: space.lg,
     paddingRight: space.md,
   },
   value: { flexShrink: 1, paddingVertical: space.xs },
-  actions: { flexShrink: 1, rowGap: 0, paddingLeft: space.xxl },
+  actions: { flexShrink: 1, gap: 0, columnGap: space.sm },
 });

@@ -12,7 +12,7 @@ import type { OpenShot } from './use-open-shot';
 /** Narrower than this, a picture is a long capture, and only a window of it is shown. */
 const NARROWEST = 0.42;
 
-export function PicturePreview({ shot, query, matches }: OpenShot): ReactElement {
+export function PicturePreview({ shot, matches }: OpenShot): ReactElement {
   const styles = useStyles();
   const window = useWindowDimensions();
   const shape = shapeOf(shot);
@@ -29,7 +29,7 @@ export function PicturePreview({ shot, query, matches }: OpenShot): ReactElement
   const enlarge = (): void =>
     router.push({
       pathname: '/picture/[id]',
-      params: query ? { id: shot.id, q: query } : { id: shot.id },
+      params: { id: shot.id },
     });
   return (
     <Touchable label={useI18n().t('shot.enlarge')} onPress={enlarge} style={styles.stage}>

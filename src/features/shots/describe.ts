@@ -30,5 +30,14 @@ export function labelOf(shot: Shot, i18n: I18n): string {
 
 /** With a query, its matches are lit on the picture. */
 export function openShot(id: string, query?: string): void {
-  router.push({ pathname: '/shot/[id]', params: query ? { id, q: query } : { id } });
+  lastOpened = { id, query };
+  router.push({ pathname: '/shot/[id]', params: { id } });
+}
+
+/** Held here and not in the route, where a browser would keep it in its history. */
+let lastOpened: { id: string; query?: string } | undefined;
+
+/** The search that a screenshot was opened from. */
+export function queryFor(id: string): string | undefined {
+  return lastOpened?.id === id ? lastOpened.query : undefined;
 }

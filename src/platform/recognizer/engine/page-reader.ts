@@ -35,7 +35,7 @@ export interface Attempt {
 /** `clear` says that the line is surely text, so that failing to read it hints at another script. */
 export type PageReader = (ink: Gray, clear: boolean) => Promise<Attempt>;
 
-function ownModel(locale: string): Model {
+export function ownModel(locale: string): Model {
   const model = MODELS[languageOf(locale) ?? 'en'];
   const traditional =
     /Hant/.test(locale) || (!/Hans/.test(locale) && /TW|HK|MO/.test(regionOf(locale)));

@@ -36,6 +36,7 @@ async function readPlainGround(strips: Candidate[], { read, isMinor }: Job): Pro
   for (const strip of strips.filter(isLegible).sort((a, b) => lengthOf(b) - lengthOf(a))) {
     if (!isWordLike(strip) && (strip.ink.height < 0.5 * usualHeight || isMinor(strip.box)))
       continue;
+    if (isPartOfAnother(strip.box, lines)) continue;
     const attempt = await read(
       strip.ink,
       isClear(strip) && lengthOf(strip) > 4 && lines.length < 3 && !isMinor(strip.box),
@@ -53,6 +54,19 @@ async function readPlainGround(strips: Candidate[], { read, isMinor }: Job): Pro
 /** Sure of itself, and with enough letters to fill its box. */
 function isSettled({ box, text, confidence }: Line): boolean {
   return confidence >= SETTLED && text.length * heightOf(box) >= 0.8 * widthOf(box);
+}
+
+/** The strokes and holes of a line's characters can line up by themselves. */
+function isPartOfAnother(box: Box, lines: readonly Line[]): boolean {
+  return lines.some(
+    (line) =>
+      line.first &&
+      heightOf(box) < 0.7 * heightOf(line.box) &&
+      sharedArea(line.box, box) > 0.6 * areaOf(box) &&
+      line.text.length > 1 &&
+      isSettled(line) &&
+      isClear(line.first.strip),
+  );
 }
 
 /** Adds a line that the detector found, unless the lines in its place read as well. */
@@ -115,14 +129,20 @@ export async function readLines(
   let lines = await readPlainGround(strips, job);
 
   const settled = new Set(lines.filter(isSettled).map((line) => line.first?.strip));
-  const unread = strips.filter((strip) => !settled.has(strip) && !job.isMinor(strip.box));
+  const unread = strips.filter(
+    (strip) =>
+      !settled.has(strip) &&
+      isWordLike(strip) &&
+      !isPartOfAnother(strip.box, lines) &&
+      !job.isMinor(strip.box),
+  );
   for (const area of busyAreas(unread, gray)) {
     for (const slanted of await detectLines(await models.detector(), gray, area))
       lines = await withDetected(lines, slanted, job);
   }
 
   const recognized: RecognizedLine[] = [];
-  for (const line of lines) {
+  for (const line of lines.filter((one) => !isPartOfAnother(one.box, lines))) {
     const { box, text, confidence } = await checked(line, job);
     if (confidence >= KEPT)
       recognized.push({
