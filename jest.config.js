@@ -32,6 +32,8 @@ function phone(platform) {
     ...common,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // A press resolves when its command ends, and a command may wait for a timer.
+    fakeTimers: { advanceTimers: true, doNotFake: ['nextTick', 'queueMicrotask'] },
     resolver: '<rootDir>/test/phone/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
     testMatch: ['<rootDir>/test/phone/*.test.ts'],

@@ -9,18 +9,20 @@ const ENTRY = `
   import { runContract } from './test/contracts/ports';
   window.run = async (name) => runContract(name, { ports: await createPorts(), take, discard });`;
 
+/** The device port is Expo's own code, which only Metro can bundle. */
+const withoutExpo = {
+  name: 'without-expo',
+  setup: ({ onLoad }) =>
+    onLoad({ filter: /device.web\.ts$/ }, () => ({ contents: 'export const webDevice = null;' })),
+};
+
 for (const name of Object.keys(CONTRACTS)) {
   test(`the web adapter keeps the contract of the ${name}`, async ({ desk, page, drop }) => {
     const { outputFiles } = await build({
       stdin: { contents: ENTRY, resolveDir: '.' },
       bundle: true,
       write: false,
-      alias: { 'react-native': 'react-native-web', expo: 'expo-modules-core' },
-      resolveExtensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js'],
-      loader: { '.js': 'jsx' },
-      banner: {
-        js: 'var __DEV__ = false, global = window, process = { env: { EXPO_OS: "web" } };',
-      },
+      plugins: [withoutExpo],
     });
     await page.exposeFunction('take', (text) => drop('a.png', drawText(text)).then(() => 'a.png'));
     await page.exposeFunction('discard', (id) => rm(`${desk.folder}/${id}`));

@@ -80,14 +80,14 @@ test('full storage is named, and indexing goes on when there is room', async ({
   const browser = await desk.context.newCDPSession(page);
   const limit = (quotaSize) =>
     browser.send('Storage.overrideQuotaForOrigin', { origin: desk.address.origin, quotaSize });
-  await limit(600_000);
   await startWith(app, 'Plum cake recipe');
-  await app.takeBlankScreenshots(30);
+  await limit(1);
+  await app.takeBlankScreenshots(100);
   await app.seeText('Storage is full');
   await limit(1e9);
   await app.press('Try again');
   await app.press('Inbox', 'tab');
-  await app.seeText('31 to review');
+  await app.seeText('101 to review');
 });
 
 test('a damaged database is kept aside, and a new one is filled', async ({ app, desk, page }) => {

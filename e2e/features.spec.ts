@@ -18,7 +18,7 @@ test('a line is copied by tapping it on the picture', async ({ app, page, shots 
   await app.press('Enlarge picture');
   await app.seeText('Tap a line to copy it or act on it');
   await page.getByTestId('match-on-picture').last().click({ force: true });
-  await app.press('Copy');
+  await app.press('Copy text');
   expect(await clipboardOf(page)).toBe('Second floor');
 });
 

@@ -76,7 +76,7 @@ test('every line of a capture 20,000 pixels tall is read once', async ({
   expect(await clipboardOf(page)).toBe(text);
 });
 
-test('barcodes give their link and their flight', async ({ app, drop }) => {
+test('barcodes give their link and their flight', async ({ app, drop, shots }) => {
   const pass = (flight) => `M1SAMPLE/PASSENGER    EQX7K2P FRALISLH ${flight} 040Y014A0042 100`;
   await drop('link.png', drawScreen({ blocks: [code('https://example.com/menu')], theme: 'dark' }));
   await drop('aztec.png', drawScreen({ blocks: [code(pass(1166), 'Aztec')] }));
@@ -90,7 +90,7 @@ test('barcodes give their link and their flight', async ({ app, drop }) => {
   })) {
     await search(app, query);
     await app.seeHighlight(query);
-    await app.press('Screenshot');
+    await shots.first().click();
     await app.seeControl(control);
     await app.press('Back');
   }

@@ -9,7 +9,12 @@ interface Props extends ViewProps {
 }
 
 export function Stack({ gap, grow, style, ...rest }: Props): ReactElement {
-  return <View {...rest} style={[gap && { gap: space[gap] }, grow && layout.grow, style]} />;
+  return (
+    <View
+      {...rest}
+      style={[gap && { rowGap: space[gap], columnGap: space[gap] }, grow && layout.grow, style]}
+    />
+  );
 }
 
 export function Inline({

@@ -1,6 +1,5 @@
 import { many, openWorld, until } from '../../../test/support/world';
 import { connectTo } from '../../../tools/sqlite/node-database';
-import { recognitionOf } from '../../../tools/stand-ins/recognizer';
 import { Fault, RecognitionFailure } from '../faults';
 import { MAX_TEXT_LENGTH } from '../limits';
 

@@ -133,9 +133,11 @@ export function CleanupScreen(): ReactElement {
         typeOf={(item) => item.kind}
         render={render}
         header={
-          <Banner icon="cleanup" title={t(items ? 'cleanup.hint' : 'cleanup.looking')}>
-            {!items && <ProgressBar label={t('cleanup.looking')} {...progress} />}
-          </Banner>
+          items?.length !== 0 && (
+            <Banner icon="cleanup" title={t(items ? 'cleanup.hint' : 'cleanup.looking')}>
+              {!items && <ProgressBar label={t('cleanup.looking')} {...progress} />}
+            </Banner>
+          )
         }
         empty={<EmptyState icon="checkAll" title={t('cleanup.empty')} />}
       />

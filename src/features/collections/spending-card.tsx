@@ -6,7 +6,7 @@ import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { Card, Inline, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { size, space } from '@/ui/theme';
+import { size } from '@/ui/theme';
 import { useApp } from '../shell/app-context';
 import { useData } from '../shell/use-data';
 import { useWork } from '../shell/use-work';
@@ -57,7 +57,7 @@ export function SpendingCard(): ReactElement | null {
         <Text variant="label" color="secondary">
           {t('spending.title')}
         </Text>
-        <Inline wrap style={styles.sums}>
+        <Inline wrap gap="lg" style={styles.sums}>
           {sums.length === 0 && <Text variant="title">{t('spending.none')}</Text>}
           {sums.map((sum) => (
             <Text key={sum.currency} variant="display">
@@ -94,5 +94,5 @@ export function SpendingCard(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { maxWidth: size.column },
-  sums: { columnGap: space.xl, rowGap: 0 },
+  sums: { rowGap: 0 },
 });

@@ -11,7 +11,7 @@ import { Icon } from '@/ui/icon';
 import { layout } from '@/ui/layout';
 import { radius, space, themed } from '@/ui/theme';
 import { useApp } from '../shell/app-context';
-import { openShot } from '../shots/describe';
+import { openShot } from '../shots/open-shot';
 import { ShotRow } from '../shots/shot-row';
 import type { Selection } from '../shots/use-selection';
 import { useShotCommands } from '../shots/use-shot-commands';

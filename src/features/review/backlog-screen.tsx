@@ -15,7 +15,8 @@ import { useInboxCount } from '../inbox/use-inbox-count';
 import { BackHeader, goBack } from '../shell/back-header';
 import { Awaiting } from '../shell/fault-state';
 import { SHOT_TOPICS, useData } from '../shell/use-data';
-import { captionOf, labelOf, openShot, titleOf } from '../shots/describe';
+import { captionOf, labelOf, titleOf } from '../shots/describe';
+import { openShot } from '../shots/open-shot';
 import { Thumbnail } from '../shots/thumbnail';
 import { useShotCommands } from '../shots/use-shot-commands';
 

@@ -11,7 +11,7 @@ import { NameForm } from '../collections/name-form';
 import { useApp, useEntitlement } from '../shell/app-context';
 import { useSlices } from '../shell/use-data';
 import { useRun } from '../shell/use-run';
-import { openShot } from '../shots/describe';
+import { openShot } from '../shots/open-shot';
 import { SelectableScreen, SelectButton } from '../shots/selectable-screen';
 import { useSelection } from '../shots/use-selection';
 import { describeFilter } from './describe-filter';

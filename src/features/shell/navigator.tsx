@@ -1,6 +1,7 @@
 import { DefaultTheme, router, Stack, ThemeProvider } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useColors } from '@/ui/theme';
+import { openShot } from '../shots/open-shot';
 import { useApp, useSettings } from './app-context';
 
 export function Navigator(): ReactElement {
@@ -10,11 +11,7 @@ export function Navigator(): ReactElement {
   useEffect(
     () =>
       app.reminders.onOpen((target) =>
-        router.push(
-          target.kind === 'review'
-            ? '/review'
-            : { pathname: '/shot/[id]', params: { id: target.screenshotId } },
-        ),
+        target.kind === 'review' ? router.push('/review') : openShot(target.screenshotId),
       ),
     [app],
   );

@@ -112,5 +112,5 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
   },
   value: { flexShrink: 1, paddingVertical: space.xs },
-  actions: { flexShrink: 1, gap: 0, columnGap: space.sm },
+  actions: { flexShrink: 1, rowGap: 0 },
 });

@@ -5,6 +5,7 @@ import { useI18n } from '@/i18n';
 import { Icon } from '@/ui/icon';
 import { radius, size, space, themed } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { toParameter } from '../shots/open-shot';
 import { framesOf } from './frames';
 import { MarkedPicture, shapeOf } from './marked-picture';
 import type { OpenShot } from './use-open-shot';
@@ -29,7 +30,7 @@ export function PicturePreview({ shot, matches }: OpenShot): ReactElement {
   const enlarge = (): void =>
     router.push({
       pathname: '/picture/[id]',
-      params: { id: shot.id },
+      params: { id: toParameter(shot.id) },
     });
   return (
     <Touchable label={useI18n().t('shot.enlarge')} onPress={enlarge} style={styles.stage}>

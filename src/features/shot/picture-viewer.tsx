@@ -70,9 +70,9 @@ export function PictureViewer({ shot, matches }: OpenShot): ReactElement {
   const width = Math.min(stage.width - 2 * space.md, (stage.height - 2 * space.md) * shapeOf(shot));
   const pixels = shot.width / width;
 
-  const zoomBy = (factor: number) => (): void =>
+  const zoomBy = (factor: number): void =>
     zoom.current?.zoom(zoom.current.getState().scale * factor);
-  const panBy = (x: number, y: number) => (): void => {
+  const panBy = (x: number, y: number): void => {
     const state = zoom.current?.getState();
     if (state)
       zoom.current?.setTransformState({
@@ -82,12 +82,12 @@ export function PictureViewer({ shot, matches }: OpenShot): ReactElement {
       });
   };
   const keys = {
-    '+': zoomBy(ZOOM_STEP),
-    '-': zoomBy(1 / ZOOM_STEP),
-    ArrowLeft: panBy(PAN_STEP, 0),
-    ArrowRight: panBy(-PAN_STEP, 0),
-    ArrowUp: panBy(0, PAN_STEP),
-    ArrowDown: panBy(0, -PAN_STEP),
+    '+': () => zoomBy(ZOOM_STEP),
+    '-': () => zoomBy(1 / ZOOM_STEP),
+    ArrowLeft: () => panBy(PAN_STEP, 0),
+    ArrowRight: () => panBy(-PAN_STEP, 0),
+    ArrowUp: () => panBy(0, PAN_STEP),
+    ArrowDown: () => panBy(0, -PAN_STEP),
   };
   useKeys(useIsFocused() ? keys : null);
 
@@ -116,8 +116,12 @@ export function PictureViewer({ shot, matches }: OpenShot): ReactElement {
         <Text variant="small" color="secondary" style={layout.grow}>
           {shot.lines.length > 0 && t('shot.tapHint')}
         </Text>
-        <IconButton icon="zoomOut" label={t('shot.zoomOut')} onPress={zoomBy(1 / ZOOM_STEP)} />
-        <IconButton icon="zoomIn" label={t('shot.zoomIn')} onPress={zoomBy(ZOOM_STEP)} />
+        <IconButton
+          icon="zoomOut"
+          label={t('shot.zoomOut')}
+          onPress={() => zoomBy(1 / ZOOM_STEP)}
+        />
+        <IconButton icon="zoomIn" label={t('shot.zoomIn')} onPress={() => zoomBy(ZOOM_STEP)} />
       </Inline>
       {picked && (
         <Stack style={[styles.floating, { bottom: bottom + space.sm }]}>

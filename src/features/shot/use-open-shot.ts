@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ShotDetail } from '@/core/api';
 import type { Span } from '@/core/model';
 import { SHOT_TOPICS, useData } from '../shell/use-data';
-import { queryFor } from '../shots/describe';
+import { fromParameter, queryFor } from '../shots/open-shot';
 
 export interface OpenShot {
   shot: ShotDetail;
@@ -13,7 +13,7 @@ export interface OpenShot {
 
 /** The screenshot that the route names. Null when it is gone. */
 export function useOpenShot(): UseQueryResult<OpenShot | null> {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = fromParameter(useLocalSearchParams<{ id: string }>().id);
   const query = queryFor(id);
   return useData(['shot', id, query], SHOT_TOPICS, async ({ library, search }) => {
     const shot = await library.get(id);

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { Shot } from '@/core/api';
 import type { I18n } from '@/i18n';
 
@@ -29,15 +28,3 @@ export function labelOf(shot: Shot, i18n: I18n): string {
 }
 
 /** With a query, its matches are lit on the picture. */
-export function openShot(id: string, query?: string): void {
-  lastOpened = { id, query };
-  router.push({ pathname: '/shot/[id]', params: { id } });
-}
-
-/** Held here and not in the route, where a browser would keep it in its history. */
-let lastOpened: { id: string; query?: string } | undefined;
-
-/** The search that a screenshot was opened from. */
-export function queryFor(id: string): string | undefined {
-  return lastOpened?.id === id ? lastOpened.query : undefined;
-}

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import type { Shot } from '@/core/api';
 import type { TouchableProps } from '@/ui/touchable';
-import { openShot } from './describe';
+import { openShot } from './open-shot';
 
 export interface Selection {
   /** Null while the list is not in selecting mode. */

@@ -52,7 +52,7 @@ const api = {
       const options = { directory: `${libraryId}/pool`, preserveOnInitFailure: true };
       pool = await (await initSqlite()).installOpfsSAHPoolVfs(options);
     } catch (cause) {
-      throw new Fault('storage_unavailable', { cause });
+      throw new Fault(/Quota/.test(String(cause)) ? 'disk_full' : 'storage_unavailable', { cause });
     }
   },
   open(): void {

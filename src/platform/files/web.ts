@@ -1,4 +1,3 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import type { Files } from '@/core/ports';
 
 export function download(file: File): void {
@@ -12,7 +11,11 @@ export const webFiles: Files = {
   save: async (name, type, chunks) =>
     download(new File(chunks as Uint8Array<ArrayBuffer>[], name, { type })),
   async pick() {
-    const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+    const input = Object.assign(document.createElement('input'), { type: 'file' });
+    await new Promise((resolve) =>
+      Object.assign(input, { onchange: resolve, oncancel: resolve }).click(),
+    );
+    const file = input.files?.[0];
     return file
       ? {
           name: file.name,

@@ -24,6 +24,8 @@ function ownKeys(): string[] {
 }
 
 export async function connectToLauncher(): Promise<Launcher> {
+  // Pasting the launcher's address over this page changes only its fragment, which loads nothing.
+  window.onhashchange = () => location.hash.startsWith('#key=') && location.reload();
   const offer = new URLSearchParams(ownKeys().map((own) => ['key', own]));
   const { key, ...folder }: FolderInfo = await (await request(`/api/folder?${offer}`)).json();
   const urlOf = (route: string, query: Record<string, string> = {}): string =>
