@@ -2,12 +2,14 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import { withDetox } from './plugins/with-detox';
 import { withNoDataTransfer } from './plugins/with-no-data-transfer';
 import { CATALOG } from './src/i18n/catalog';
 
 const ID = process.env.APP_ID ?? 'app.screenshotsearch';
 /** The default is the release configuration. Metro and Detox need the network, and must ask for it. */
-const allowsNetwork = process.env.ALLOW_NETWORK === '1';
+const forDetox = process.env.DETOX === '1';
+const allowsNetwork = forDetox || process.env.ALLOW_NETWORK === '1';
 const [ACCENT, LIGHT, DARK] = ['#08727A', '#F3F6F7', '#0C1316'];
 
 /** Libraries ask for these, for features that the app does not use. */
@@ -120,4 +122,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withNoDataTransfer(config);
+export default withNoDataTransfer(forDetox ? withDetox(config) : config);

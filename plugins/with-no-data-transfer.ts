@@ -1,11 +1,5 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import {
-  AndroidConfig,
-  withAndroidManifest,
-  withDangerousMod,
-  type ConfigPlugin,
-} from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
+import { withAndroidFile } from './android-file';
 
 const NOTHING = ['root', 'file', 'database', 'sharedpref', 'external']
   .map((domain) => `<exclude domain="${domain}" path="." />`)
@@ -24,13 +18,8 @@ export const withNoDataTransfer: ConfigPlugin = (config) => {
     application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
     return manifest;
   });
-  return withDangerousMod(declared, [
-    'android',
-    async (project) => {
-      const directory = join(project.modRequest.platformProjectRoot, 'app/src/main/res/xml');
-      await mkdir(directory, { recursive: true });
-      await writeFile(join(directory, 'data_extraction_rules.xml'), RULES);
-      return project;
-    },
-  ]);
+  return withAndroidFile(declared, {
+    path: 'app/src/main/res/xml/data_extraction_rules.xml',
+    contents: RULES,
+  });
 };

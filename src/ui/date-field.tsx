@@ -25,6 +25,7 @@ export function DateField({
       {Platform.OS === 'android' ? (
         <Button
           kind="neutral"
+          testID={`pick-${mode}`}
           label={display}
           accessibilityHint={label}
           onPress={() => DateTimePickerAndroid.open(picker)}

@@ -66,6 +66,7 @@ export function Body({
   const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
   return (
     <ScrollView
+      testID="body"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         layout.column,

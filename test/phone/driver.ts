@@ -8,7 +8,8 @@ import { IOS, phone, takePicture } from '../../tools/fake-phone/state';
 /** The router runs on fake timers, so this is time that passes at once. */
 const eventually = (check) =>
   waitFor(check, {
-    timeout: 30_000,
+    timeout: 20_000,
+    interval: 200,
     onTimeout: (error) =>
       new Error(
         `${error.message.split('\n')[0]}\nOn screen: ${screen
@@ -27,18 +28,13 @@ export const driver = {
     phone.agrees = answer === 'allow';
     return driver.press('Allow access');
   },
-  press: async (name, role) => fireEvent.press(await control(name, role)),
+  press: (name, role) => control(name, role).then((element) => act(() => fireEvent.press(element))),
   type: async (label, text) =>
     fireEvent.changeText(await eventually(() => screen.getByLabelText(label)), text),
   async pickTime(minutes) {
     const time = new Date(Date.now() + minutes * 60_000);
-    if (IOS)
-      return fireEvent(screen.getByLabelText('Time'), 'change', {
-        nativeEvent: { timestamp: time.getTime() },
-      });
-    jest
-      .spyOn(DateTimePickerAndroid, 'open')
-      .mockImplementation(({ onValueChange }) => onValueChange({}, time));
+    if (IOS) return fireEvent(screen.getByLabelText('Time'), 'valueChange', {}, time);
+    DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) => onValueChange({}, time));
     await fireEvent.press(screen.getByHintText('Time'));
   },
   seeText: (text) => eventually(() => screen.getAllByText(text)),

@@ -33,6 +33,18 @@ jest.mock('@/platform/screenshot-reader', () => ({
   screenshotReader: () =>
     mockFake('state').IOS ? mockFake('recognition').screenshotReader : undefined,
 }));
+// Reanimated's mock cannot drive a swipe. The browser tests swipe.
+jest.mock(
+  'react-native-gesture-handler/ReanimatedSwipeable',
+  () =>
+    ({ children }) =>
+      children,
+);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 // Nothing is laid out here, so lists are told a size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -15,6 +15,8 @@ export async function loadBarcodeReader(
     const found = await readBarcodes(toFile(gray), {
       formats: ['QRCode', 'Aztec', 'PDF417', 'DataMatrix', 'Code128', 'EAN13', 'UPCA'],
       textMode: 'Plain',
+      // A screen shows its bars upright, and square codes read at any angle. Turning takes twice the time.
+      tryRotate: false,
     });
     return found.map(({ text, position }) => {
       const corners = Object.values(position);

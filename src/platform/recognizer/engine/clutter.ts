@@ -8,6 +8,10 @@ export type Candidate = Cutout & { marks: readonly Mark[] };
 export const isWordLike = (candidate: Candidate): boolean =>
   lengthOf(candidate) >= 1.5 && candidate.marks.length >= 3;
 
+/** One square mark. A lone digit is narrower. */
+export const isIconLike = (candidate: Candidate): boolean =>
+  candidate.marks.length === 1 && Math.abs(lengthOf(candidate) - 1.05) < 0.11;
+
 /** Writing fills its line with marks of some height. Dashes, dots and the shreds of a photo do not. */
 export function isLegible({ box, marks, plainness, ink }: Candidate): boolean {
   if (plainness < 0.55 || marks.length > 9 * lengthOf({ ink })) return false;

@@ -1,7 +1,11 @@
+import { blake3 } from '@noble/hashes/blake3.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { LRUCache } from 'lru-cache';
 import { Fault } from '@/core/faults';
 import { toText } from '@/core/text/bytes';
 import { loadBarcodeReader } from './barcodes';
 import type { EngineFile, LoadFile, Model } from './files';
+import { toFile, type Gray } from './gray';
 import { loadOnnx, type Network } from './onnx';
 import { createPaddle, type AskPaddle } from './paddle';
 import { loadTesseract, type ReadLine } from './tesseract';
@@ -12,6 +16,15 @@ export interface Models {
   paddle(): Promise<AskPaddle>;
   detector(): Promise<Network>;
   barcodes(): ReturnType<typeof loadBarcodeReader>;
+}
+
+/** An app's labels and icons come again pixel for pixel, within a picture and across pictures. */
+function remembering<Result extends object>(read: (line: Gray) => Result): typeof read {
+  const results = new LRUCache<string, Result, Gray>({
+    max: 5000,
+    memoMethod: (_key, _stale, { context }) => read(context),
+  });
+  return (line) => results.memo(bytesToHex(blake3(toFile(line))), { context: line });
 }
 
 export function createModels(load: LoadFile): Models {
@@ -33,10 +46,14 @@ export function createModels(load: LoadFile): Models {
 
   return {
     tesseract: (model) =>
-      once(model, async () => (await once('tesseract', () => loadTesseract(load)))(model)),
+      once(model, async () =>
+        remembering(await (await once('tesseract', () => loadTesseract(load)))(model)),
+      ),
     paddle: () =>
       once('paddle', async () =>
-        createPaddle(await network('paddle.onnx'), toText(await load('paddle-characters.txt'))),
+        remembering(
+          createPaddle(await network('paddle.onnx'), toText(await load('paddle-characters.txt'))),
+        ),
       ),
     detector: () => once('detector', () => network('detector.onnx')),
     barcodes: () => once('barcodes', () => loadBarcodeReader(load)),

@@ -69,9 +69,12 @@ export function createPageReader(locale: string, models: Models): PageReader {
       bottom: ink.height,
     });
     let best: Attempt | undefined;
+    let mayBeHan = true;
     for (const model of ['jpn', 'kor', 'chi_sim', 'chi_tra'] as const) {
-      if (scripts.has(model)) continue;
+      if (scripts.has(model) || (model.startsWith('chi') && !mayBeHan)) continue;
       const trial = await attempt(sample, model);
+      // The Japanese model reads enough of any Chinese to tell.
+      if (model === 'jpn') mayBeHan = trial.confidence > 0.3;
       const fits = countEastAsian(textOf(trial.reading)) >= 2;
       if (fits && trial.confidence > (best?.confidence ?? toBeat)) best = trial;
       if (best && best.confidence > 0.88 && /[ぁ-ヿ가-힣]{2}/.test(textOf(best.reading))) break;

@@ -1,6 +1,6 @@
 import { median, sumOf } from '@/core/lists';
 import type { RecognizedLine } from '@/core/model';
-import { busyAreas, isClear, isLegible, isWordLike, type Candidate } from './clutter';
+import { busyAreas, isClear, isIconLike, isLegible, isWordLike, type Candidate } from './clutter';
 import { cutOut, lengthOf } from './cut-out';
 import { boxOf, detectLines, straighten, type Slanted } from './detector';
 import { findLines } from './find-lines';
@@ -34,7 +34,10 @@ async function readPlainGround(strips: Candidate[], { read, isMinor }: Job): Pro
   const usualHeight = median(strips.filter(isClear).map((strip) => strip.ink.height));
   // Long lines first: they tell the language best.
   for (const strip of strips.filter(isLegible).sort((a, b) => lengthOf(b) - lengthOf(a))) {
-    if (!isWordLike(strip) && (strip.ink.height < 0.5 * usualHeight || isMinor(strip.box)))
+    if (
+      !isWordLike(strip) &&
+      (strip.ink.height < 0.5 * usualHeight || isIconLike(strip) || isMinor(strip.box))
+    )
       continue;
     if (isPartOfAnother(strip.box, lines)) continue;
     const attempt = await read(
