@@ -5,6 +5,7 @@ import type { Asset } from '../model';
 import { updateSearchIndex } from '../search/search-index';
 import { insertRows, listOf, rowsOf, updateScreenshots } from '../store/bulk';
 import type { Db, ScreenshotRow } from '../store/schema';
+import { firstKeyAt } from '../store/shots';
 import { matchPictures } from './identity';
 
 type Known = Asset & Pick<ScreenshotRow, 'key' | 'absence'>;
@@ -49,12 +50,12 @@ function columnsOf(asset: Asset): Partial<ScreenshotRow> {
 async function keyDealer(db: Db, from: number): Promise<(time: number) => number> {
   const [packed] = await rowsOf<{ keys: string }>(
     db,
-    sql`select json_group_array(key) as keys from screenshots where key >= ${from}`,
+    sql`select json_group_array(key) as keys from screenshots where key >= ${firstKeyAt(from)}`,
   );
   const taken = new Set<number>(JSON.parse(packed?.keys ?? '[]'));
   let key = -Infinity;
   return (time) => {
-    key = Math.max(time, key + 1);
+    key = Math.max(firstKeyAt(time), key + 1);
     while (taken.has(key)) key++;
     return key;
   };

@@ -80,6 +80,15 @@ test.each([
   expect(traces()).toEqual([]);
 });
 
+test('a word that many screenshots held goes with the last of them', async () => {
+  const world = await openWorld(many(12, () => 'Marzipan'));
+  const [last, ...others] = await world.shelf();
+  await world.app.library.remove(others);
+  expect(await world.find('marzipen')).toEqual([last]);
+  await world.app.library.remove([last]);
+  expect(world.bytesOnDisk().includes('arzipan')).toBe(false);
+});
+
 test('Delete all drops work in flight, keeps the settings and the purchase, and waits to be asked', async () => {
   const world = await openWorld({ a: 'Hello' }, { premium: true });
   await world.app.settings.update({ language: 'de' });

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../store/schema';
 import { isCjk, splitWords } from '../text/words';
+import { startsWords } from './index-terms';
 
 const SHORTEST = 3;
 const LONGEST = 32;
@@ -8,6 +9,8 @@ const SHORTEST_WITH_A_TYPO = 4;
 /** From this length on, a word with a typo may also be unfinished. */
 const SHORTEST_UNFINISHED = 6;
 const MOST_SIMILAR_WORDS = 8;
+/** Uses are counted up to here, so that a common word costs no write. */
+const COMMON = 8;
 const SHAPE_ALPHABET = [...'abcdefghjklmnopqrstuvwxyz234679'];
 const LOOK_ALIKES: Record<string, string> = { 0: 'o', 1: 'l', i: 'l', 5: 's', 8: 'b' };
 
@@ -28,13 +31,28 @@ export async function addToVocabulary(db: Db, words: string): Promise<void> {
   await sql`
     insert into search_vocabulary (shape, word, uses)
     select value ->> 0, value ->> 1, 1 from json_each(${entriesOf(words)}) where true
-    on conflict do update set uses = uses + 1`.execute(db);
+    on conflict do update set uses = uses + 1 where uses < ${COMMON}`.execute(db);
 }
 
 export async function takeFromVocabulary(db: Db, words: string): Promise<void> {
   const listed = sql`(shape, word) in (select value ->> 0, value ->> 1 from json_each(${entriesOf(words)}))`;
   await sql`delete from search_vocabulary where ${listed} and uses = 1`.execute(db);
-  await sql`update search_vocabulary set uses = uses - 1 where ${listed}`.execute(db);
+  await sql`update search_vocabulary set uses = uses - 1 where ${listed} and uses < ${COMMON}`.execute(
+    db,
+  );
+  // Whether a common word is still in use, only the index can say.
+  const { rows } = await sql<{
+    shape: string;
+    word: string;
+  }>`select shape, word from search_vocabulary where ${listed} and uses = ${COMMON}`.execute(db);
+  const common = JSON.stringify(
+    rows.map(({ shape, word }) => [shape, word, startsWords(word), ` ${word} `]),
+  );
+  await sql`
+    delete from search_vocabulary where (shape, word) in (
+      select value ->> 0, value ->> 1 from json_each(${common}) where not exists (
+        select 1 from search_terms as t cross join search_words as w on w.key = t.rowid
+        where search_terms match value ->> 2 and instr(w.words, value ->> 3)))`.execute(db);
 }
 
 /** The shapes one typo away: a letter dropped, added, changed or swapped, or "rn" for "m". */

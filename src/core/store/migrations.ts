@@ -22,8 +22,9 @@ const VERSION_1 = [
   `create index screenshots_tried on screenshots (attempts) where attempts > 0`,
   `create index screenshots_queued on screenshots (key)
     where (index_state = 'pending' or reread is not null) and failure is null and absence is null`,
+  // With `int`, rows lie in the order of writing. By key, which runs backwards, they leave pages half empty.
   `create table pages (
-    key integer primary key ${OF_A_SCREENSHOT}, secrets text not null default '[]',
+    key int primary key ${OF_A_SCREENSHOT}, secrets text not null default '[]',
     visual_hash text, text text not null, lines text not null, codes text not null, summary text
   ) strict`,
   `create table details (
@@ -46,7 +47,7 @@ const VERSION_1 = [
   `create table recent_searches (turn integer primary key, query text not null unique) strict`,
   // Nothing cascades into the search index: it stores no content, and can forget a screenshot only
   // while its words are still in search_words.
-  `create table search_words (key integer primary key, words text not null) strict`,
+  `create table search_words (key int primary key, words text not null) strict`,
   `create virtual table search_terms using fts5(
     terms, content='', detail=none, columnsize=0, tokenize=ascii
   )`,

@@ -26,6 +26,10 @@ export const SHOT_COLUMNS = sql.raw(`
   coalesce(s.manual_total, s.total) as total,
   exists (select 1 from reminders where reminders.key = s.key) as hasReminder`);
 
+/** A key is the second of capture, or the next free number. Milliseconds would make the index a third larger. */
+export const firstKeyAt = (time: number): number => Math.floor(time / 1000);
+const MOST_IN_A_ROW = 1e6;
+
 export function toShot(row: ShotRow): Shot {
   return {
     id: row.id,
@@ -58,9 +62,8 @@ export function matching(filter: Filter, key = 's.key'): Where {
   const { category, period, hasReminder, amount } = filter;
   const column = sql.raw(key);
   const conditions = [
-    // A key is the capture time, or the next free number after it.
     period &&
-      sql`${column} >= cast(${period.from} as integer) and ${column} < cast(${period.to + 1e6} as integer)
+      sql`${column} >= cast(${firstKeyAt(period.from)} as integer) and ${column} < cast(${firstKeyAt(period.to) + MOST_IN_A_ROW} as integer)
         and s.created_at >= ${period.from} and s.created_at < ${period.to}`,
     hasReminder && sql`+${column} in (select key from reminders)`,
     category &&
