@@ -1,17 +1,20 @@
-import { copyFile, mkdir, writeFile } from 'node:fs/promises';
+import { globSync, readFileSync } from 'node:fs';
+import { copyFile, mkdir, rm, writeFile } from 'node:fs/promises';
 import { build } from 'esbuild';
 import { dependencies } from '../../package.json';
 import { ENGINE_FILES, loadFromPackages } from '../recognizer/engine-files';
 import { drawSamples } from '../samples';
 import { expo } from './expo';
+import { writeLicenses } from './licenses';
 import { step } from './step';
 
 const WEB = 'dist/web';
 
 async function buildWeb(): Promise<void> {
-  await expo(['export', '--platform', 'web', '--output-dir', WEB]);
+  await expo(['export', '--platform', 'web', '--source-maps', '--output-dir', WEB]);
   // Metro cannot bundle SQLite or ONNX Runtime.
-  await build({
+  const { metafile } = await build({
+    metafile: true,
     entryPoints: {
       'workers/reader': 'src/platform/recognizer/reader.worker.ts',
       'workers/sqlite': 'src/platform/database/sqlite.worker.ts',
@@ -28,14 +31,24 @@ async function buildWeb(): Promise<void> {
     require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'),
     `${WEB}/workers/sqlite3.wasm`,
   );
+  const maps = globSync(`${WEB}/**/*.js.map`);
+  writeLicenses(
+    [
+      ...Object.keys(metafile.inputs),
+      ...maps.flatMap((map) => JSON.parse(readFileSync(map, 'utf8')).sources),
+    ],
+    `${WEB}/licenses.txt`,
+  );
+  for (const map of maps) await rm(map);
   await copyFile('assets/icon.png', `${WEB}/icon.png`);
   await mkdir(`${WEB}/engine`);
   for (const name of ENGINE_FILES)
     await writeFile(`${WEB}/engine/${name}`, await loadFromPackages(name));
 }
 
-function buildLauncher(): Promise<unknown> {
-  return build({
+async function buildLauncher(): Promise<void> {
+  const { metafile } = await build({
+    metafile: true,
     entryPoints: ['launcher/main.ts'],
     outfile: 'dist/launcher.mjs',
     bundle: true,
@@ -45,6 +58,7 @@ function buildLauncher(): Promise<unknown> {
     external: Object.keys(dependencies),
     banner: { js: '#!/usr/bin/env node' },
   });
+  writeLicenses(Object.keys(metafile.inputs), 'dist/launcher-licenses.txt');
 }
 
 void Promise.all([

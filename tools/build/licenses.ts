@@ -1,0 +1,20 @@
+import { globSync, readFileSync, writeFileSync } from 'node:fs';
+
+/** Writes the licence of every package that one of these source files belongs to. */
+export function writeLicenses(sources: readonly string[], file: string): void {
+  const packages = new Set(
+    sources.flatMap(
+      (source) => /node_modules\/(?:.*node_modules\/)?(?:@[^/]+\/)?[^/]+/.exec(source)?.[0] ?? [],
+    ),
+  );
+  const entries = [...packages].sort().map((directory) => {
+    const { name, version, license } = JSON.parse(
+      readFileSync(`${directory}/package.json`, 'utf8'),
+    );
+    const texts = globSync(`${directory}/{LICENSE,LICENCE,NOTICE,license}{,.*,-*}`).map((path) =>
+      readFileSync(path, 'utf8'),
+    );
+    return [`==== ${name} ${version} (${license})`, ...texts].join('\n\n');
+  });
+  writeFileSync(file, entries.join('\n\n'));
+}
