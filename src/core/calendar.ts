@@ -1,18 +1,22 @@
-import { DateTime, type DurationLike } from 'luxon';
+import { DateTime, type DateTimeMaybeValid, type DurationLike } from 'luxon';
 import type { Instant, Period } from './model';
 
 // Luxon does arithmetic in the system's zone and nothing else: Hermes lacks what its formatting needs.
 
 export type Unit = 'day' | 'week' | 'month' | 'year';
 
+/** With a locale named, luxon does not start Intl to ask for one, which is slow. */
+const localTime = (time: Instant): DateTimeMaybeValid =>
+  DateTime.fromMillis(time, { locale: 'en' });
+
 export function shifted(time: Instant, by: DurationLike): Instant {
-  return DateTime.fromMillis(time).plus(by).toMillis();
+  return localTime(time).plus(by).toMillis();
 }
 
 /** The local day, week from Monday, month or year that holds `time`, or the one `offset` after it. */
 export function periodAround(time: Instant, unit: Unit, offset = 0): Period {
   const start = (steps: number): Instant =>
-    DateTime.fromMillis(time)
+    localTime(time)
       .plus({ [unit]: steps })
       .startOf(unit)
       .toMillis();
@@ -20,12 +24,12 @@ export function periodAround(time: Instant, unit: Unit, offset = 0): Period {
 }
 
 export function atHour(day: Instant, hour: number): Instant {
-  return DateTime.fromMillis(day).startOf('day').set({ hour }).toMillis();
+  return localTime(day).startOf('day').set({ hour }).toMillis();
 }
 
 /** The local date, as `2027-01-08`. */
 export function isoDay(time: Instant): string {
-  return DateTime.fromMillis(time).toISODate() ?? '';
+  return localTime(time).toISODate() ?? '';
 }
 
 /** A date detail's moment in local time: midnight where it has no time. */

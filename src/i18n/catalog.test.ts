@@ -1,4 +1,5 @@
 import { LANGUAGES } from '@/core/model';
+import { suggestFilters } from '@/core/suggest/suggest-filters';
 import { CATALOG } from './catalog';
 import { createTranslate } from './translate';
 
@@ -37,4 +38,17 @@ test('typed text stays text in a sentence', () => {
   expect(createTranslate('en')('search.none', { query })).toBe(
     `No screenshots contain '${query}'.`,
   );
+});
+
+test.each(LANGUAGES)('the search that the %s hint proposes is understood', (language) => {
+  const [, example] = /[“«„「‘](.+)[”»“」’]/.exec(CATALOG[language]['search.introHint']);
+  const [first] = suggestFilters(example.trim(), {
+    language,
+    locale: language,
+    now: new Date(2027, 2, 9).getTime(),
+  });
+  expect(first).toMatchObject({
+    rest: '',
+    filter: { category: 'receipt', period: { from: new Date(2027, 1, 1).getTime() } },
+  });
 });

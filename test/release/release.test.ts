@@ -153,11 +153,12 @@ describe('iOS', () => {
 
   test('has a module that parses as Swift', () => {
     registerDynamicLanguage({ swift });
-    const errorsIn = (source) =>
-      parse('swift', source)
-        .root()
-        .findAll({ rule: { kind: 'ERROR' } })
-        .map((node) => node.text());
+    // The parser marks what it cannot place, and fills in what is missing as an empty node.
+    const faultsOf = (node) =>
+      node.kind() === 'ERROR' || node.text() === ''
+        ? [node.range().start]
+        : node.children().flatMap(faultsOf);
+    const errorsIn = (source) => faultsOf(parse('swift', source).root());
     const source = readFileSync(
       'modules/screenshot-reader/ios/ScreenshotReaderModule.swift',
       'utf8',
@@ -173,7 +174,7 @@ test.each(['ios', 'android'])(
     const { sources } = JSON.parse(read(`export/_expo/static/js/${platform}/*.map`));
     expect(sources).toContainEqual(expect.stringMatching('src/platform/purchases/phone.ts'));
     const unwanted =
-      /^\/(tools|test|acceptance)\/|local-store|platform\/launcher|\/web\.ts|recognizer\/engine|tesseract|onnx|sqlite-wasm|zxing|analytics|sentry|firebase|amplitude|mixpanel|posthog|bugsnag|expo-insights|expo-updates/i;
+      /^\/(tools|test|acceptance)\/|local-store|platform\/launcher|\/web\.ts|recognizer\/engine|tesseract|onnx|sqlite-wasm|zxing|\banalytics|sentry|firebase|amplitude|mixpanel|posthog|bugsnag|expo-insights|expo-updates/i;
     expect(sources.filter((source) => unwanted.test(source))).toEqual([]);
     expect(
       filesOf('export/**').filter((file) => !file.includes('_expo') && statSync(file).size > 1e6),

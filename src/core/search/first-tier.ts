@@ -98,6 +98,8 @@ export async function rankFirstTier(
   if (newest.length < few) return inOrder(newest).slice(0, count);
 
   const levels = terms.map((term) => ({ term, times: HIGHEST_COUNT - 1 }));
+  let above: Scored[] = [];
+  let seen = '';
   for (let wanted = count * terms.length; ; wanted *= 4) {
     for (const level of levels) {
       const others = terms.filter((term) => term !== level.term).map((term) => foundTimes(term, 1));
@@ -107,7 +109,10 @@ export async function rankFirstTier(
     }
     const bound = sumOf(levels, (level) => level.times);
     const exceeding = anyOf(levels.map(({ term, times }) => foundTimes(term, times + 1)));
-    const above = await score(terms.length > 1 ? allOf([exceeding, all]) : exceeding, -1);
+    above = above.concat(
+      await score((terms.length > 1 ? allOf([exceeding, all]) : exceeding) + seen, -1),
+    );
+    seen = ` NOT ${exceeding}`;
     if (bound === terms.length) return inOrder([...above, ...newest]).slice(0, count);
 
     const reaching = await score(

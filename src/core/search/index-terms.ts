@@ -5,7 +5,7 @@ import { isCjk, splitWords } from '../text/words';
  *
  *   3xga    three words or more start with "ga"; for CJK, a character or a pair occurs that often
  *   2yreon  two words or more have a long prefix that starts with "re" and ends with "on"
- *   gate2   "ate2" occurs, once the spaces are taken out
+ *   gate2   "ate2" occurs, once the spaces are taken out; likewise any three characters
  *   c22     "22" starts a part of a code, as in "b22"
  *
  * FTS5 keeps a few terms as signposts after they are deleted, so no term holds more than four
@@ -53,9 +53,8 @@ export function indexTerms(words: string): string {
   let letters = '';
   let previous = '';
   const endLetters = (): void => {
-    // The last gram is one short, so that every three letters start a gram.
     for (let at = 0; at + GRAM - 1 <= letters.length; at++) {
-      terms.push(`g${letters.slice(at, at + GRAM)}`);
+      terms.push(`g${letters.slice(at, at + GRAM - 1)} g${letters.slice(at, at + GRAM)}`);
     }
     letters = '';
   };
@@ -106,8 +105,8 @@ export function startsWords(original: string, times = 1): Condition {
   const word = withoutSurrogates(original);
   const level = Math.min(times, HIGHEST_COUNT);
   if (isCjk(original)) return allOf(cover(word, 2).map((pair) => `${level}x${pair}`));
-  if (level > 1) return level + prefixTerm(word, Math.min(word.length, LONGEST_COUNTED_PREFIX));
-  const start = 1 + prefixTerm(word, GRAM);
+  const start =
+    level + prefixTerm(word, Math.min(word.length, level > 1 ? LONGEST_COUNTED_PREFIX : GRAM));
   return word.length <= GRAM
     ? start
     : allOf([start, occurs(original.slice(Math.min(GRAM, word.length - GRAM)))]);
@@ -117,7 +116,7 @@ export function startsWords(original: string, times = 1): Condition {
 export function occurs(original: string): Condition {
   if (isCjk(original)) return startsWords(original);
   const word = withoutSurrogates(original);
-  return word.length < GRAM ? `g${word}*` : allOf(cover(word, GRAM).map((gram) => `g${gram}`));
+  return allOf(cover(word, GRAM).map((gram) => `g${gram}`));
 }
 
 /** Holds where two characters start a part of a code. */

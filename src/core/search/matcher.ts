@@ -52,7 +52,11 @@ export function createMatcher(db: Db, terms: readonly Term[]): Matcher {
     if ((await readingsOf(tier)).flat().length === 0) return [];
     const depth = TIERS.indexOf(tier);
     const [better, readings] = [await readingsDownTo(depth - 1), await readingsDownTo(depth)];
-    const condition = allOf(readings.map((ways) => anyOf(ways.map((way) => way.condition))));
+    const condition = allOf(
+      readings.map((ways) =>
+        anyOf(ways.slice(ways[1]?.coversFirstTier ? 1 : 0).map((way) => way.condition)),
+      ),
+    );
     const keys: number[] = [];
     for (let before = from; ;) {
       const rows = await rowsOf<{ key: number; words: string }>(

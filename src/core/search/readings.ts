@@ -7,6 +7,8 @@ import type { Term } from './query';
 export interface Reading {
   /** Holds for every screenshot in which `find` finds something, and for a few others. */
   condition: Condition;
+  /** The condition also holds wherever the first tier finds the term. */
+  coversFirstTier?: true;
   find(words: string): Span[];
 }
 
@@ -94,7 +96,13 @@ function respaced(term: Term): Reading[] {
   const long = stretches(term.words).filter((run) => isCjk(run) || run.length >= SHORTEST_INSIDE);
   if (long.length === 0) return [];
   const source = term.words.map((word) => [...word].join(' ?')).join('[ |]?');
-  return [{ condition: allOf(long.slice(0, 4).map(occurs)), find: pattern(source, isMeant(term)) }];
+  return [
+    {
+      condition: allOf(long.slice(0, 4).map(occurs)),
+      coversFirstTier: true,
+      find: pattern(source, isMeant(term)),
+    },
+  ];
 }
 
 /** One or two letters are inside nearly everything, so they need a neighbour or a code around them. */

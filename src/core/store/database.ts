@@ -28,6 +28,8 @@ const PRAGMAS = [
   'secure_delete = on',
   'temp_store = memory',
   'cache_size = -16000',
+  // A search reads hundreds of scattered pages. Mapped, each costs no system call.
+  'mmap_size = 268435456',
 ];
 
 function explained(error: unknown): unknown {

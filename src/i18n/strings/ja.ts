@@ -42,14 +42,14 @@ export const ja: StringsWithoutSingular = {
   'category.automatic': '自動',
   'category.changed': 'カテゴリを変更しました',
 
-  'welcome.privacy.title': 'スクショは、あなただけのもの',
+  'welcome.privacy.title': 'スクショは端末の中だけ',
   'welcome.privacy.body':
     'この端末で読み取り、外には送りません。アカウントもクラウドも追跡もありません。',
-  'welcome.search.title': '写っている言葉で見つかる',
+  'welcome.search.title': '写った言葉で見つかる',
   'welcome.search.body':
     '店名、搭乗口、注文番号の一部でも。9言語に対応し、オフラインでも使えます。',
   'welcome.search.example': '搭乗口 22',
-  'welcome.reminders.title': '必要なときに思い出せる',
+  'welcome.reminders.title': '必要なときにお知らせ',
   'welcome.reminders.body':
     '金額、日付、場所をワンタップで活用。どのスクショにもリマインダーを付けられます。',
   'welcome.access.title': 'スクショを探しましょう',
@@ -254,7 +254,7 @@ export const ja: StringsWithoutSingular = {
   'notification.reviewTitle': '1週間のスクショ',
   'notification.reviewBody': '保存したものを振り返って整理しましょう。',
 
-  'inbox.count': '未整理 {{count}}枚',
+  'inbox.count': '残り{{count}}枚',
   'inbox.empty': 'すべて整理済み',
   'inbox.emptyHint': '新しいスクショは、残すかアーカイブするまでここに表示されます。',
   'inbox.keepMany': 'まとめて残す',
@@ -325,7 +325,7 @@ export const ja: StringsWithoutSingular = {
 
   'premium.name': 'プレミアム',
   'premium.upgrade': 'アップグレード',
-  'premium.headline': 'すべてのスクショを検索可能に',
+  'premium.headline': 'すべてのスクショを検索',
   'premium.free': '無料プランでは{{limit}}枚まで登録できます。',
   'premium.unlimited': '枚数無制限の読み取り',
   'premium.collections': 'スマートコレクションと検索の保存',
