@@ -65,7 +65,7 @@ void Promise.all([
   step(
     WEB,
     [
-      '{src,assets,tools/build,tools/recognizer}/**/*.*',
+      '{src,assets,public,tools/build,tools/recognizer}/**/*.*',
       '{app,metro}.config.*',
       'package-lock.json',
     ],

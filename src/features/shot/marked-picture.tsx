@@ -51,7 +51,7 @@ export function MarkedPicture({
     <View style={[styles.picture, { width, height: width / shapeOf(shot) }]}>
       <Image
         source={useApp().ports.photos.pictureUri(shot, 'full')}
-        alt={titleOf(shot, useI18n())}
+        accessibilityLabel={titleOf(shot, useI18n())}
         cachePolicy="memory"
         contentFit="contain"
         // Zooming needs the pixels, but a long capture at full size would exhaust a phone's memory.
