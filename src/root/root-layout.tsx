@@ -10,6 +10,7 @@ import { I18nProvider } from '@/i18n';
 import { commonDevice } from '@/platform/device/common';
 import { layout } from '@/ui/layout';
 import { Body, Screen } from '@/ui/screen';
+import { SchemeProvider } from '@/ui/theme';
 import { useOpenApp } from './use-open-app';
 
 void preventAutoHideAsync();
@@ -19,11 +20,13 @@ export function ErrorBoundary({ error, retry }: { error: unknown; retry(): void 
   const locales = commonDevice.locales();
   return (
     <I18nProvider language={preferredLanguage(locales)} deviceLocales={locales}>
-      <Screen>
-        <Body centered>
-          <FaultState error={error} onRetry={retry} />
-        </Body>
-      </Screen>
+      <SchemeProvider>
+        <Screen>
+          <Body centered>
+            <FaultState error={error} onRetry={retry} />
+          </Body>
+        </Screen>
+      </SchemeProvider>
     </I18nProvider>
   );
 }
@@ -36,15 +39,17 @@ export function RootLayout(): ReactElement {
   return (
     <GestureHandlerRootView style={layout.grow}>
       <StatusBar style="auto" />
-      <StartAfreshContext value={startAfresh}>
-        {!outcome && <Screen>{null}</Screen>}
-        {outcome &&
-          ('app' in outcome ? (
-            <Shell app={outcome.app} />
-          ) : (
-            <ErrorBoundary error={outcome.error} retry={open} />
-          ))}
-      </StartAfreshContext>
+      <SchemeProvider>
+        <StartAfreshContext value={startAfresh}>
+          {!outcome && <Screen>{null}</Screen>}
+          {outcome &&
+            ('app' in outcome ? (
+              <Shell app={outcome.app} />
+            ) : (
+              <ErrorBoundary error={outcome.error} retry={open} />
+            ))}
+        </StartAfreshContext>
+      </SchemeProvider>
     </GestureHandlerRootView>
   );
 }

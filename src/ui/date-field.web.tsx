@@ -1,9 +1,8 @@
 import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
 import type { DateFieldProps } from './date-field-props';
 import { Labelled } from './field';
-import { radius, size, space, typeScale, useColors } from './theme';
+import { radius, size, space, typeScale, useColors, useScheme } from './theme';
 
 export function DateField({ label, mode, value, onChange }: DateFieldProps): ReactElement {
   const colors = useColors();
@@ -33,7 +32,7 @@ export function DateField({ label, mode, value, onChange }: DateFieldProps): Rea
           borderRadius: radius.control,
           background: colors.surface,
           color: colors.text,
-          colorScheme: useColorScheme() === 'dark' ? 'dark' : 'light',
+          colorScheme: useScheme(),
           font: `${typeScale.body.fontSize}px system-ui, sans-serif`,
         }}
       />

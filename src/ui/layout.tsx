@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { radius, size, space, themed } from './theme';
+import { radius, size, space, stylesFor, themed } from './theme';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space;
@@ -9,12 +9,7 @@ interface Props extends ViewProps {
 }
 
 export function Stack({ gap, grow, style, ...rest }: Props): ReactElement {
-  return (
-    <View
-      {...rest}
-      style={[gap && { rowGap: space[gap], columnGap: space[gap] }, grow && layout.grow, style]}
-    />
-  );
+  return <View {...rest} style={[gap && gaps[gap], grow && layout.grow, style]} />;
 }
 
 export function Inline({
@@ -42,6 +37,7 @@ export const layout = StyleSheet.create({
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
 });
 
+const gaps = stylesFor(space, (gap) => ({ rowGap: gap, columnGap: gap }));
 const useStyles = themed((colors) =>
   StyleSheet.create({
     card: { backgroundColor: colors.surface, borderRadius: radius.card, overflow: 'hidden' },

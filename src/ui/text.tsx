@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { radius, typeScale, useColors, type ColorName } from './theme';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { radius, stylesFor, themed, typeScale, type ColorName } from './theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -15,8 +15,10 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const look = { color: useColors()[color], textAlign: centered ? 'center' : undefined } as const;
-  return <NativeText {...rest} style={[typeScale[variant], look, style]} />;
+  const [ink, styles] = [useInks()[color], useStyles()];
+  return (
+    <NativeText {...rest} style={[variants[variant], ink, centered && styles.centered, style]} />
+  );
 }
 
 interface HighlightedProps extends Omit<Props, 'children'> {
@@ -26,8 +28,7 @@ interface HighlightedProps extends Omit<Props, 'children'> {
 }
 
 export function HighlightedText({ text, highlights, ...rest }: HighlightedProps): ReactElement {
-  const colors = useColors();
-  const lit = { backgroundColor: colors.match, color: colors.text, borderRadius: radius.mark };
+  const { lit } = useStyles();
   const parts: ReactNode[] = highlights.flatMap(({ start, end }, index) => [
     text.slice(highlights[index - 1]?.end ?? 0, start),
     <NativeText key={start} testID="match" style={lit}>
@@ -41,3 +42,12 @@ export function HighlightedText({ text, highlights, ...rest }: HighlightedProps)
     </Text>
   );
 }
+
+const variants = StyleSheet.create(typeScale);
+const useInks = themed((colors) => stylesFor(colors, (color) => ({ color })));
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    centered: { textAlign: 'center' },
+    lit: { backgroundColor: colors.match, color: colors.text, borderRadius: radius.mark },
+  }),
+);

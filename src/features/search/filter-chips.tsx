@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import type { Filter } from '@/core/api';
 import { useI18n } from '@/i18n';
 import { Chip, ChipRow } from '@/ui/chip';
@@ -7,7 +7,7 @@ import { CategoryChoices } from '../shots/category-choices';
 import { describeAmount, describePeriod } from './describe-filter';
 import { PeriodSheet } from './period-sheet';
 
-export function FilterChips({
+export const FilterChips = memo(function FilterChips({
   filter,
   onChange,
 }: {
@@ -73,4 +73,4 @@ export function FilterChips({
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Hit, SavedSearch } from '@/core/api';
 import { useI18n } from '@/i18n';
@@ -62,7 +62,7 @@ function NotSearched(): ReactElement | null {
   );
 }
 
-export function SearchResults({ search, hits, selection, onChange, onOpen }: Props): ReactElement {
+function Results({ search, hits, selection, onChange, onOpen }: Props): ReactElement {
   const i18n = useI18n();
   const { t } = i18n;
   const query = search.query.trim();
@@ -111,6 +111,9 @@ export function SearchResults({ search, hits, selection, onChange, onOpen }: Pro
     />
   );
 }
+
+/** Stays as it is while the next answer is on its way, so that a keystroke draws the list once. */
+export const SearchResults = memo(Results, (_, next) => next.hits.outdated);
 
 const styles = StyleSheet.create({
   suggestions: { rowGap: 0 },

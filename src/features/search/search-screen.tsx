@@ -1,6 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import type { SavedSearch } from '@/core/api';
+import type { Filter, SavedSearch } from '@/core/api';
 import { useI18n } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { SearchField, type FieldHandle } from '@/ui/field';
@@ -59,8 +59,9 @@ export function SearchScreen(): ReactElement {
   const { run } = useRun();
   const selection = useSelection();
   const field = useRef<FieldHandle>(null);
-  const [search, setSearch] = useState<SavedSearch>({ query: '', filter: {} });
-  const { query, filter } = search;
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<Filter>({});
+  const search = { query, filter };
   const typed = app.search.isSearchable(query);
   const asked = typed || describeFilter(filter, i18n) !== '';
   const hits = useSlices(
@@ -103,25 +104,25 @@ export function SearchScreen(): ReactElement {
             label={t('search.field')}
             clearLabel={t('search.clear')}
             value={query}
-            onChange={(text) => setSearch({ filter, query: text })}
+            onChange={setQuery}
             onSubmit={remember}
           />
         </Stack>
-        <FilterChips
-          filter={filter}
-          onChange={(changed) => setSearch({ query, filter: changed })}
-        />
+        <FilterChips filter={filter} onChange={setFilter} />
       </Stack>
       {asked ? (
         <SearchResults
           search={search}
           hits={hits}
           selection={selection}
-          onChange={setSearch}
+          onChange={(changed) => {
+            setQuery(changed.query);
+            setFilter(changed.filter);
+          }}
           onOpen={open}
         />
       ) : (
-        <RecentSearches onChoose={(chosen) => setSearch({ filter, query: chosen })} />
+        <RecentSearches onChoose={setQuery} />
       )}
     </SelectableScreen>
   );

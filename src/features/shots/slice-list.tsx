@@ -20,6 +20,11 @@ export interface SliceListProps<Item> {
   empty: ReactElement | null;
 }
 
+/** Points beyond each edge. Every row drawn there is drawn again on each keystroke of a search. */
+const DRAW_DISTANCE = 150;
+/** A screenful in one pass, where FlashList would lay out two rows at a time. */
+const FIRST_DRAW = { initialDrawBatchSize: 10 };
+
 /** Every long list: recycled cells, more on scrolling, and its empty, loading and failed states. */
 export function SliceList<Item>(props: SliceListProps<Item>): ReactElement {
   const { slices, keyOf, typeOf, render, subject, fullWidth, header, empty } = props;
@@ -39,7 +44,9 @@ export function SliceList<Item>(props: SliceListProps<Item>): ReactElement {
       ListHeaderComponent={<View style={[width, styles.header]}>{header}</View>}
       ListEmptyComponent={items ? empty : <Awaiting query={slices} />}
       onEndReached={slices.loadMore}
-      onEndReachedThreshold={2}
+      onEndReachedThreshold={1.5}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_DRAW}
       // New screenshots arrive at the top, where they must come into view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Shot } from '@/core/api';
+import { CellPicture } from '@/ui/cell-picture';
 import { Icon, type IconName } from '@/ui/icon';
 import { layout } from '@/ui/layout';
 import { PHONE_SHAPE, radius, space, themed } from '@/ui/theme';
@@ -33,16 +33,10 @@ export function Thumbnail({
       aria-hidden
       style={[styles.frame, layout.centered, width !== undefined && { width }, style]}
     >
-      <Image
-        source={useApp().ports.photos.pictureUri(shot, size)}
-        recyclingKey={shot.id}
-        alt=""
-        cachePolicy="memory"
-        contentFit={shot.width > shot.height ? 'contain' : 'cover'}
-        contentPosition={shot.width > shot.height ? 'center' : 'top'}
-        blurRadius={hidden ? BLUR : 0}
-        draggable={false}
-        style={StyleSheet.absoluteFill}
+      <CellPicture
+        uri={useApp().ports.photos.pictureUri(shot, size)}
+        fit={shot.width > shot.height ? 'contain' : 'cover'}
+        blur={hidden ? BLUR : 0}
       />
       {hidden && <Badge icon="hidden" />}
       {children}

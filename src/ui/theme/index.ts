@@ -1,13 +1,11 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 import { SCHEMES, type Colors } from './colors';
+import { useScheme } from './scheme';
 import { size } from './tokens';
 
 export type { ColorName, Colors } from './colors';
+export * from './scheme';
 export * from './tokens';
-
-function useScheme(): keyof typeof SCHEMES {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
-}
 
 export function useColors(): Colors {
   return SCHEMES[useScheme()];
@@ -23,4 +21,13 @@ export function themed<Styles>(build: (colors: Colors) => Styles): () => Styles 
   return function useStyles() {
     return styles[useScheme()];
   };
+}
+
+/** A style for each token. In a browser these become classes, where an inline style is worked out on every render. */
+export function stylesFor<Name extends string, Value, Style extends TextStyle>(
+  tokens: Record<Name, Value>,
+  styleOf: (value: Value) => Style,
+): Record<Name, Style> {
+  const entries = Object.entries<Value>(tokens).map(([name, value]) => [name, styleOf(value)]);
+  return StyleSheet.create(Object.fromEntries(entries)) as Record<Name, Style>;
 }
