@@ -35,7 +35,12 @@ export function createBrowserDriver({ page, context, folder, address }: Desk): D
   return {
     start: async () => void (await page.goto(address.href)),
     answerAccess: (answer) => control(answer === 'allow' ? 'Allow access' : 'Not now').click(),
-    press: (name, role) => control(name, role).click(),
+    async press(name, role) {
+      await control(name, role).click();
+      // Until then the next step could find a control of the same name on the tab that is leaving.
+      if (role === 'tab')
+        await expect(control(name, role)).toHaveAttribute('aria-selected', 'true');
+    },
     type: (label, text) => field(label).fill(text),
     async pickTime(minutes) {
       const time = DateTime.fromMillis(await page.evaluate(() => Date.now())).plus({ minutes });

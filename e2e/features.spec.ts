@@ -17,7 +17,11 @@ test('a line is copied by tapping it on the picture', async ({ app, page, shots 
   await shots.click();
   await app.press('Enlarge picture');
   await app.seeText('Tap a line to copy it or act on it');
-  await page.getByTestId('match-on-picture').last().click({ force: true });
+  // The mark takes no clicks, so nothing waits for the picture under it to be placed.
+  await expect(async () => {
+    await page.getByTestId('match-on-picture').last().click({ force: true, timeout: 3000 });
+    await expect(page.getByRole('group', { name: 'Second floor' })).toBeVisible({ timeout: 3000 });
+  }).toPass();
   await app.press('Copy text');
   expect(await clipboardOf(page)).toBe('Second floor');
 });

@@ -20,7 +20,9 @@ export function createTranslate(
     // Strings go into text nodes, never into markup.
     interpolation: { escapeValue: false },
   });
-  const translate = (key: Key, values: Record<string, string | number> = {}): string => {
+  const translate = (key: Key, values?: Record<string, string | number>): string => {
+    // Lists ask for a few strings in every row, and most need no work.
+    if (!values) return CATALOG[language][key];
     const shown = Object.entries(values).map(([name, value]) => [
       name,
       typeof value === 'number' ? formatNumber(value) : value,

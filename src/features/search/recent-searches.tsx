@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { Stack, layout } from '@/ui/layout';
 import { Group, Row, Section } from '@/ui/row';
-import { Body } from '@/ui/screen';
 import { useApp } from '../shell/app-context';
 import { useData } from '../shell/use-data';
 import { useRun } from '../shell/use-run';
@@ -24,7 +24,7 @@ export function RecentSearches({ onChoose }: { onChoose(query: string): void }):
     />
   );
   return (
-    <Body>
+    <Stack style={[layout.column, layout.gutter]}>
       {recent?.length === 0 && (
         <EmptyState icon="search" title={t('search.intro')} hint={t('search.introHint')} />
       )}
@@ -37,6 +37,6 @@ export function RecentSearches({ onChoose }: { onChoose(query: string): void }):
           </Group>
         </Section>
       )}
-    </Body>
+    </Stack>
   );
 }

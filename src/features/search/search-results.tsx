@@ -14,9 +14,12 @@ import { ShotRow } from '../shots/shot-row';
 import { SliceList } from '../shots/slice-list';
 import type { Selection } from '../shots/use-selection';
 import { describeFilter } from './describe-filter';
+import { RecentSearches } from './recent-searches';
 
 interface Props {
   search: SavedSearch;
+  /** False until there is enough of a query or a filter to look for. */
+  asked: boolean;
   hits: Slices<Hit>;
   selection: Selection;
   onChange(search: SavedSearch): void;
@@ -62,7 +65,7 @@ function NotSearched(): ReactElement | null {
   );
 }
 
-function Results({ search, hits, selection, onChange, onOpen }: Props): ReactElement {
+function Results({ search, asked, hits, selection, onChange, onOpen }: Props): ReactElement {
   const i18n = useI18n();
   const { t } = i18n;
   const query = search.query.trim();
@@ -101,12 +104,20 @@ function Results({ search, hits, selection, onChange, onOpen }: Props): ReactEle
       subject={JSON.stringify(search)}
       keyOf={(hit) => hit.shot.id}
       render={render}
-      empty={hits.outdated ? null : empty}
+      empty={
+        asked ? (
+          empty
+        ) : (
+          <RecentSearches onChoose={(chosen) => onChange({ ...search, query: chosen })} />
+        )
+      }
       header={
-        <>
-          <Suggestions search={search} onChange={onChange} />
-          <NotSearched />
-        </>
+        asked && (
+          <>
+            <Suggestions search={search} onChange={onChange} />
+            <NotSearched />
+          </>
+        )
       }
     />
   );

@@ -16,7 +16,6 @@ import { SelectableScreen, SelectButton } from '../shots/selectable-screen';
 import { useSelection } from '../shots/use-selection';
 import { describeFilter } from './describe-filter';
 import { FilterChips } from './filter-chips';
-import { RecentSearches } from './recent-searches';
 import { SearchResults } from './search-results';
 
 const NOTHING = { items: [], next: null };
@@ -110,20 +109,17 @@ export function SearchScreen(): ReactElement {
         </Stack>
         <FilterChips filter={filter} onChange={setFilter} />
       </Stack>
-      {asked ? (
-        <SearchResults
-          search={search}
-          hits={hits}
-          selection={selection}
-          onChange={(changed) => {
-            setQuery(changed.query);
-            setFilter(changed.filter);
-          }}
-          onOpen={open}
-        />
-      ) : (
-        <RecentSearches onChoose={setQuery} />
-      )}
+      <SearchResults
+        asked={asked}
+        search={search}
+        hits={hits}
+        selection={selection}
+        onChange={(changed) => {
+          setQuery(changed.query);
+          setFilter(changed.filter);
+        }}
+        onOpen={open}
+      />
     </SelectableScreen>
   );
 }
