@@ -23,7 +23,7 @@ export interface StandIns extends Ports {
   toForeground(): void;
 }
 
-export function createPreferencesStandIn(): Preferences {
+function createPreferencesStandIn(): Preferences {
   const values = new Map<string, string>();
   return {
     get: async (key) => values.get(key) ?? null,

@@ -31,7 +31,15 @@ export function ProgressBanner({ status }: { status: IndexStatus }): ReactElemen
         </Banner>
       );
     case 'reanalyzing':
-      return <Banner icon="refresh" title={t('indexing.reanalyzing')} />;
+      return (
+        <Banner icon="refresh" title={t('indexing.reanalyzing')}>
+          <ProgressBar
+            label={t('indexing.reanalyzing')}
+            done={Math.max(0, status.indexed - status.outdated)}
+            total={status.indexed}
+          />
+        </Banner>
+      );
     case 'paused':
       return (
         <Banner
