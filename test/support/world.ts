@@ -5,7 +5,7 @@ import { openApp } from '@/core/app';
 import { notificationTexts } from '@/i18n/notification-texts';
 import { createStandIns } from '../../tools/stand-ins';
 
-export const [MINUTE, HOUR, DAY] = [60_000, 3_600_000, 86_400_000];
+export const [HOUR, DAY] = [3_600_000, 86_400_000];
 /** A Wednesday, at noon local time. */
 export const START = new Date(2027, 0, 13, 12).getTime();
 

@@ -117,11 +117,6 @@ export const landscape =
     return 200;
   };
 
-export const gap =
-  (height: number): Block =>
-  () =>
-    height;
-
 export interface Scene {
   blocks: Block[];
   theme?: keyof typeof THEMES;
