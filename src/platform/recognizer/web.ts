@@ -1,7 +1,7 @@
 import type { PhotoLibrary, Recognizer } from '@/core/ports';
 import { createPool } from './pool';
 
-/** More would pass 1.5 GB. */
+/** Four bring the page to about 1.5 GB. */
 const MOST_WORKERS = 4;
 
 export function createWebRecognizer(photos: PhotoLibrary): Recognizer {

@@ -19,6 +19,23 @@ const [TEXT_ODDS, LINE_ODDS] = [0.3, 0.55];
 const SHRINKAGE = 1.6;
 /** Less than this is the unevenness of letters. */
 const LEAST_SLANT = 0.07;
+/** The network takes about 130 bytes a pixel, and WebAssembly never gives memory back. */
+const BAND_PIXELS = 220_000;
+/** The network takes sides that are multiples of this. A band sees as much past each of its edges. */
+const STRIDE = 32;
+
+/** How likely each pixel is to be text, asked band by band. */
+async function oddsOf(network: Network, gray: Gray): Promise<Float32Array> {
+  const { width, height } = gray;
+  const odds = new Float32Array(width * height);
+  const rows = STRIDE * Math.ceil(height / Math.ceil(odds.length / BAND_PIXELS) / STRIDE);
+  for (let from = 0; from < height; from += rows) {
+    const [top, bottom] = [Math.max(0, from - STRIDE), Math.min(height, from + rows + STRIDE)];
+    const { data } = await network(cropOf(gray, { left: 0, top, right: width, bottom }));
+    odds.set(data.subarray((from - top) * width, (from - top + rows) * width), from * width);
+  }
+  return odds;
+}
 
 /** The connected areas that are likely text. Clears `odds` as it goes. */
 function coresOf(odds: Float32Array, width: number): number[][] {
@@ -85,11 +102,12 @@ export async function detectLines(network: Network, gray: Gray, area: Box): Prom
       SHORTER_SIDE / Math.min(gray.width, gray.height),
     ),
   );
-  const fit = (pixels: number): number => 32 * Math.max(1, Math.round((pixels * scale) / 32));
+  const fit = (pixels: number): number =>
+    STRIDE * Math.max(1, Math.round((pixels * scale) / STRIDE));
   const [width, height] = [fit(widthOf(area)), fit(heightOf(area))];
   const [across, down] = [widthOf(area) / width, heightOf(area) / height];
-  const { data } = await network(resize(cropOf(gray, area), width, height));
-  return coresOf(data, width).map((core) => {
+  const odds = await oddsOf(network, resize(cropOf(gray, area), width, height));
+  return coresOf(odds, width).map((core) => {
     const points = core.map((at): Point => [
       area.left + ((at % width) + 0.5) * across,
       area.top + (Math.floor(at / width) + 0.5) * down,
