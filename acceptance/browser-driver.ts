@@ -2,6 +2,7 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect as baseExpect, type Locator } from '@playwright/test';
 import { DateTime } from 'luxon';
+import { NOTIFICATIONS_LOCK } from '@/platform/notifications/web';
 import type { Desk } from '../tools/browser/desk';
 import { drawText } from '../tools/samples/text-picture';
 import { namePattern, type Driver, type Role } from './driver';
@@ -28,8 +29,12 @@ export function createBrowserDriver({ page, context, folder, address }: Desk): D
     shown(page.getByRole(role, { name: namePattern(name) }));
   const field = (label: string): Locator => shown(page.getByLabel(label, { exact: true }));
   const notifications = (): Promise<string[]> =>
-    page.evaluate(async () =>
-      (await (await navigator.serviceWorker.ready).getNotifications()).map(({ body }) => body),
+    page.evaluate(
+      (lock) =>
+        navigator.locks.request(lock, async () =>
+          (await (await navigator.serviceWorker.ready).getNotifications()).map(({ body }) => body),
+        ),
+      NOTIFICATIONS_LOCK,
     );
 
   return {

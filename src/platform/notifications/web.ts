@@ -11,6 +11,8 @@ import type {
 
 /** A timer stands still while the computer sleeps, so the clock is looked at this often. */
 const LONGEST_WAIT = 30_000;
+/** Chromium forgets a notification that it is showing when the list is read, so the two take turns. */
+export const NOTIFICATIONS_LOCK = 'notifications';
 
 function nextTime({ trigger }: PlannedNotification, after: Instant): Instant {
   if ('at' in trigger) return trigger.at;
@@ -32,6 +34,9 @@ export function createWebNotifications(clock: Clock): Notifications {
   const waiting = new Map<string, { planned: PlannedNotification; cancel: Unsubscribe }>();
   let labels: NotificationLabels | undefined;
 
+  const inTurn = (work: (tray: ServiceWorkerRegistration) => Promise<void>): Promise<void> =>
+    navigator.locks.request(NOTIFICATIONS_LOCK, () => registration.then(work));
+
   async function show({ id, title, body, target }: PlannedNotification): Promise<void> {
     if (permission() !== 'granted') return;
     const actions =
@@ -46,7 +51,7 @@ export function createWebNotifications(clock: Clock): Notifications {
       requireInteraction: true,
       actions,
     };
-    await (await registration).showNotification(title, options);
+    await inTurn((tray) => tray.showNotification(title, options));
   }
 
   function wait(planned: PlannedNotification, since: Instant): void {
@@ -63,8 +68,10 @@ export function createWebNotifications(clock: Clock): Notifications {
     });
   }
 
-  async function dismiss(tag?: string): Promise<void> {
-    for (const shown of await (await registration).getNotifications({ tag })) shown.close();
+  function dismiss(tag?: string): Promise<void> {
+    return inTurn(async (tray) => {
+      for (const shown of await tray.getNotifications({ tag })) shown.close();
+    });
   }
 
   return {
