@@ -48,17 +48,21 @@ test('a notification is not lost when another is withdrawn as it appears', async
   page,
 }) => {
   await loadAdapters(desk);
-  const shown = await page.evaluate(async () => {
+  const due = [...'abcdefghijkl'];
+  const shown = await page.evaluate(async (ids) => {
     const { notifications } = await window.createPorts();
     const registration = await navigator.serviceWorker.ready;
-    await notifications.schedule({
-      id: 'due',
-      title: 'Due',
-      trigger: { at: Date.now() },
-      target: { kind: 'review' },
-    });
-    for (let turn = 0; turn < 300; turn++) await notifications.cancel('another');
+    for (const id of ids) {
+      await notifications.schedule({
+        id,
+        title: 'Due',
+        trigger: { at: Date.now() },
+        target: { kind: 'review' },
+      });
+      await new Promise((resolve) => setTimeout(resolve));
+      for (let turn = 0; turn < 100; turn++) await notifications.cancel('another');
+    }
     return (await registration.getNotifications()).map(({ tag }) => tag);
-  });
-  expect(shown).toEqual(['due']);
+  }, due);
+  expect(shown.sort()).toEqual(due);
 });
