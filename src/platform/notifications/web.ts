@@ -11,7 +11,10 @@ import type {
 
 /** A timer stands still while the computer sleeps, so the clock is looked at this often. */
 const LONGEST_WAIT = 30_000;
-/** Chromium forgets a notification that it is showing when the list is read, so the two take turns. */
+/**
+ * Chromium forgets a notification that it is showing when the list is read, so the two take turns.
+ * Unlike `takeTurns`, a named lock also holds for a reader outside the app, such as a test's driver.
+ */
 export const NOTIFICATIONS_LOCK = 'notifications';
 
 function nextTime({ trigger }: PlannedNotification, after: Instant): Instant {

@@ -22,7 +22,7 @@ export interface Pool {
   release(): Promise<void>;
 }
 
-/** Each worker holds its models, up to 300 MB, so none is kept for long without work. */
+/** Each worker holds its models, about 300 MB, so none is kept for long without work. */
 const IDLE_MS = 60_000;
 
 export function createPool(spawn: () => Thread): Pool {
