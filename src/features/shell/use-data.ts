@@ -42,7 +42,8 @@ export interface Slices<Item> {
   outdated: boolean;
   error: Error | null;
   refetch(): unknown;
-  loadMore(): void;
+  /** Absent at the list's end, and while its screen is covered. */
+  loadMore?(): void;
   /** Every item, apart from the list on screen. */
   loadAll(): Promise<Item[]>;
 }
@@ -69,6 +70,13 @@ export function useSlices<Item>(
     enabled: useIsFocused(),
   });
   const items = useMemo(() => query.data?.pages.flatMap((slice) => slice.items), [query.data]);
+  async function loadMore(): Promise<void> {
+    // A refresh under way is joined, not cancelled, and brings no new slice: so ask again.
+    const before = query.data?.pages.length;
+    const after = await query.fetchNextPage({ cancelRefetch: false });
+    if (after.hasNextPage && after.isEnabled && after.data?.pages.length === before)
+      await query.fetchNextPage({ cancelRefetch: false });
+  }
   return {
     items,
     outdated: query.isPlaceholderData,
@@ -84,12 +92,7 @@ export function useSlices<Item>(
       } while (cursor);
       return all;
     },
-    async loadMore() {
-      // A refresh under way is joined, not cancelled, and brings no new slice: so ask again.
-      const before = query.data?.pages.length;
-      const after = await query.fetchNextPage({ cancelRefetch: false });
-      if (after.hasNextPage && after.data?.pages.length === before)
-        await query.fetchNextPage({ cancelRefetch: false });
-    },
+    // A new slice would mark the others as fresh, and a covered list may be waiting to refresh them.
+    loadMore: query.hasNextPage && query.isEnabled ? loadMore : undefined,
   };
 }
