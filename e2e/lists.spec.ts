@@ -61,6 +61,12 @@ test('a long list draws only what is near, and keeps its place under another scr
   await expect(oldest).toBeInViewport();
   await expect(newest).toHaveCount(0);
 
+  // The row that was last focused goes with the others.
+  await app.press('Keep many at once');
+  await app.press('Everything');
+  await expect(shots).toHaveCount(0);
+  await app.seeText('0 to review');
+
   await app.press('Library', 'tab');
   await scrollToEnd();
   await app.press('Other', 'radio');
