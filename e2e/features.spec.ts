@@ -53,12 +53,13 @@ test('the Inbox takes swipes, and what was archived can be brought back', async 
 }) => {
   await startWith(app, 'Plum cake recipe', BAKERY, HARDWARE);
   await app.press('Inbox', 'tab');
-  for (const [from, to, left] of [
-    [260, 20, 2],
-    [40, 340, 1],
+  for (const [title, from, to, left] of [
+    ['Hardware Store', 230, 10, 2],
+    ['Corner Bakery', 20, 340, 1],
   ]) {
-    const { y } = await shots.first().boundingBox();
-    await page.mouse.move(from, y + 40);
+    const row = shots.filter({ hasText: title });
+    await row.hover({ position: { x: from, y: 40 } });
+    const { y } = await row.boundingBox();
     await page.mouse.down();
     await page.mouse.move(to, y + 40, { steps: 12 });
     await page.mouse.up();
