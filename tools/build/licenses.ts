@@ -1,5 +1,13 @@
 import { globSync, readFileSync, writeFileSync } from 'node:fs';
 
+/** Metro's source map has a section for each module. */
+export function sourcesInMap(file: string): string[] {
+  const { sections }: { sections: { map: { sources: string[] } }[] } = JSON.parse(
+    readFileSync(file, 'utf8'),
+  );
+  return sections.flatMap(({ map }) => map.sources);
+}
+
 /** Writes the licence of every package that one of these source files belongs to. */
 export function writeLicenses(sources: readonly string[], file: string): void {
   const packages = new Set(

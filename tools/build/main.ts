@@ -1,11 +1,11 @@
-import { globSync, readFileSync } from 'node:fs';
+import { globSync } from 'node:fs';
 import { copyFile, mkdir, rm, writeFile } from 'node:fs/promises';
 import { build } from 'esbuild';
 import { dependencies } from '../../package.json';
 import { ENGINE_FILES, loadFromPackages } from '../recognizer/engine-files';
 import { drawSamples } from '../samples';
 import { expo } from './expo';
-import { writeLicenses } from './licenses';
+import { sourcesInMap, writeLicenses } from './licenses';
 import { step } from './step';
 
 const WEB = 'dist/web';
@@ -33,10 +33,7 @@ async function buildWeb(): Promise<void> {
   );
   const maps = globSync(`${WEB}/**/*.js.map`);
   writeLicenses(
-    [
-      ...Object.keys(metafile.inputs),
-      ...maps.flatMap((map) => JSON.parse(readFileSync(map, 'utf8')).sources),
-    ],
+    [...Object.keys(metafile.inputs), ...maps.flatMap(sourcesInMap)],
     `${WEB}/licenses.txt`,
   );
   for (const map of maps) await rm(map);
