@@ -23,6 +23,14 @@ test('a row that arrives at the top is also read out first', async ({ app, shots
   await expect(shots).toHaveText([/^Newer/, /^Older/]);
 });
 
+test('the focus stays in the grid when a new screenshot shifts it', async ({ app, shots }) => {
+  await startWith(app, 'Older parcel notice');
+  await shots.focus();
+  await app.takeScreenshot('Newer parcel notice');
+  await app.seeControl('Newer parcel notice');
+  await expect(shots.first()).toBeFocused();
+});
+
 test('Tab walks a long list in order, to its end and back', async ({ app, page, drop, shots }) => {
   await startWithOneADay(app, drop);
   const focused = shots.and(page.locator(':focus'));

@@ -5,7 +5,10 @@ export type GridRow = { key: string } & (
   { kind: 'month'; time: Instant } | { kind: 'tiles'; shots: Shot[] }
 );
 
-/** Cuts a list into rows of tiles, with a heading wherever a new month begins. */
+/**
+ * Cuts a list into rows of tiles, with a heading wherever a new month begins. Rows are keyed by
+ * place, since one new screenshot changes what each of them holds.
+ */
 export function gridRows(shots: readonly Shot[], columns: number): GridRow[] {
   const rows: GridRow[] = [];
   let month: number | null = null;
@@ -17,7 +20,7 @@ export function gridRows(shots: readonly Shot[], columns: number): GridRow[] {
     month = itsMonth;
     const last = rows.at(-1);
     if (last?.kind === 'tiles' && last.shots.length < columns) last.shots.push(shot);
-    else rows.push({ kind: 'tiles', key: shot.id, shots: [shot] });
+    else rows.push({ kind: 'tiles', key: `tiles ${rows.length}`, shots: [shot] });
   }
   return rows;
 }
