@@ -15,7 +15,9 @@ export const test = base.extend({
       const { origin, protocol } = new URL(request.url());
       if (origin !== desk.address.origin && protocol !== 'data:') problems.push(request.url());
     });
-    desk.context.on('weberror', (error) => problems.push(error.error().stack));
+    desk.context.on('weberror', (error) =>
+      problems.push(error.error().stack || String(error.error())),
+    );
     desk.context.on(
       'console',
       (message) => /Content Security Policy/.test(message.text()) && problems.push(message.text()),

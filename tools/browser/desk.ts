@@ -52,7 +52,8 @@ export async function openDesk(options: BrowserContextOptions = {}): Promise<Des
     startLauncher: async (other = folder) =>
       (launcher = await runLauncher(other, home, address.port)).address,
     async close() {
-      await Promise.all([context.close(), launcher.stop()]);
+      // The browser goes first, or a request still under way would fail in the page.
+      await context.close().finally(() => launcher.stop());
       await rm(home, { recursive: true, force: true, maxRetries: 5 });
     },
   };
