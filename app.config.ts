@@ -12,14 +12,11 @@ const forDetox = process.env.DETOX === '1';
 const allowsNetwork = forDetox || process.env.ALLOW_NETWORK === '1';
 const [ACCENT, LIGHT, DARK] = ['#08727A', '#F3F6F7', '#0C1316'];
 
-/** Libraries ask for these, for features that the app does not use. */
-const UNUSED = [
-  'WRITE_EXTERNAL_STORAGE',
-  'READ_CALENDAR',
-  'WRITE_CALENDAR',
-  'SYSTEM_ALERT_WINDOW',
-  'DETECT_SCREEN_CAPTURE',
-];
+/**
+ * Libraries ask for these, for features that the app does not use. DETECT_SCREEN_CAPTURE is unused
+ * too, but must stay: from Android 14 on, expo-screen-capture needs it as the app starts.
+ */
+const UNUSED = ['WRITE_EXTERNAL_STORAGE', 'READ_CALENDAR', 'WRITE_CALENDAR', 'SYSTEM_ALERT_WINDOW'];
 
 /** Why React Native, Expo and SQLite use the APIs that Apple asks a reason for. */
 const API_REASONS = {

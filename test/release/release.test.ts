@@ -63,6 +63,10 @@ describe('Android', () => {
   const manifest = () => read('android/app/src/main/AndroidManifest.xml');
   const permissionsIn = (xml) => xml.match(/<uses-permission[^>]*>/g) ?? [];
   const nameOf = (element) => /name="(?:android\.permission\.)?([^"]+)"/.exec(element)[1];
+  const removed = () =>
+    permissionsIn(manifest())
+      .filter((element) => element.includes('tools:node="remove"'))
+      .map(nameOf);
 
   test("has only the allowed permissions, its libraries' included, and INTERNET is not among them", () => {
     const libraries = [...linkedOn('android'), 'react-native'].flatMap((name) =>
@@ -73,12 +77,10 @@ describe('Android', () => {
     const asked = [manifest(), ...libraries.map((file) => readFileSync(file, 'utf8'))]
       .flatMap(permissionsIn)
       .map(nameOf);
-    const removed = permissionsIn(manifest())
-      .filter((element) => element.includes('tools:node="remove"'))
-      .map(nameOf);
-    expect(removed).toContain('INTERNET');
-    expect([...new Set(asked)].filter((name) => !removed.includes(name)).sort()).toEqual([
+    expect(removed()).toContain('INTERNET');
+    expect([...new Set(asked)].filter((name) => !removed().includes(name)).sort()).toEqual([
       'ACCESS_NETWORK_STATE',
+      'DETECT_SCREEN_CAPTURE',
       'POST_NOTIFICATIONS',
       'READ_EXTERNAL_STORAGE',
       'READ_MEDIA_IMAGES',
@@ -90,6 +92,13 @@ describe('Android', () => {
       'VIBRATE',
       'com.android.vending.BILLING',
     ]);
+  });
+
+  test('keeps the permission without which a linked library throws at start on Android 14', () => {
+    const watchesCaptures = linkedOn('android')
+      .flatMap((name) => globSync(`node_modules/${name}/android/src/main/**/*.{kt,java}`))
+      .some((file) => readFileSync(file, 'utf8').includes('.registerScreenCaptureCallback('));
+    expect(removed().includes('DETECT_SCREEN_CAPTURE')).toBe(!watchesCaptures);
   });
 
   test('gets the network only when development asks for it', async () => {
