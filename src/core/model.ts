@@ -47,6 +47,13 @@ export interface Asset {
   height: number;
 }
 
+/** Where the photo library has a picture now, and which version of it. */
+export interface PictureRef {
+  id: string;
+  /** Changes whenever the picture may have. */
+  stamp: string;
+}
+
 export interface RecognizedLine {
   text: string;
   frame: Frame;

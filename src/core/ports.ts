@@ -1,4 +1,4 @@
-import type { Asset, Instant, Recognition } from './model';
+import type { Asset, Instant, PictureRef, Recognition } from './model';
 
 export type Unsubscribe = () => void;
 
@@ -17,7 +17,7 @@ export interface PhotoLibrary {
   isGone(id: string): Promise<boolean>;
   /** Any event means "list again". */
   onChange(listener: () => void): Unsubscribe;
-  pictureUri(asset: Pick<Asset, 'id' | 'modifiedAt'>, size: 'thumbnail' | 'full'): string;
+  pictureUri(picture: PictureRef, size: 'thumbnail' | 'full'): string;
   share(ids: readonly string[]): Promise<void>;
   /** Where screenshots are told by their folder: the folders that are not read by default. */
   otherFolders?(): Promise<string[]>;

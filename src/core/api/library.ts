@@ -7,6 +7,7 @@ import type {
   Language,
   Money,
   Period,
+  PictureRef,
   PlacedLine,
   ReviewState,
 } from '../model';
@@ -21,9 +22,9 @@ export type OnProgress = (done: number, total: number) => void;
 /** A screenshot as lists show it. */
 export interface Shot {
   id: string;
+  picture: PictureRef;
   name: string;
   createdAt: Instant;
-  modifiedAt: Instant;
   width: number;
   height: number;
   indexState: IndexState;
@@ -95,6 +96,8 @@ export interface Library {
   remove(ids: readonly string[]): Promise<Undo>;
   /** Queues removed screenshots to be read again. */
   bringBack(ids: readonly string[]): Promise<void>;
+  /** Hands the pictures to the system's share sheet. */
+  share(ids: readonly string[]): Promise<void>;
   /** False when the user declines the system's confirmation. */
   deleteFromPhotos(ids: readonly string[]): Promise<boolean>;
 }

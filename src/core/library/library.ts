@@ -77,6 +77,7 @@ export function createLibrary(core: Core): Library {
           update screenshots set index_state = 'pending'
           where index_state = 'removed' and id in ${listOf(ids)}`.execute(tx);
       }),
+    share: (ids) => core.ports.photos.share(ids),
     async deleteFromPhotos(ids) {
       const rows = await db
         .selectFrom('screenshots')

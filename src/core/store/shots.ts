@@ -8,8 +8,9 @@ import type { Db, Flag } from './schema';
 /** A condition on the `screenshots` table under the name `s`. */
 export type Where = RawBuilder<unknown>;
 
-export type ShotRow = Omit<Shot, 'sensitive' | 'hasReminder' | 'total'> & {
+export type ShotRow = Omit<Shot, 'picture' | 'sensitive' | 'hasReminder' | 'total'> & {
   key: number;
+  stamp: string;
   sensitive: Flag;
   hasReminder: Flag;
   total: string | null;
@@ -20,7 +21,7 @@ export const TOTAL = sql.raw('coalesce(s.manual_total, s.total)');
 export const VISIBLE: Where = sql.raw(`s.absence is null and s.index_state != 'removed'`);
 
 export const SHOT_COLUMNS = sql.raw(`
-  s.key, s.id, s.name, s.created_at as createdAt, s.modified_at as modifiedAt, s.width, s.height,
+  s.key, s.id, s.name, s.created_at as createdAt, cast(s.modified_at as text) as stamp, s.width, s.height,
   s.index_state as indexState, s.failure, s.review_state as reviewState, s.title, s.sensitive,
   coalesce(s.manual_category, s.auto_category) as category,
   coalesce(s.manual_total, s.total) as total,
@@ -33,9 +34,9 @@ const MOST_IN_A_ROW = 1e6;
 export function toShot(row: ShotRow): Shot {
   return {
     id: row.id,
+    picture: { id: row.id, stamp: row.stamp },
     name: row.name,
     createdAt: row.createdAt,
-    modifiedAt: row.modifiedAt,
     width: row.width,
     height: row.height,
     indexState: row.indexState,

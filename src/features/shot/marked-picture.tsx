@@ -50,7 +50,7 @@ export function MarkedPicture({
   return (
     <View style={[styles.picture, { width, height: width / shapeOf(shot) }]}>
       <Image
-        source={useApp().ports.photos.pictureUri(shot, 'full')}
+        source={useApp().ports.photos.pictureUri(shot.picture, 'full')}
         accessibilityLabel={titleOf(shot, useI18n())}
         cachePolicy="memory"
         contentFit="contain"

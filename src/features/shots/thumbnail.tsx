@@ -34,7 +34,7 @@ export function Thumbnail({
       style={[styles.frame, layout.centered, width !== undefined && { width }, style]}
     >
       <CellPicture
-        uri={useApp().ports.photos.pictureUri(shot, size)}
+        uri={useApp().ports.photos.pictureUri(shot.picture, size)}
         fit={shot.width > shot.height ? 'contain' : 'cover'}
         blur={hidden ? BLUR : 0}
       />

@@ -41,7 +41,7 @@ export function useShotCommands(): ShotCommands {
       ),
     remove: (ids) =>
       undoable(t('command.removed', { count: ids.length }), () => library.remove(ids)),
-    share: (ids) => run(() => ports.photos.share(ids)),
+    share: (ids) => run(() => library.share(ids)),
     deleteFromPhotos: ports.photos.deleteAssets ? deleteFromPhotos : null,
     setCategory: (ids, category) =>
       undoable(t('category.changed'), () => library.setCategory(ids, category)),

@@ -4,7 +4,7 @@ import { request } from './requests';
 
 export interface Launcher extends Omit<FolderInfo, 'key'> {
   list(): Promise<ListedFile[]>;
-  pictureUrl(path: string, version: number, size: 'thumbnail' | 'full'): string;
+  pictureUrl(path: string, version: string, size: 'thumbnail' | 'full'): string;
   isMissing(path: string): Promise<boolean>;
   /** Also when the launcher stops or returns. */
   onChange(listener: () => void): Unsubscribe;
@@ -31,12 +31,12 @@ export async function connectToLauncher(): Promise<Launcher> {
   const urlOf = (route: string, query: Record<string, string> = {}): string =>
     `/api/${route}?${new URLSearchParams({ ...query, key })}`;
   const pictureUrl: Launcher['pictureUrl'] = (path, version, size) =>
-    urlOf(`pictures/${size}`, { path, version: String(version) });
+    urlOf(`pictures/${size}`, { path, version });
   return {
     ...folder,
     pictureUrl,
     list: async () => (await request(urlOf('files'))).json(),
-    isMissing: async (path) => (await request(pictureUrl(path, 0, 'full'), 'HEAD')).status === 404,
+    isMissing: async (path) => (await request(pictureUrl(path, '', 'full'), 'HEAD')).status === 404,
     onChange(listener) {
       let events: EventSource;
       let connected = true;

@@ -35,11 +35,11 @@ export function createWebPhotos(launcher: Launcher, preferences: Preferences): P
     list: async () => (await launcher.list()).map(assetOf),
     isGone: (id) => launcher.isMissing(id).catch(() => false),
     onChange: launcher.onChange,
-    pictureUri: ({ id, modifiedAt }, size) => launcher.pictureUrl(id, modifiedAt, size),
+    pictureUri: ({ id, stamp }, size) => launcher.pictureUrl(id, stamp, size),
     async share(ids) {
       const files: File[] = [];
       for (const id of ids) {
-        const picture = await fetchPicture(launcher.pictureUrl(id, 0, 'full'));
+        const picture = await fetchPicture(launcher.pictureUrl(id, '', 'full'));
         files.push(new File([picture], nameOf(id), { type: picture.type }));
       }
       // Most desktop browsers have no share sheet.

@@ -12,7 +12,8 @@ export function createWebRecognizer(photos: PhotoLibrary): Recognizer {
   });
   return {
     concurrency: Math.min(MOST_WORKERS, navigator.hardwareConcurrency),
-    recognize: (asset, options) => pool.read(photos.pictureUri(asset, 'full'), options),
+    recognize: ({ id }, options) =>
+      pool.read(photos.pictureUri({ id, stamp: '' }, 'full'), options),
     release: pool.release,
   };
 }
