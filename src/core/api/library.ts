@@ -14,7 +14,7 @@ import type {
 import type { PhotoAccess } from '../ports';
 
 /** Puts back what a command changed. */
-export type Undo = () => Promise<void>;
+export type Undo = (onProgress?: OnProgress) => Promise<void>;
 
 /** Reports long work: `done` of `total` steps. */
 export type OnProgress = (done: number, total: number) => void;
@@ -79,6 +79,14 @@ export interface Slice<Item> {
   next: Cursor | null;
 }
 
+/** How much of the user's own work some screenshots hold. */
+export interface Holdings {
+  notes: number;
+  reminders: number;
+  /** Screenshots that are in a collection, or have a chosen category or a corrected total. */
+  organized: number;
+}
+
 export interface Library {
   /** Newest first. */
   list(shelf: Shelf, filter: Filter, slice: SliceRequest): Promise<Slice<Shot>>;
@@ -92,8 +100,10 @@ export interface Library {
   /** Null returns to the automatic category. */
   setCategory(ids: readonly string[], category: Category | null): Promise<Undo>;
   setNote(id: string, note: string): Promise<void>;
+  /** What removing or deleting these would erase. */
+  holdings(ids: readonly string[]): Promise<Holdings>;
   /** Erases their text, notes and reminders. The undo holds them in memory only. */
-  remove(ids: readonly string[]): Promise<Undo>;
+  remove(ids: readonly string[], onProgress?: OnProgress): Promise<Undo>;
   /** Queues removed screenshots to be read again. */
   bringBack(ids: readonly string[]): Promise<void>;
   /** Hands the pictures to the system's share sheet. */

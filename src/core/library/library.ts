@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Filter, Library, Shelf, Undo } from '../api';
+import type { Filter, Holdings, Library, Shelf, Undo } from '../api';
 import type { Core } from '../core';
 import { purge } from '../indexing/purge';
 import { MAX_NOTE_LENGTH } from '../limits';
@@ -70,7 +70,19 @@ export function createLibrary(core: Core): Library {
         await tx.updateTable('screenshots').set({ note }).where('key', '=', key).execute();
         await updateSearchIndex(tx, [key]);
       }),
-    remove: (ids) => remove(core, ids),
+    async holdings(ids) {
+      const [holdings] = await rowsOf<Holdings>(
+        db,
+        sql`
+          select total(s.note != '') as notes,
+            total((select count(*) from reminders where reminders.key = s.key)) as reminders,
+            total(coalesce(s.manual_category, s.manual_total) is not null
+              or s.key in (select key from collection_items)) as organized
+          from screenshots as s where ${among(ids)}`,
+      );
+      return holdings as Holdings;
+    },
+    remove: (ids, onProgress) => remove(core, ids, onProgress),
     bringBack: (ids) =>
       core.write(['screenshots'], async (tx) => {
         await sql`

@@ -1,4 +1,4 @@
-import type { Topic, Undo } from '../api';
+import type { OnProgress, Topic, Undo } from '../api';
 import type { Core } from '../core';
 import { freeSlots } from '../indexing/queue';
 import { chunksOf } from '../lists';
@@ -69,9 +69,14 @@ async function remember(core: Core, tx: Db, keys: number[]): Promise<(later: Db)
   };
 }
 
-export async function remove(core: Core, ids: readonly string[]): Promise<Undo> {
+export async function remove(
+  core: Core,
+  ids: readonly string[],
+  onProgress?: OnProgress,
+): Promise<Undo> {
   const steps: ((tx: Db) => Promise<void>)[] = [];
   for (const keys of chunksOf(await keysOf(core.db, ids), REMOVED_A_STEP)) {
+    onProgress?.(steps.length * REMOVED_A_STEP, ids.length);
     await core.erase(TOPICS, async (tx) => {
       steps.push(await remember(core, tx, keys));
       await forgetSearchesOf(tx, keys);
@@ -79,8 +84,9 @@ export async function remove(core: Core, ids: readonly string[]): Promise<Undo> 
     });
     await core.breathe();
   }
-  return async () => {
-    for (const putBack of steps) {
+  return async (onUndoProgress) => {
+    for (const [at, putBack] of steps.entries()) {
+      onUndoProgress?.(at, steps.length);
       await core.write(TOPICS, putBack);
       await core.breathe();
     }
