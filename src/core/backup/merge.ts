@@ -8,8 +8,7 @@ import { updateSearchIndex } from '../search/search-index';
 import { insertRows, listOf, rowsOf, updateScreenshots } from '../store/bulk';
 import { wipe } from '../store/pages';
 import type { Db, ScreenshotRow } from '../store/schema';
-import { stillAttached } from '../store/shots';
-import { CARED_FOR } from '../cleanup/likeness';
+import { CARED_FOR, stillAttached } from '../store/shots';
 import { fold } from '../text/fold';
 import type { Contents, SavedScreenshot } from './format';
 

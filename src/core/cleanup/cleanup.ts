@@ -1,38 +1,11 @@
-import { sql } from 'kysely';
-import type { Cleanup, StaleShot } from '../api';
-import { shifted } from '../calendar';
-import { hasDateFrom, hasDetail } from '../collections/contents';
+import type { Cleanup } from '../api';
 import type { Core } from '../core';
-import { onShelf } from '../library/library';
-import type { Instant } from '../model';
-import { listShots, matching, type Where } from '../store/shots';
 import { findDuplicates } from './duplicates';
-import { CARED_FOR } from './likeness';
-
-const MOST_SUGGESTED = 500;
-
-const STALE: Record<StaleShot['reason'], (now: Instant) => Where> = {
-  past_trip: (now) => sql`
-    ${matching({ category: 'travel' })} and s.created_at < ${shifted(now, { days: -7 })}
-    and ${hasDetail(sql`kind = 'date'`)} and not ${hasDateFrom(shifted(now, { days: -7 }))}`,
-  old_code: (now) => sql`
-    s.sensitive and s.created_at < ${shifted(now, { days: -1 })} and not exists (
-      select 1 from pages, json_each(pages.secrets) as secret
-      where pages.key = s.key and secret.value ->> 'kind' != 'code')`,
-};
+import { findStale } from './stale';
 
 export function createCleanup(core: Core): Cleanup {
   return {
     duplicates: (onProgress) => findDuplicates(core, onProgress),
-    async stale() {
-      const stale: StaleShot[] = [];
-      for (const reason of ['old_code', 'past_trip'] as const) {
-        const where = sql`${onShelf('library')} and ${STALE[reason](core.ports.clock.now())} and not ${CARED_FOR}`;
-        const { items } = await listShots(core.db, where, { limit: MOST_SUGGESTED });
-        const named = new Set(stale.map(({ shot }) => shot.id));
-        for (const shot of items) if (!named.has(shot.id)) stale.push({ shot, reason });
-      }
-      return stale;
-    },
+    stale: () => findStale(core),
   };
 }

@@ -6,9 +6,9 @@ import { bestOf, chunksOf } from '../lists';
 import { NOTE_MARK } from '../search/search-index';
 import { listOf, rowsOf } from '../store/bulk';
 import type { Db, Flag } from '../store/schema';
-import { countShots, shotsByKey, type Where } from '../store/shots';
+import { CARED_FOR, countShots, shotsByKey, type Where } from '../store/shots';
 import { wordSet } from '../text/similarity';
-import { bucketsOf, CARED_FOR, looksAlike, type Look } from './likeness';
+import { bucketsOf, looksAlike, type Look } from './likeness';
 
 interface Row {
   key: number;

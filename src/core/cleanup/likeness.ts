@@ -1,13 +1,5 @@
-import { sql } from 'kysely';
 import { hashDistance } from '../layout/visual-hash';
-import type { Where } from '../store/shots';
 import { sharedWords } from '../text/similarity';
-
-/** The user has done something with it, so it is never the one to go. */
-export const CARED_FOR: Where = sql`(
-  s.note != '' or s.manual_total is not null
-  or exists (select 1 from reminders where reminders.key = s.key)
-  or exists (select 1 from collection_items where collection_items.key = s.key))`;
 
 export interface Look {
   words: ReadonlySet<string>;

@@ -20,6 +20,12 @@ export const CATEGORY = sql.raw('coalesce(s.manual_category, s.auto_category)');
 export const TOTAL = sql.raw('coalesce(s.manual_total, s.total)');
 export const VISIBLE: Where = sql.raw(`s.absence is null and s.index_state != 'removed'`);
 
+/** The user has put work of their own into it. */
+export const CARED_FOR: Where = sql`(
+  s.note != '' or s.manual_total is not null
+  or exists (select 1 from reminders where reminders.key = s.key)
+  or exists (select 1 from collection_items where collection_items.key = s.key))`;
+
 export const SHOT_COLUMNS = sql.raw(`
   s.key, s.id, s.name, s.created_at as createdAt, cast(s.modified_at as text) as stamp, s.width, s.height,
   s.index_state as indexState, s.failure, s.review_state as reviewState, s.title, s.sensitive,
