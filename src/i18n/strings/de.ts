@@ -101,6 +101,7 @@ export const de: Strings = {
 
   'failure.empty_file': 'Die Datei ist leer.',
   'failure.unreadable': 'Die Datei ist beschädigt oder kein Bild.',
+  'failure.not_permitted': 'Die App darf diese Datei nicht öffnen.',
   'failure.too_large': 'Das Bild ist zu groß zum Lesen.',
   'failure.in_cloud': 'Das Bild liegt nur in iCloud. Öffne es in Fotos, um es zu laden.',
   'failure.timeout': 'Das Lesen hat zu lange gedauert.',
@@ -418,6 +419,7 @@ export const de: Strings = {
   'backup.wrong_passphrase': 'Diese Passphrase öffnet „{{name}}“ nicht.',
   'backup.no_access':
     'Erlaube den Zugriff auf deine Screenshots und stelle „{{name}}“ erneut wieder her.',
+  'backup.stopped': 'Das Wiederherstellen von „{{name}}“ wurde abgebrochen.',
   'backup.unchanged': 'Nichts wurde geändert.',
 
   'erase.title': 'Alle indexierten Daten löschen',

@@ -98,6 +98,7 @@ export const en = {
 
   'failure.empty_file': 'The file is empty.',
   'failure.unreadable': 'The file is damaged or is not a picture.',
+  'failure.not_permitted': 'The app has no permission to open this file.',
   'failure.too_large': 'The picture is too large to read.',
   'failure.in_cloud': 'The picture is only in iCloud. Open it in Photos to download it.',
   'failure.timeout': 'Reading took too long.',
@@ -408,6 +409,7 @@ export const en = {
   'backup.needs_passphrase': '“{{name}}” is sealed. Enter its passphrase.',
   'backup.wrong_passphrase': 'This passphrase does not open “{{name}}”.',
   'backup.no_access': 'Allow access to your screenshots, then restore “{{name}}” again.',
+  'backup.stopped': 'Restoring “{{name}}” was stopped.',
   'backup.unchanged': 'Nothing was changed.',
 
   'erase.title': 'Delete all indexed data',

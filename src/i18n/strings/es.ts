@@ -99,6 +99,7 @@ export const es: Strings = {
 
   'failure.empty_file': 'El archivo está vacío.',
   'failure.unreadable': 'El archivo está dañado o no es una imagen.',
+  'failure.not_permitted': 'La app no tiene permiso para abrir este archivo.',
   'failure.too_large': 'La imagen es demasiado grande para leerla.',
   'failure.in_cloud': 'La imagen solo está en iCloud. Ábrela en Fotos para descargarla.',
   'failure.timeout': 'La lectura tardó demasiado.',
@@ -412,6 +413,7 @@ export const es: Strings = {
   'backup.needs_passphrase': '«{{name}}» está cifrado. Escribe su contraseña.',
   'backup.wrong_passphrase': 'Esta contraseña no abre «{{name}}».',
   'backup.no_access': 'Permite el acceso a tus capturas y vuelve a restaurar «{{name}}».',
+  'backup.stopped': 'Se detuvo la restauración de «{{name}}».',
   'backup.unchanged': 'No se cambió nada.',
 
   'erase.title': 'Eliminar todos los datos indexados',

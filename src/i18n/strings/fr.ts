@@ -103,6 +103,7 @@ export const fr: Strings = {
 
   'failure.empty_file': 'Le fichier est vide.',
   'failure.unreadable': 'Le fichier est endommagé ou n’est pas une image.',
+  'failure.not_permitted': 'L’app n’est pas autorisée à ouvrir ce fichier.',
   'failure.too_large': 'L’image est trop grande pour être lue.',
   'failure.in_cloud': 'L’image n’est que sur iCloud. Ouvrez-la dans Photos pour la télécharger.',
   'failure.timeout': 'La lecture a pris trop de temps.',
@@ -419,6 +420,7 @@ export const fr: Strings = {
   'backup.needs_passphrase': '« {{name}} » est chiffré. Saisissez sa phrase secrète.',
   'backup.wrong_passphrase': 'Cette phrase secrète n’ouvre pas « {{name}} ».',
   'backup.no_access': 'Autorisez l’accès à vos captures, puis restaurez de nouveau « {{name}} ».',
+  'backup.stopped': 'La restauration de « {{name}} » a été arrêtée.',
   'backup.unchanged': 'Rien n’a été modifié.',
 
   'erase.title': 'Supprimer toutes les données indexées',

@@ -100,6 +100,7 @@ export const it: Strings = {
 
   'failure.empty_file': 'Il file è vuoto.',
   'failure.unreadable': 'Il file è danneggiato o non è un’immagine.',
+  'failure.not_permitted': 'L’app non ha il permesso di aprire questo file.',
   'failure.too_large': 'L’immagine è troppo grande da leggere.',
   'failure.in_cloud': 'L’immagine è solo su iCloud. Aprila in Foto per scaricarla.',
   'failure.timeout': 'La lettura ha richiesto troppo tempo.',
@@ -411,6 +412,7 @@ export const it: Strings = {
   'backup.needs_passphrase': '“{{name}}” è cifrato. Inserisci la passphrase.',
   'backup.wrong_passphrase': 'Questa passphrase non apre “{{name}}”.',
   'backup.no_access': 'Consenti l’accesso agli screenshot, poi ripristina di nuovo “{{name}}”.',
+  'backup.stopped': 'Il ripristino di “{{name}}” è stato interrotto.',
   'backup.unchanged': 'Nulla è stato modificato.',
 
   'erase.title': 'Elimina tutti i dati indicizzati',

@@ -94,6 +94,7 @@ export const ja: StringsWithoutSingular = {
 
   'failure.empty_file': 'ファイルが空です。',
   'failure.unreadable': 'ファイルが壊れているか、画像ではありません。',
+  'failure.not_permitted': 'このファイルを開く権限がありません。',
   'failure.too_large': '画像が大きすぎて読み取れません。',
   'failure.in_cloud': '画像はiCloudにだけあります。写真アプリで開いてダウンロードしてください。',
   'failure.timeout': '読み取りに時間がかかりすぎました。',
@@ -396,6 +397,7 @@ export const ja: StringsWithoutSingular = {
   'backup.wrong_passphrase': 'このパスフレーズでは「{{name}}」を開けません。',
   'backup.no_access':
     'スクショへのアクセスを許可してから、「{{name}}」をもう一度復元してください。',
+  'backup.stopped': '「{{name}}」の復元を中止しました。',
   'backup.unchanged': '何も変更していません。',
 
   'erase.title': '登録データをすべて削除',

@@ -92,6 +92,7 @@ export const ko: StringsWithoutSingular = {
 
   'failure.empty_file': '파일이 비어 있습니다.',
   'failure.unreadable': '파일이 손상되었거나 이미지가 아닙니다.',
+  'failure.not_permitted': '이 파일을 열 권한이 없습니다.',
   'failure.too_large': '이미지가 너무 커서 읽을 수 없습니다.',
   'failure.in_cloud': '이미지가 iCloud에만 있습니다. 사진 앱에서 열어 다운로드하세요.',
   'failure.timeout': '읽는 데 너무 오래 걸렸습니다.',
@@ -389,6 +390,7 @@ export const ko: StringsWithoutSingular = {
   'backup.needs_passphrase': '‘{{name}}’ 파일은 암호화되어 있습니다. 암호를 입력하세요.',
   'backup.wrong_passphrase': '이 암호로는 ‘{{name}}’ 파일을 열 수 없습니다.',
   'backup.no_access': '스크린샷 접근을 허용한 뒤 ‘{{name}}’ 파일을 다시 복원하세요.',
+  'backup.stopped': '‘{{name}}’ 복원을 중지했습니다.',
   'backup.unchanged': '바뀐 것은 없습니다.',
 
   'erase.title': '색인 데이터 모두 삭제',

@@ -99,6 +99,7 @@ export const pt: Strings = {
 
   'failure.empty_file': 'O arquivo está vazio.',
   'failure.unreadable': 'O arquivo está danificado ou não é uma imagem.',
+  'failure.not_permitted': 'O app não tem permissão para abrir este arquivo.',
   'failure.too_large': 'A imagem é grande demais para ser lida.',
   'failure.in_cloud': 'A imagem está só no iCloud. Abra-a no Fotos para baixá-la.',
   'failure.timeout': 'A leitura demorou demais.',
@@ -408,6 +409,7 @@ export const pt: Strings = {
   'backup.needs_passphrase': '“{{name}}” está criptografado. Digite a senha.',
   'backup.wrong_passphrase': 'Esta senha não abre “{{name}}”.',
   'backup.no_access': 'Permita o acesso às suas capturas e restaure “{{name}}” de novo.',
+  'backup.stopped': 'A restauração de “{{name}}” foi interrompida.',
   'backup.unchanged': 'Nada foi alterado.',
 
   'erase.title': 'Apagar todos os dados indexados',

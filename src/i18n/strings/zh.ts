@@ -88,6 +88,7 @@ export const zh: StringsWithoutSingular = {
 
   'failure.empty_file': '文件为空。',
   'failure.unreadable': '文件已损坏或不是图片。',
+  'failure.not_permitted': '应用没有打开此文件的权限。',
   'failure.too_large': '图片太大，无法读取。',
   'failure.in_cloud': '图片只在 iCloud 中。请在“照片”中打开以下载。',
   'failure.timeout': '读取超时。',
@@ -381,6 +382,7 @@ export const zh: StringsWithoutSingular = {
   'backup.needs_passphrase': '“{{name}}”已加密，请输入密码。',
   'backup.wrong_passphrase': '此密码无法打开“{{name}}”。',
   'backup.no_access': '请允许访问截图，然后再次恢复“{{name}}”。',
+  'backup.stopped': '已停止恢复“{{name}}”。',
   'backup.unchanged': '未做任何更改。',
 
   'erase.title': '删除所有索引数据',
