@@ -1,22 +1,27 @@
 import { z } from 'zod';
-import type { App } from '@/core/api';
 import { openApp } from '@/core/app';
-import type { Recognition } from '@/core/model';
+import { LANGUAGES, type Recognition } from '@/core/model';
 import { takeTurns } from '@/core/turns';
 import { notificationTexts } from '@/i18n/notification-texts';
 import { createFileReader } from '../recognizer/file-reader';
 import { createStandIns } from '../stand-ins';
 import { recognitionOf } from '../stand-ins/recognizer';
+import { describePicture, describeSearch } from './answers';
 
+/** The interface's language. */
+const language = z.enum(LANGUAGES).default('en');
 const addition = z.object({
   add: z.string(),
+  name: z.string().default(''),
+  language,
   locale: z.string().default('en-US'),
   takenAt: z.coerce.date().default(() => new Date()),
 });
+const query = z.object({ search: z.string(), language });
 const requestSchema = z.union([
   addition.extend({ text: z.string() }),
   addition.extend({ image: z.string() }),
-  z.object({ search: z.string() }),
+  query,
 ]);
 
 export interface Probe {
@@ -25,26 +30,13 @@ export interface Probe {
   close(): Promise<void>;
 }
 
-async function search(app: App, query: string): Promise<object> {
-  const hits = [];
-  for (const { shot, tier } of (await app.search.find(query, {}, { limit: 1e6 })).items) {
-    const text = (await app.library.get(shot.id))?.text ?? '';
-    const spans = await app.search.highlights(shot.id, query);
-    hits.push({
-      id: shot.id,
-      near: tier === 'near',
-      highlights: spans.map(({ start, end }) => text.slice(start, end)),
-    });
-  }
-  return { hits };
-}
-
 /** The app's own core on an empty premium library, with the web target's recogniser. */
 export async function openProbe(directory: string): Promise<Probe> {
   const ports = createStandIns(directory);
   const reader = createFileReader();
   const app = await openApp(ports, { notificationTexts });
   await app.premium.purchase('yearly');
+  const database = await ports.database.open();
   const inTurn = takeTurns();
   const reading = new Set<Promise<unknown>>();
   let edits = 0;
@@ -53,28 +45,28 @@ export async function openProbe(directory: string): Promise<Probe> {
     request: z.output<typeof addition>,
     recognition: Recognition,
   ): Promise<object> {
+    const createdAt = request.takenAt.getTime();
+    await app.settings.update({ language: request.language });
     ports.locale = request.locale;
     ports.put(request.add, async () => recognition, {
-      createdAt: request.takenAt.getTime(),
+      name: request.name,
+      createdAt,
       modifiedAt: 1000 * ++edits,
     });
     ports.photos.announce();
     await app.indexing.settled();
-    const shot = await app.library.get(request.add);
-    if (shot?.indexState !== 'indexed') throw new Error(shot?.failure ?? 'not indexed');
-    const { text, category, summary, details } = shot;
-    return {
-      text,
-      category,
-      summary: typeof summary === 'object' ? (summary?.text ?? null) : null,
-      details,
-    };
+    return describePicture(app, database, { id: request.add, createdAt });
+  }
+
+  async function search(request: z.output<typeof query>): Promise<object> {
+    await app.settings.update({ language: request.language });
+    return describeSearch(app, request.search);
   }
 
   async function answer(line: string): Promise<object> {
     const request = requestSchema.safeParse(JSON.parse(line)).data;
     if (!request) throw new Error('A request has "search", or "add" with "text" or "image".');
-    if ('search' in request) return inTurn(() => search(app, request.search));
+    if ('search' in request) return inTurn(() => search(request));
     if ('text' in request) return inTurn(() => add(request, recognitionOf(request.text)));
     const recognition = reader.read(request.image, request.locale);
     const ended: Promise<unknown> = recognition
@@ -90,6 +82,9 @@ export async function openProbe(directory: string): Promise<Probe> {
       while (reading.size >= reader.concurrency) await Promise.race(reading);
       return { reply };
     },
-    close: async () => void (await Promise.all([app.close(), reader.close()])),
+    async close() {
+      await database.close();
+      await Promise.all([app.close(), reader.close()]);
+    },
   };
 }
