@@ -45,6 +45,14 @@ export interface Asset {
   /** Zero where the library does not know. */
   width: number;
   height: number;
+  /** Given where the library is a folder. */
+  file?: {
+    size: number;
+    /** Changes whenever the path may have come to hold other bytes. */
+    stamp: string;
+    /** Follows the file through renames and edits in place. Null where the disk has no such mark. */
+    serial: string | null;
+  };
 }
 
 /** Where the photo library has a picture now, and which version of it. */
@@ -52,6 +60,45 @@ export interface PictureRef {
   id: string;
   /** Changes whenever the picture may have. */
   stamp: string;
+}
+
+/** All that helps to know a picture again. It holds none of its text. */
+export interface Fingerprint extends Omit<Asset, 'id' | 'folder' | 'file'>, Look {
+  assetId: string;
+  /** Of a file's bytes. */
+  hash: string | null;
+  /** A hash of what names the one file or asset, whatever it holds by now. */
+  origin: string | null;
+}
+
+/** What a picture shows, as hashes. Both are null until it has been read. */
+export interface Look {
+  /** Equal where the size, the visual hash and the text are. */
+  digest: string | null;
+  /** Close where two pictures show much the same. */
+  sketch: string | null;
+}
+
+/** `copy`: cleared away as a duplicate. `dismissed`: Clean up is not to suggest it. */
+export const CLEANUP_MARKS = ['copy', 'dismissed'] as const;
+export type CleanupMark = (typeof CLEANUP_MARKS)[number];
+
+/** All that the user made of one screenshot. */
+export interface Choices {
+  note: string;
+  category: Category | null;
+  reviewState: ReviewState;
+  /** The corrected total, as `42.50 USD`. */
+  total: string | null;
+  cleanup: CleanupMark | null;
+  removed: boolean;
+  reminders: { id: string; fireAt: Instant; note: string }[];
+  collectionIds: string[];
+  /**
+   * When each was last chosen, under a field's name, `reminder:<id>`, `collection:<id>` or
+   * `note:<the library that wrote it>`. A date outlives what was cancelled or taken out.
+   */
+  dates: Record<string, Instant>;
 }
 
 export interface RecognizedLine {
