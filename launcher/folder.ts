@@ -1,4 +1,4 @@
-import { lstatSync, type Dirent } from 'node:fs';
+import { lstatSync, type Dirent, type Stats } from 'node:fs';
 import { readdir, realpath, stat } from 'node:fs/promises';
 import { isAbsolute, join, posix, relative, sep } from 'node:path';
 import type { ListedFile } from '@/platform/launcher/protocol';
@@ -7,6 +7,11 @@ const PICTURE = /\.(png|jpe?g|webp)$/i;
 
 /** Systems keep thumbnails, resource forks and half-written captures under such names. */
 export const isHidden = (name: string): boolean => name.startsWith('.');
+
+/** The change time is in it, since files from an archive can swap names and agree in all else. */
+export function stampOf({ size, mtimeMs, ctimeMs }: Stats): string {
+  return [size, mtimeMs, ctimeMs].map((part) => Math.floor(part).toString(36)).join('-');
+}
 
 /** Every picture in a folder and its subfolders. Links are not followed. */
 export async function listPictures(root: string, within = ''): Promise<ListedFile[]> {
@@ -27,6 +32,9 @@ export async function listPictures(root: string, within = ''): Promise<ListedFil
         path,
         bornAt: Math.floor(found.birthtimeMs),
         modifiedAt: Math.floor(found.mtimeMs),
+        size: found.size,
+        stamp: stampOf(found),
+        inode: found.ino,
       });
   }
   return files;

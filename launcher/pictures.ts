@@ -47,7 +47,7 @@ export function pictureRoutes(folder: string): Hono<{ Variables: { file: string 
       const file = await locate(folder, c.req.query('path') ?? '');
       if (!file) return c.body(null, 404);
       c.set('file', file);
-      return access(file, constants.R_OK).then(next, () => c.body(null, 422));
+      return access(file, constants.R_OK).then(next, () => c.body(null, 403));
     })
     .get('/full', async (c) =>
       (await isTooLarge(c.var.file))

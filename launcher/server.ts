@@ -9,9 +9,12 @@ import { Hono } from 'hono';
 import { secureHeaders } from 'hono/secure-headers';
 import { streamSSE } from 'hono/streaming';
 import { timingSafeEqual } from 'hono/utils/buffer';
+import { z } from 'zod';
+import { HASHED_A_STEP } from '@/core/limits';
 import { createSignal, type Signal } from '@/core/signal';
 import type { FolderInfo } from '@/platform/launcher/protocol';
 import { listPictures } from './folder';
+import { hashOf } from './hashes';
 import type { Keys } from './keys';
 import { pictureRoutes } from './pictures';
 import { watchFolder } from './watch';
@@ -47,6 +50,9 @@ const HEADERS = secureHeaders({
   },
 });
 
+/** All are open at once, and macOS allows a process 256 files. */
+const picturesSchema = z.array(z.object({ id: z.string(), stamp: z.string() })).max(HASHED_A_STEP);
+
 function folderRoutes({ folder, keys }: ServerOptions, changes: Signal): Hono {
   return new Hono()
     .use(async (c, next) => {
@@ -57,6 +63,11 @@ function folderRoutes({ folder, keys }: ServerOptions, changes: Signal): Hono {
     })
     .get('/folder', (c) => c.json({ ...keys, name: basename(folder) } satisfies FolderInfo))
     .get('/files', async (c) => c.json(await listPictures(folder)))
+    .post('/hashes', async (c) => {
+      const pictures = picturesSchema.safeParse(await c.req.json()).data;
+      if (!pictures) return c.body(null, 400);
+      return c.json(await Promise.all(pictures.map((picture) => hashOf(folder, picture))));
+    })
     .get('/changes', (c) =>
       streamSSE(c, async (stream) => {
         const unsubscribe = changes.listen(() => void stream.writeSSE({ data: 'changed' }));

@@ -8,11 +8,13 @@ import { createSpending } from './collections/spending';
 import { openCore, type Core } from './core';
 import { createIndexer } from './indexing/indexer';
 import { createLibrary } from './library/library';
+import { adoptDrafts } from './library/notes';
 import type { Ports, Unsubscribe } from './ports';
 import { createNotifier } from './reminders/notifier';
 import { createReminders } from './reminders/reminders';
 import { createReview } from './review/review';
 import { createSearch } from './search/search';
+import { finishErasing } from './steps';
 
 function announceMidnights({ ports: { clock }, changes }: Core): Unsubscribe {
   let cancel: Unsubscribe | undefined;
@@ -49,7 +51,7 @@ export async function openApp(ports: Ports, options: AppOptions): Promise<App> {
     ports.notifications.onResponse((response) => core.detach(reminders.respond(response))),
     ports.photos.onChange(indexer.rescan),
     ports.device.onForegroundChange((inForeground) => {
-      if (!inForeground) return;
+      if (!inForeground) return indexer.leave();
       // The day, the zone, the system's language and the permissions may all have changed.
       changes.send(['day', 'settings', 'reminders']);
       catchUp();
@@ -61,7 +63,9 @@ export async function openApp(ports: Ports, options: AppOptions): Promise<App> {
       if (topics.includes('settings') && !settings.current().diagnostics) core.detach(log.clear());
     }),
   ];
+  await adoptDrafts(core);
   catchUp();
+  core.detach(core.alone(() => core.breathe().then(() => finishErasing(core))));
 
   return {
     library: createLibrary(core),
@@ -80,8 +84,7 @@ export async function openApp(ports: Ports, options: AppOptions): Promise<App> {
     ports,
     onChange: changes.listen,
     async deleteAll() {
-      await indexer.stop();
-      await core.database.replace();
+      await core.alone(() => indexer.stop().then(core.database.replace));
       changes.send(TOPICS);
       await notifier.reconcile();
       await Promise.all([ports.notifications.dismissAll(), ports.files.clearCaches(), log.clear()]);
@@ -91,7 +94,7 @@ export async function openApp(ports: Ports, options: AppOptions): Promise<App> {
       premium.close();
       notifier.close();
       await indexer.close();
-      await core.database.close();
+      await core.alone(core.database.close);
     },
   };
 }

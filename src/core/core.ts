@@ -9,6 +9,7 @@ import { loadSettings } from './settings/settings';
 import { createSignal, type Signal } from './signal';
 import { openDatabase, type Database } from './store/database';
 import type { Db } from './store/schema';
+import { takeTurns, type InTurn } from './turns';
 
 type Write = <Value>(topics: readonly Topic[], work: (tx: Db) => Promise<Value>) => Promise<Value>;
 
@@ -25,6 +26,10 @@ export interface Core {
   write: Write;
   /** A write that deletes text: afterwards no file holds it. */
   erase: Write;
+  /** Empties the write-ahead log, which still holds deleted text. */
+  checkpoint(): Promise<void>;
+  /** For commands of many transactions, which must not run into each other. */
+  alone: InTurn;
   requirePremium(): void;
   /** Lets the screen draw in the middle of long work. */
   breathe(): Promise<void>;
@@ -50,6 +55,10 @@ export async function openCore(ports: Ports): Promise<Core> {
     return value;
   };
 
+  async function checkpoint(): Promise<void> {
+    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  }
+
   return {
     ports,
     database,
@@ -61,10 +70,11 @@ export async function openCore(ports: Ports): Promise<Core> {
     write,
     async erase(topics, work) {
       const value = await write(topics, work);
-      // The write-ahead log still holds the pages as they were.
-      await sql`pragma wal_checkpoint(truncate)`.execute(db);
+      await checkpoint();
       return value;
     },
+    checkpoint,
+    alone: takeTurns(),
     requirePremium() {
       if (!premium.current().isPremium) throw new Fault('premium_required');
     },

@@ -29,7 +29,7 @@ export function faultCodeOf(error: unknown): FaultCode {
 
 /** Why one picture was not read. `in_cloud` uses no retry. */
 export type FailureCode =
-  'empty_file' | 'unreadable' | 'too_large' | 'in_cloud' | 'timeout' | 'crashed';
+  'empty_file' | 'unreadable' | 'not_permitted' | 'too_large' | 'in_cloud' | 'timeout' | 'crashed';
 
 /** One picture's failure. A `Fault` from a recogniser stops all reading and blames no picture. */
 export class RecognitionFailure extends Error {

@@ -19,6 +19,11 @@ export interface PhotoLibrary {
   onChange(listener: () => void): Unsubscribe;
   pictureUri(picture: PictureRef, size: 'thumbnail' | 'full'): string;
   share(ids: readonly string[]): Promise<void>;
+  /**
+   * Where pictures are files: each one's size, a dash, and a hash of its bytes. Null for one that
+   * cannot be read, or has another stamp by now.
+   */
+  hashesOf?(pictures: readonly PictureRef[]): Promise<(string | null)[]>;
   /** Where screenshots are told by their folder: the folders that are not read by default. */
   otherFolders?(): Promise<string[]>;
   /** Asks through the system's own confirmation. False when the user declines. */
@@ -100,6 +105,8 @@ export interface Notifications {
   requestPermission(): Promise<NotificationPermission>;
   setLabels(labels: NotificationLabels): Promise<void>;
   listScheduled(): Promise<PlannedNotification[]>;
+  /** The ids of those that have arrived, and are still on show. */
+  listShown(): Promise<string[]>;
   schedule(notification: PlannedNotification): Promise<void>;
   /** Withdraws it, whether it is still to come or already on show. */
   cancel(id: string): Promise<void>;
@@ -159,12 +166,17 @@ export interface Calendar {
 export interface PickedFile {
   name: string;
   size: number;
-  bytes(): Promise<Uint8Array>;
+  /** Fewer bytes than asked for only at the file's end. */
+  read(offset: number, length: number): Promise<Uint8Array>;
 }
 
 export interface Files {
   /** Hands a file to the user: the share sheet, or a download. */
-  save(name: string, mimeType: string, chunks: readonly Uint8Array[]): Promise<void>;
+  save(
+    name: string,
+    mimeType: string,
+    chunks: Iterable<Uint8Array> | AsyncIterable<Uint8Array>,
+  ): Promise<void>;
   pick(): Promise<PickedFile | null>;
   /** Empties every cache of pictures and of saved or picked files. */
   clearCaches(): Promise<void>;

@@ -107,7 +107,7 @@ export const CONTRACTS = {
       await notifications.schedule(planned);
     same((await notifications.listScheduled()).sort(byId), [once, weekly]);
     for (const id of ['a', 'unknown']) await notifications.cancel(id);
-    same(await notifications.listScheduled(), [weekly]);
+    same([await notifications.listScheduled(), await notifications.listShown()], [[weekly], []]);
   },
 
   async purchases({ ports: { purchases } }, same) {
@@ -134,7 +134,10 @@ export const CONTRACTS = {
       Uint8Array.of(255),
     ]);
     const picked = await files.pick();
-    same([picked.size, [...(await picked.bytes())]], [3, [0, 1, 255]]);
+    same(
+      [picked.size, [...(await picked.read(0, 2))], [...(await picked.read(1, 9))]],
+      [3, [0, 1], [1, 255]],
+    );
     await files.clearCaches();
   },
 };

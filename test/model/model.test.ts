@@ -66,7 +66,11 @@ async function expectIndexEqualsRows({ rows }) {
 }
 
 async function expectNotificationsEqualReminders({ rows }, { ports, scheduled }) {
-  const stored = [...(await rows('select id, fire_at from reminders'))].map(({ id, fire_at }) => ({
+  const stored = [
+    ...(await rows(
+      'select r.id, fire_at from reminders as r join screenshots using (key) where absence is null',
+    )),
+  ].map(({ id, fire_at }) => ({
     id: `reminder-${id}`,
     trigger: { at: fire_at },
   }));

@@ -5,7 +5,7 @@ import { openApp } from '@/core/app';
 import { notificationTexts } from '@/i18n/notification-texts';
 import { createStandIns } from '../../tools/stand-ins';
 
-export const [HOUR, DAY] = [3_600_000, 86_400_000];
+export const [MINUTE, HOUR, DAY] = [60_000, 3_600_000, 86_400_000];
 /** A Wednesday, at noon local time. */
 export const START = new Date(2027, 0, 13, 12).getTime();
 
@@ -37,7 +37,8 @@ export async function createWorld(scenes = {}, { premium = false, prepare = () =
   const ports = Object.assign(createStandIns(directory), { clock: createClock() });
   if (premium) ports.purchases.subscription = { plan: 'yearly', expiresAt: null };
   for (const [id, scene] of Object.entries(scenes)) ports.put(id, scene);
-  const ids = ({ items }) => items.map((item) => (item.shot ?? item).id);
+  // Lists are told by where the pictures are now.
+  const ids = ({ items }) => items.map((item) => (item.shot ?? item).picture.id);
   const world = {
     ports,
     directory,
@@ -54,12 +55,22 @@ export async function createWorld(scenes = {}, { premium = false, prepare = () =
     },
     pass(milliseconds) {
       ports.clock.move(milliseconds);
+      ports.notifications.deliver(ports.clock.now());
       return new Promise(setImmediate).then(world.settle);
     },
     find: (query, filter = {}) => world.app.search.find(query, filter, { limit: 1000 }).then(ids),
     shelf: (name = 'library') => world.app.library.list(name, {}, { limit: 1000 }).then(ids),
     collection: (id) => world.app.collections.shots(id, { limit: 1000 }).then(ids),
     shot: (id) => world.app.library.get(id),
+    /** The screenshot of the picture that has this place in the library. */
+    async shotAt(place) {
+      for (const shelf of ['library', 'archived']) {
+        const { items } = await world.app.library.list(shelf, {}, { limit: 1000 });
+        const shot = items.find(({ picture }) => picture.id === place);
+        if (shot) return world.shot(shot.id);
+      }
+      return null;
+    },
     status: () => world.app.indexing.status(),
     remind: (screenshotId, ahead = HOUR, note = '') =>
       world.app.reminders.save({ screenshotId, fireAt: ports.clock.now() + ahead, note }),
@@ -90,4 +101,4 @@ export async function openWorld(scenes, options) {
 export const many = (count, textOf = (n) => `Picture number ${n}`) =>
   Object.fromEntries(Array.from({ length: count }, (_, n) => [`p${n}`, textOf(n)]));
 
-export const textOfFile = async (file) => Buffer.from(await file.bytes()).toString();
+export const textOfFile = async (file) => Buffer.from(await file.read(0, file.size)).toString();

@@ -45,6 +45,20 @@ export class File
   write: FileSystem.File['write'] = async (content, options) =>
     fs.writeFileSync(this.path, content as Uint8Array, { flag: options?.append ? 'a' : 'w' });
   bytes: FileSystem.File['bytes'] = async () => new Uint8Array(fs.readFileSync(this.path));
+
+  open(mode: FileSystem.FileMode): Pick<FileSystem.FileHandle, 'offset' | 'readBytes' | 'close'> {
+    const descriptor = fs.openSync(this.path, mode);
+    return {
+      offset: 0,
+      async readBytes(length) {
+        const bytes = new Uint8Array(length);
+        const count = fs.readSync(descriptor, bytes, 0, length, this.offset);
+        this.offset = (this.offset ?? 0) + count;
+        return bytes.slice(0, count);
+      },
+      close: () => fs.closeSync(descriptor),
+    };
+  }
 }
 
 class Directory extends Entry implements Pick<FileSystem.Directory, 'create'> {
@@ -57,6 +71,7 @@ class Directory extends Entry implements Pick<FileSystem.Directory, 'create'> {
 
 export const fileSystem = {
   File,
+  FileMode: { ReadOnly: 'r' },
   Directory,
   Paths: new Proxy({}, { get: (_, name: string) => join(phone.home, name) }),
 };

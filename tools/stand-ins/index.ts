@@ -32,7 +32,11 @@ function createPreferencesStandIn(): Preferences {
 }
 
 export function fileOf(bytes: Uint8Array, name = 'backup.json'): PickedFile {
-  return { name, size: bytes.length, bytes: async () => bytes };
+  return {
+    name,
+    size: bytes.length,
+    read: async (offset, length) => bytes.subarray(offset, offset + length),
+  };
 }
 
 export function createStandIns(directory: string): StandIns {
@@ -51,7 +55,7 @@ export function createStandIns(directory: string): StandIns {
     calendar: { offer: async (event) => void handed.events.push(event) },
     files: {
       save: async (name, _type, chunks) =>
-        void handed.files.push(fileOf(Buffer.concat(chunks), name)),
+        void handed.files.push(fileOf(Buffer.concat(await Array.fromAsync(chunks)), name)),
       pick: async () => handed.files.at(-1) ?? null,
       clearCaches: async () => undefined,
     },

@@ -1,2 +1,2 @@
 /** Raise it with any change to what `analyze` answers: stored text is then analysed again. */
-export const RULES_VERSION = 1;
+export const RULES_VERSION = 2;

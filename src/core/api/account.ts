@@ -43,24 +43,27 @@ export type RestoreRefusal =
   | 'not_a_backup'
   | 'damaged'
   | 'newer_version'
-  | 'too_large'
+  | 'stopped'
   | 'needs_passphrase'
   | 'wrong_passphrase'
   | 'no_access';
 
 export interface RestoreReport {
   matched: number;
+  /** What did not match waits for its picture. */
   total: number;
+  /** Of those that wait, how many have a namesake here that is still to be read. */
+  unread: number;
   reminders: number;
 }
 
 export interface Backup {
   export(options: { passphrase?: string; onProgress?: OnProgress }): Promise<void>;
   pick(): Promise<PickedFile | null>;
-  /** A refusal changes nothing. */
+  /** A refusal changes nothing. The signal stops it only while the file is being checked. */
   restore(
     file: PickedFile,
-    options: { passphrase?: string; onProgress?: OnProgress },
+    options: { passphrase?: string; onProgress?: OnProgress; signal?: AbortSignal },
   ): Promise<Result<RestoreReport, RestoreRefusal>>;
 }
 

@@ -71,8 +71,20 @@ export interface StaleShot {
   reason: 'past_trip' | 'old_code';
 }
 
-/** Suggests only, and leaves out what is archived. */
+/** The ids of one picture's copies. */
+export interface Copies {
+  keep: string;
+  others: string[];
+}
+
+/** Leaves out what is archived or dismissed, and changes nothing unasked. */
 export interface Cleanup {
   duplicates(onProgress?: OnProgress): Promise<DuplicateGroup[]>;
   stale(): Promise<StaleShot[]>;
+  /** Stops suggesting these: all of a group, or one stale screenshot. */
+  dismiss(ids: readonly string[]): Promise<Undo>;
+  /** The kept copy takes over the others' notes, reminders and collections. They are no spending any more. */
+  archiveCopies(groups: readonly Copies[]): Promise<Undo>;
+  /** Likewise, but deletes the others from the library. False when the user declines. */
+  deleteCopies(group: Copies): Promise<boolean>;
 }

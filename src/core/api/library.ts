@@ -21,6 +21,7 @@ export type OnProgress = (done: number, total: number) => void;
 
 /** A screenshot as lists show it. */
 export interface Shot {
+  /** Stays the same when the picture is renamed or moved. */
   id: string;
   picture: PictureRef;
   name: string;
@@ -28,6 +29,7 @@ export interface Shot {
   width: number;
   height: number;
   indexState: IndexState;
+  /** Why the last reading failed. An indexed screenshot still has the text of the one before. */
   failure: FailureCode | null;
   category: Category;
   reviewState: ReviewState;
@@ -95,11 +97,13 @@ export interface Library {
   /** Null when it is unknown, missing or removed. */
   get(id: string): Promise<ShotDetail | null>;
   setReviewState(ids: readonly string[], state: ReviewState): Promise<Undo>;
-  /** Marks every unreviewed screenshot taken before then as kept. */
+  /** Keeps every screenshot in the Inbox that was taken before then. */
   keepAllBefore(time: Instant): Promise<{ count: number; undo: Undo }>;
   /** Null returns to the automatic category. */
   setCategory(ids: readonly string[], category: Category | null): Promise<Undo>;
   setNote(id: string, note: string): Promise<void>;
+  /** Cheap enough for every keystroke. Unless `setNote` follows, it is the note at the next start. */
+  draftNote(id: string, text: string): Promise<void>;
   /** What removing or deleting these would erase. */
   holdings(ids: readonly string[]): Promise<Holdings>;
   /** Erases their text, notes and reminders. The undo holds them in memory only. */
@@ -122,12 +126,13 @@ export interface IndexStatus {
     'starting' | 'idle' | 'indexing' | 'reanalyzing' | 'paused' | 'stopped' | 'waiting' | 'blocked';
   /** The cause, while `blocked`. */
   fault: FaultCode | null;
-  /** The sum of the next four. */
+  /** All that are here and not removed. One whose second reading failed is `indexed` and `failed`. */
   total: number;
   indexed: number;
   pending: number;
   failed: number;
   overLimit: number;
+  removed: number;
   /** Indexed, and still to be analysed by the present rules. */
   outdated: number;
   /** Gone from the library in such numbers that they are hidden, and kept until the user decides. */
@@ -140,7 +145,7 @@ export interface Indexing {
   pause(): Promise<void>;
   /** Lists the library and reads what is pending, whatever held it. */
   resume(): Promise<void>;
-  /** Reads these again now, whether they failed or not. What the user set stays. */
+  /** Reads these and no others now, even while indexing is held. What the user set stays. */
   readAgain(ids: readonly string[]): Promise<void>;
   forgetVanished(): Promise<void>;
   /** Resolves when no listing or reading is under way or queued. */

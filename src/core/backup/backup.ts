@@ -1,43 +1,45 @@
-import type { Backup, OnProgress } from '../api';
+import type { Backup } from '../api';
 import { isoDay } from '../calendar';
 import type { Core } from '../core';
 import type { Indexer } from '../indexing/indexer';
+import { stage } from '../steps';
 import { mergeBackup } from './merge';
 import { readBackup } from './read';
-import { seal } from './seal';
+import { keyFrom, seal } from './seal';
 import { writeBackup } from './write';
 
-/** Reports one of two stages as its half of the whole. */
-function half(onProgress: OnProgress | undefined, stage: 0 | 1): OnProgress {
-  return (done, total) => onProgress?.(stage * total + done, 2 * total);
-}
-
 export function createBackup(core: Core, indexer: Indexer): Backup {
-  const { files, clock, notifications } = core.ports;
+  const { files, clock, device, notifications } = core.ports;
+
+  const restore: Backup['restore'] = async (file, { onProgress, ...options }) => {
+    const read = await readBackup(core, file, { ...options, onProgress: stage(onProgress, 0, 3) });
+    if (!read.ok) return read;
+    const report = await indexer.withFreshListing(async () => {
+      await indexer.hashed(stage(onProgress, 1, 3));
+      return mergeBackup(core, read.value, stage(onProgress, 2, 3));
+    });
+    // A new phone has never been asked, and would keep the restored reminders silent.
+    if (report?.reminders && (await notifications.getPermission()) === 'undetermined')
+      core.detach(notifications.requestPermission().then(() => core.changes.send(['reminders'])));
+    return report ? { ok: true, value: report } : { ok: false, error: 'no_access' };
+  };
+
   return {
     async export({ passphrase, onProgress }) {
       core.requirePremium();
-      const plain = await writeBackup(core, passphrase ? half(onProgress, 0) : onProgress);
-      const chunks = passphrase
-        ? await seal(core, plain, { passphrase, onProgress: half(onProgress, 1) })
-        : plain;
-      await files.save(`screenshot-search-${isoDay(clock.now())}.json`, 'application/json', chunks);
+      const key = passphrase && (await keyFrom(passphrase, device.randomBytes(16)));
+      await indexer.hashed(stage(onProgress, 0, 2));
+      const plain = writeBackup(core, stage(onProgress, 1, 2));
+      const name = `screenshot-search-${isoDay(clock.now())}.json`;
+      await files.save(name, 'application/json', key ? seal(plain, key) : plain);
     },
     async pick() {
       core.requirePremium();
       return files.pick();
     },
-    async restore(file, { passphrase, onProgress }) {
+    async restore(file, options) {
       core.requirePremium();
-      const read = await readBackup(core, file, { passphrase, onProgress: half(onProgress, 0) });
-      if (!read.ok) return read;
-      const report = await indexer.withFreshListing(() =>
-        mergeBackup(core, read.value, half(onProgress, 1)),
-      );
-      // A new phone has never been asked, and would keep the restored reminders silent.
-      if (report?.reminders && (await notifications.getPermission()) === 'undetermined')
-        core.detach(notifications.requestPermission().then(() => core.changes.send(['reminders'])));
-      return report ? { ok: true, value: report } : { ok: false, error: 'no_access' };
+      return core.alone(() => restore(file, options));
     },
   };
 }

@@ -1,15 +1,15 @@
 import { z } from 'zod';
-import { MAX_NOTE_LENGTH, MAX_TEXT_LENGTH } from '../limits';
-import { CATEGORIES, REVIEW_STATES } from '../model';
+import { CATEGORIES, CLEANUP_MARKS, REVIEW_STATES } from '../model';
 import { NUMBERS_A_LINE } from '../store/pages';
 
 export const FORMAT = 'screenshot-search-backup';
-export const VERSION = 1;
+export const VERSION = 2;
 
 const instant = z.iso.datetime({ offset: true }).transform(Date.parse);
 const whole = z.int().nonnegative();
 const category = z.enum(CATEGORIES);
-const note = z.string().max(MAX_NOTE_LENGTH);
+const note = z.string();
+const hash = z.string().nullable().default(null);
 
 // A library has millions of these numbers, so they are checked in one pass.
 const packedLines = z.custom<number[]>(
@@ -35,12 +35,20 @@ export const screenshotSchema = z.object({
     .nullable(),
   page: z
     .object({
-      text: z.string().max(2 * MAX_TEXT_LENGTH),
+      text: z.string(),
       lines: packedLines,
       codes: z.array(z.object({ start: whole, end: whole, value: z.string() })),
       visualHash: z.string().nullable(),
     })
     .nullable(),
+  // Version 1 has none of the rest.
+  assetId: z.string().optional(),
+  hash,
+  origin: hash,
+  digest: hash,
+  sketch: hash,
+  cleanup: z.enum(CLEANUP_MARKS).nullable().default(null),
+  dates: z.record(z.string(), z.int()).optional(),
 });
 
 const savedSearch = z.object({
@@ -56,19 +64,29 @@ const savedSearch = z.object({
   }),
 });
 
-/** `details` is for other readers: the app computes them again from the text. */
-export const contentsSchema = z.object({
+export const reminderSchema = z.object({
+  id: z.string(),
+  screenshotId: z.string(),
+  fireAt: instant,
+  note,
+});
+
+export const collectionSchema = z.object({
+  id: z.string(),
+  name: z.string().min(1),
+  search: savedSearch.nullable(),
+  screenshotIds: z.array(z.string()),
+  changedAt: instant.default(0),
+});
+
+const list = z.array(z.unknown());
+
+/** The file without its lists' entries. `details` is for other readers: the app computes them again. */
+export const outlineSchema = z.object({
   exportedAt: instant,
-  screenshots: z.array(z.unknown()),
-  reminders: z.array(z.object({ id: z.string(), screenshotId: z.string(), fireAt: instant, note })),
-  collections: z.array(
-    z.object({
-      id: z.string(),
-      name: z.string().min(1),
-      search: savedSearch.nullable(),
-      screenshotIds: z.array(z.string()),
-    }),
-  ),
+  screenshots: list,
+  reminders: list,
+  collections: list,
 });
 
 export const headerSchema = z.object({
@@ -78,6 +96,5 @@ export const headerSchema = z.object({
 });
 
 export type SavedScreenshot = z.output<typeof screenshotSchema>;
-export type Contents = Omit<z.output<typeof contentsSchema>, 'screenshots'> & {
-  screenshots: SavedScreenshot[];
-};
+export type SavedReminder = z.output<typeof reminderSchema>;
+export type SavedCollection = z.output<typeof collectionSchema>;

@@ -1,152 +1,167 @@
 import { sql } from 'kysely';
 import type { OnProgress, RestoreReport } from '../api';
 import type { Core } from '../core';
-import { matchPictures, type Fingerprint } from '../indexing/identity';
-import { MAX_NOTE_LENGTH } from '../limits';
-import { chunksOf } from '../lists';
-import { updateSearchIndex } from '../search/search-index';
-import { insertRows, listOf, rowsOf, updateScreenshots } from '../store/bulk';
-import { wipe } from '../store/pages';
-import type { Db, ScreenshotRow } from '../store/schema';
-import { CARED_FOR, stillAttached } from '../store/shots';
-import { fold } from '../text/fold';
-import type { Contents, SavedScreenshot } from './format';
+import { matchPictures, type Sought } from '../identity/match';
+import { ANYWHERE } from '../identity/rules';
+import { adopt, isDatedLate } from '../indexing/adopt';
+import { groupBy } from '../lists';
+import type { Choices } from '../model';
+import { ROWS_A_STEP, workInSteps } from '../steps';
+import { insertRows, listOf, updateRows } from '../store/bulk';
+import { knownPictures, manyKnownPictures, type KnownPicture } from '../store/fingerprints';
+import type { Db } from '../store/schema';
+import { keysWhere } from '../store/shots';
+import { markEdited, markTextGiven } from '../store/states';
+import { putUnclaimed, type Belongings } from '../store/unclaimed';
+import { fieldsOf, type Contents } from './contents';
+import type { SavedScreenshot } from './format';
+import { mergeCollections } from './merge-collections';
+import type { CheckedBackup } from './read';
 
-type Pair = [SavedScreenshot, { key: number }];
-
-const ROWS_A_STEP = 200;
-
-function joinNotes(present: string, saved: string): string {
-  if (present.includes(saved)) return present;
-  const joined = saved.includes(present) ? saved : `${present}\n${saved}`;
-  return joined.length > MAX_NOTE_LENGTH ? present : joined;
+interface Entry extends Belongings {
+  saved: SavedScreenshot;
+  /** The id of the screenshot here that it was matched with. */
+  ownerId: string | undefined;
 }
 
-/** What the user has set on this device wins. The backup fills in the rest. */
-function userColumns(
-  saved: SavedScreenshot,
-  row: ScreenshotRow,
-): Partial<ScreenshotRow> & { key: number } {
-  return {
-    key: row.key,
-    manual_category: row.manual_category ?? (saved.categoryManual ? saved.category : null),
-    review_state: row.review_state === 'unreviewed' ? saved.reviewState : row.review_state,
-    note: joinNotes(row.note, saved.note),
-    manual_total: row.manual_total ?? saved.correctedTotal,
+/** Answers with the way to gather each screenshot's choices from the backup's lists. */
+function choicesIn(
+  { reminders, collections }: Contents,
+  idsHere: ReadonlyMap<string, string>,
+): (saved: SavedScreenshot) => Choices {
+  const here = (id: string): string => idsHere.get(id) ?? id;
+  const remindersOf = groupBy(reminders, ({ screenshotId }) => screenshotId);
+  const membershipsOf = groupBy(
+    collections.flatMap(({ id, screenshotIds }) => screenshotIds.map((member) => ({ id, member }))),
+    ({ member }) => member,
+  );
+  return (saved) => {
+    const fields = fieldsOf(saved);
+    const dates = Object.entries(fields.dates).map(([subject, at]) => [
+      subject.replace(/(?<=^collection:).*/, here),
+      at,
+    ]);
+    return {
+      ...fields,
+      reminders: (remindersOf.get(saved.id) ?? []).map(({ id, fireAt, note }) => ({
+        id,
+        fireAt,
+        note,
+      })),
+      collectionIds: (membershipsOf.get(saved.id) ?? []).map(({ id }) => here(id)),
+      dates: Object.fromEntries(dates),
+    };
   };
 }
 
-async function mergeScreenshots(tx: Db, pairs: readonly Pair[], now: number): Promise<void> {
-  const savedOf = new Map(pairs.map(([saved, { key }]) => [key, saved]));
-  const rows = await rowsOf<ScreenshotRow & { caredFor: number }>(
+/** Saved text spares a new reading. The indexer then analyses it, as after a change of rules. */
+async function giveTexts(
+  tx: Db,
+  entries: readonly (Entry & { by: KnownPicture })[],
+): Promise<void> {
+  const offered = entries.flatMap(({ saved, by }) =>
+    saved.page && by.present && (!saved.hash || saved.hash === by.hash)
+      ? { ...saved, page: saved.page, by }
+      : [],
+  );
+  const keys = await markTextGiven(
     tx,
-    sql`select s.*, ${CARED_FOR} as caredFor from screenshots as s where key in ${listOf([...savedOf.keys()])}`,
+    offered.map(({ by }) => by.key),
   );
-  const entries = rows.map((row) => ({ row, saved: savedOf.get(row.key) as SavedScreenshot }));
-
-  const removed = entries.filter(
-    ({ row, saved }) => saved.removed && !row.caredFor && !row.manual_category,
-  );
-  if (removed.length > 0)
-    await wipe(
-      tx,
-      removed.map(({ row }) => row.key),
-      'removed',
-    );
-
-  const kept = entries.filter(({ row, saved }) => !saved.removed && row.index_state !== 'removed');
-  await updateScreenshots(
+  const taken = offered.filter(({ by }) => keys.includes(by.key));
+  await updateRows(
     tx,
-    kept.map(({ row, saved }) => userColumns(saved, row)),
-  );
-
-  // Saved text spares a new reading. The indexer then analyses it, as after a change of rules.
-  const unread = kept.flatMap(({ row, saved }) =>
-    saved.page && row.index_state !== 'indexed' ? [{ row, saved, page: saved.page }] : [],
-  );
-  await updateScreenshots(
-    tx,
-    unread.map(({ row, saved }) => ({
-      key: row.key,
-      index_state: 'indexed',
-      indexed_at: now,
-      attempts: 0,
-      failure: null,
-      auto_category: saved.category,
-      reread: row.id === saved.id && row.modified_at !== saved.modifiedAt ? 'edited' : null,
+    'screenshots',
+    taken.map(({ by, width, height, category }) => ({
+      key: by.key,
+      width,
+      height,
+      auto_category: category,
     })),
   );
   await insertRows(
     tx,
     'pages',
-    unread.map(({ row, page }) => ({
-      key: row.key,
+    taken.map(({ by, page }) => ({
+      key: by.key,
       text: page.text,
       lines: JSON.stringify(page.lines),
       codes: JSON.stringify(page.codes),
       visual_hash: page.visualHash,
     })),
   );
-  await updateSearchIndex(
+  const editedSince = taken.filter(
+    ({ by, hash, id, assetId = id, modifiedAt }) =>
+      !hash && by.assetId === assetId && by.modifiedAt !== modifiedAt,
+  );
+  await markEdited(
     tx,
-    kept.filter(({ saved }) => saved.note).map(({ row }) => row.key),
+    editedSince.map(({ by }) => by.key),
   );
 }
 
-async function mergeCollections(
-  tx: Db,
-  collections: Contents['collections'],
-  rowsFor: (screenshotId: string) => { key: number }[],
-): Promise<void> {
-  for (const { id, name, search, screenshotIds } of collections) {
-    const present = await tx.selectFrom('collections').selectAll().execute();
-    const same =
-      present.find((other) => other.id === id) ??
-      present.find((other) => fold(other.name) === fold(name) && !other.search && !search);
-    if (!same)
-      await insertRows(tx, 'collections', [{ id, name, search: search && JSON.stringify(search) }]);
-    const items = screenshotIds
-      .flatMap(rowsFor)
-      .map(({ key }) => ({ collection_id: same?.id ?? id, key }));
-    await insertRows(tx, 'collection_items', await stillAttached(tx, items));
-  }
+async function mergeEntries(tx: Db, entries: readonly Entry[]): Promise<void> {
+  // A sync may have moved or purged a screenshot since it was matched.
+  const ids = listOf(entries.flatMap(({ ownerId }) => ownerId ?? []));
+  const owners = groupBy(await knownPictures(tx, sql`s.id in ${ids}`), ({ id }): unknown => id);
+  const owned = entries.flatMap((entry) =>
+    (owners.get(entry.ownerId) ?? []).map((by) => ({ ...entry, by })),
+  );
+  await giveTexts(tx, owned);
+  await adopt(tx, owned);
+  await putUnclaimed(
+    tx,
+    entries.filter(({ ownerId }) => !owners.has(ownerId)),
+    null,
+  );
 }
 
-/** Adds a backup to the screenshots that are on this device, in one transaction. */
-export function mergeBackup(
+function countUnread(waiting: readonly Sought[], free: readonly KnownPicture[]): number {
+  const unread = free.filter(({ present, removed, digest }) => present && !removed && !digest);
+  const names = new Set(unread.map(({ name }) => name));
+  return waiting.filter(({ name }) => names.has(name)).length;
+}
+
+/** Merges a backup in short steps. One that is cut short has lost nothing, and can be run again. */
+export async function mergeBackup(
   core: Core,
-  contents: Contents,
+  backup: CheckedBackup,
   onProgress?: OnProgress,
 ): Promise<RestoreReport> {
-  return core.erase(['screenshots', 'reminders', 'collections'], async (tx) => {
-    const present = await rowsOf<Fingerprint & { key: number }>(
-      tx,
-      sql`
-        select key, id, name, created_at as createdAt, modified_at as modifiedAt, width, height
-        from screenshots where absence is null`,
-    );
-    await core.breathe();
-    const pairs = [...matchPictures(contents.screenshots, present, 'anywhere')];
-    for (const [at, step] of chunksOf(pairs, ROWS_A_STEP).entries()) {
-      onProgress?.(at * ROWS_A_STEP, pairs.length);
-      await core.breathe();
-      await mergeScreenshots(tx, step, core.ports.clock.now());
-    }
+  const { pictures } = backup;
+  const here = await manyKnownPictures(core, await keysWhere(core.db, sql`true`));
+  const pairs = await matchPictures(pictures, here, ANYWHERE, core.breathe);
+  const erasures = [...pairs].filter(
+    ([saved, own]) => own.digest && (saved.removed || isDatedLate(own, saved)),
+  ).length;
 
-    const rowOf = new Map(pairs.map(([saved, row]) => [saved.id, [row]]));
-    const rowsFor = (screenshotId: string): { key: number }[] => rowOf.get(screenshotId) ?? [];
-    const reminders = await stillAttached(
-      tx,
-      contents.reminders.flatMap(({ id, screenshotId, fireAt, note }) =>
-        rowsFor(screenshotId).map(({ key }) => ({ id, key, fire_at: fireAt, note })),
-      ),
-    );
-    await insertRows(tx, 'reminders', reminders);
-    await mergeCollections(tx, contents.collections, rowsFor);
-    return {
-      matched: pairs.length,
-      total: contents.screenshots.length,
-      reminders: reminders.length,
-    };
+  await workInSteps(core, { erasures }, async (step) => {
+    const idsHere = await core.write([], (tx) => mergeCollections(tx, backup.collections));
+    const choicesOf = choicesIn(backup, idsHere);
+    const entries: Entry[] = [];
+    let done = 0;
+    for await (const saved of backup.screenshots()) {
+      const fingerprint = pictures[done++] as Sought;
+      entries.push({
+        saved,
+        fingerprint,
+        choices: choicesOf(saved),
+        ownerId: pairs.get(fingerprint)?.id,
+      });
+      if (entries.length < ROWS_A_STEP && done < pictures.length) continue;
+      await step((tx) => mergeEntries(tx, entries.splice(0)));
+      onProgress?.(done, pictures.length);
+    }
   });
+
+  const matched = new Set(pairs.values());
+  return {
+    matched: pairs.size,
+    total: pictures.length,
+    unread: countUnread(
+      pictures.filter((picture) => !pairs.has(picture)),
+      here.filter((picture) => !matched.has(picture)),
+    ),
+    reminders: backup.reminders.length,
+  };
 }

@@ -1,73 +1,109 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import { z } from 'zod';
 import type { OnProgress, RestoreRefusal } from '../api';
 import type { Core } from '../core';
 import type { Result } from '../faults';
-import { MAX_BACKUP_SIZE } from '../limits';
-import { chunksOf } from '../lists';
 import type { PickedFile } from '../ports';
-import { toText } from '../text/bytes';
-import {
-  contentsSchema,
-  FORMAT,
-  headerSchema,
-  screenshotSchema,
-  VERSION,
-  type Contents,
-  type SavedScreenshot,
-} from './format';
-import { unseal } from './seal';
+import { toTexts } from '../text/bytes';
+import { gather, noContents, type Contents } from './contents';
+import { FORMAT, headerSchema, screenshotSchema, VERSION, type SavedScreenshot } from './format';
+import { readLists, type ListEntry } from './json-lists';
+import { keyFrom, opens, unseal } from './seal';
 
-const CHECKED_A_STEP = 200;
+/** A backup that has been checked from end to end. */
+export interface CheckedBackup extends Contents {
+  /** Goes through the file again. */
+  screenshots(): AsyncIterable<SavedScreenshot>;
+}
 
 interface Options {
   passphrase?: string;
   onProgress?: OnProgress;
+  signal?: AbortSignal;
 }
+
+type Outcome = Result<CheckedBackup, RestoreRefusal>;
+/** Each call reads from the start. */
+type Pass = () => AsyncIterable<ListEntry[]>;
+
+const BYTES_A_STEP = 262_144;
+
+const refuse = (error: RestoreRefusal): Outcome => ({ ok: false, error });
 
 /** Tells a backup that was cut off or garbled from some other file, in UTF-8 or UTF-16. */
-function namesTheFormat(bytes: Uint8Array): boolean {
-  return String.fromCharCode(...bytes.subarray(0, 1000).filter(Boolean)).includes(FORMAT);
+async function namesTheFormat(file: PickedFile): Promise<boolean> {
+  return String.fromCharCode(...(await file.read(0, 1000)).filter(Boolean)).includes(FORMAT);
 }
 
-async function validate(core: Core, json: unknown, onProgress?: OnProgress): Promise<Contents> {
-  const contents = contentsSchema.parse(json);
-  const screenshots: SavedScreenshot[] = [];
-  for (const step of chunksOf(contents.screenshots, CHECKED_A_STEP)) {
-    for (const entry of step) screenshots.push(screenshotSchema.parse(entry));
-    onProgress?.(screenshots.length, contents.screenshots.length);
-    await core.breathe();
+async function* entriesOf<Value>(
+  pass: Pass,
+  name: string,
+  schema: z.ZodType<Value>,
+): AsyncGenerator<Value> {
+  for await (const entries of pass())
+    for (const { list, value } of entries) if (list === name) yield schema.parse(value);
+}
+
+/** A bad entry does not end the pass: the header, which may come last, could explain it. */
+async function survey(
+  pass: Pass,
+): Promise<{ outline: unknown; firstChunk: unknown; outcome: Outcome }> {
+  const contents = noContents();
+  let outline: unknown, firstChunk: unknown;
+  let sound = true;
+  for await (const entries of pass()) {
+    for (const entry of entries) {
+      if (entry.list === null) outline = entry.value;
+      if (entry.list === 'chunks') firstChunk ??= entry.value;
+      try {
+        if (sound) gather(contents, entry);
+      } catch {
+        sound = false;
+      }
+    }
   }
-  return { ...contents, screenshots };
+  const value = {
+    ...contents,
+    screenshots: () => entriesOf(pass, 'screenshots', screenshotSchema),
+  };
+  return { outline, firstChunk, outcome: sound ? { ok: true, value } : refuse('damaged') };
 }
 
-/** Reads and checks the whole file, and touches nothing. */
+async function check(pass: Pass, passphrase: string | undefined): Promise<Outcome> {
+  const { outline, firstChunk, outcome } = await survey(pass);
+  const header = headerSchema.safeParse(outline).data;
+  if (!header) return refuse('not_a_backup');
+  if (z.int().min(1).parse(header.version) > VERSION) return refuse('newer_version');
+  if (!header.sealed) return outcome;
+
+  if (!passphrase) return refuse('needs_passphrase');
+  const { salt } = z.object({ salt: z.string() }).parse(header.sealed);
+  const key = await keyFrom(passphrase, fromBase64(salt));
+  if (!opens(key, z.string().parse(firstChunk))) return refuse('wrong_passphrase');
+  const inner: Pass = () => readLists(toTexts(unseal(entriesOf(pass, 'chunks', z.string()), key)));
+  return (await survey(inner)).outcome;
+}
+
+/** Reads and checks the whole file, a piece at a time, and touches nothing. */
 export async function readBackup(
   core: Core,
   file: PickedFile,
-  { passphrase, onProgress }: Options,
-): Promise<Result<Contents, RestoreRefusal>> {
-  const refuse = (error: RestoreRefusal): Result<never, RestoreRefusal> => ({ ok: false, error });
-  if (file.size > MAX_BACKUP_SIZE) return refuse('too_large');
-  const bytes = await file.bytes();
-  let json: unknown;
-  try {
-    json = JSON.parse(toText(bytes));
-  } catch {
-    return refuse(namesTheFormat(bytes) ? 'damaged' : 'not_a_backup');
+  { passphrase, onProgress, signal }: Options,
+): Promise<Outcome> {
+  let checking = true;
+
+  async function* pieces(): AsyncGenerator<Uint8Array> {
+    for (let offset = 0; offset < file.size; offset += BYTES_A_STEP) {
+      if (checking && signal?.aborted) return;
+      if (checking) onProgress?.(offset, file.size);
+      yield await file.read(offset, BYTES_A_STEP);
+      await core.breathe();
+    }
   }
 
-  const header = headerSchema.safeParse(json).data;
-  if (!header) return refuse('not_a_backup');
-  if (header.version !== VERSION)
-    return refuse(Number(header.version) > VERSION ? 'newer_version' : 'damaged');
-  try {
-    if (header.sealed) {
-      if (!passphrase) return refuse('needs_passphrase');
-      const opened = await unseal(core, header.sealed, { passphrase, onProgress });
-      if (opened === null) return refuse('wrong_passphrase');
-      json = JSON.parse(opened);
-    }
-    return { ok: true, value: await validate(core, json, onProgress) };
-  } catch {
-    return refuse('damaged');
-  }
+  const outcome = await check(() => readLists(toTexts(pieces())), passphrase).catch(async () =>
+    refuse((await namesTheFormat(file)) ? 'damaged' : 'not_a_backup'),
+  );
+  checking = false;
+  return signal?.aborted ? refuse('stopped') : outcome;
 }

@@ -1,85 +1,125 @@
 import { sql } from 'kysely';
 import type { OnProgress } from '../api';
 import type { Core } from '../core';
-import { rowsOf } from '../store/bulk';
+import { rowsOf, type Where } from '../store/bulk';
+import { CHOICES } from '../store/choices';
 import type { Db } from '../store/schema';
-import { CATEGORY, countShots, type Where } from '../store/shots';
+import { countShots } from '../store/shots';
+import { EDITED, VISIBLE } from '../store/states';
 import { toUtf8 } from '../text/bytes';
 import { FORMAT, VERSION } from './format';
 
 const ROWS_A_CHUNK = 100;
+const END_OF_9999 = 253_402_300_799_000;
 
-const iso = (column: string): Where =>
-  sql.raw(`strftime('%Y-%m-%dT%H:%M:%fZ', ${column} / 1000.0, 'unixepoch')`);
-const flag = (condition: string): Where => sql.raw(`json(iif(${condition}, 'true', 'false'))`);
+/** A mistyped year or a broken file time must not make the backup unreadable. */
+const iso = (time: string): Where =>
+  sql.raw(
+    `strftime('%Y-%m-%dT%H:%M:%fZ', max(0, min(${time}, ${END_OF_9999})) / 1000.0, 'unixepoch')`,
+  );
+
+/** The text of a hidden screenshot does not leave the device. */
+const TEXT_MAY_GO = sql`${VISIBLE} and not ${EDITED}`;
 
 // SQLite writes the JSON, so that no row is taken apart and put together again in JavaScript.
-const SCREENSHOTS = sql`
-  select s.key, json_object(
-    'id', s.id, 'name', s.name, 'createdAt', ${iso('s.created_at')},
-    'modifiedAt', ${iso('s.modified_at')}, 'width', s.width, 'height', s.height,
-    'removed', ${flag(`s.index_state = 'removed'`)}, 'category', ${CATEGORY},
-    'categoryManual', ${flag('s.manual_category is not null')}, 'reviewState', s.review_state,
-    'note', s.note, 'correctedTotal', s.manual_total,
-    'page', json((
-      select json_object('text', text, 'lines', json(lines), 'codes', json(codes), 'visualHash', visual_hash)
-      from pages where pages.key = s.key and s.reread is null))
-  ) as json from screenshots as s`;
+// Each query gives a `place` to page by, and that row's entries as `json`.
+const entry = (automaticCategory: Where, page: Where): Where => sql`json_object(
+  'id', id, 'assetId', asset_id, 'name', name, 'createdAt', ${iso('created_at')},
+  'modifiedAt', ${iso('modified_at')}, 'width', width, 'height', height,
+  'hash', hash, 'origin', origin, 'digest', digest, 'sketch', sketch,
+  'removed', json(choices -> 'removed'),
+  'category', coalesce(choices ->> 'category', ${automaticCategory}),
+  'categoryManual', json(iif(choices ->> 'category' is null, 'false', 'true')),
+  'reviewState', choices ->> 'reviewState', 'note', json(choices -> 'note'),
+  'correctedTotal', choices ->> 'total', 'cleanup', choices ->> 'cleanup',
+  'dates', json(choices -> 'dates'), 'page', ${page})`;
 
-const DETAILS = sql`
-  select s.key, (
-    select group_concat(json_object(
-      'screenshotId', s.id, 'kind', kind, 'normalized', normalized, 'start', start, 'end', "end"
-    ), ',' || char(10)) from details where details.key = s.key
-  ) as json from screenshots as s`;
+const PAGE = sql`json((
+  select json_object('text', text, 'lines', json(lines), 'codes', json(codes), 'visualHash', visual_hash)
+  from pages where pages.key = s.key and ${TEXT_MAY_GO}))`;
 
-const REMINDERS = sql<{ json: string }>`
-  select json_object('id', r.id, 'screenshotId', s.id, 'fireAt', ${iso('r.fire_at')}, 'note', r.note) as json
-  from reminders as r cross join screenshots as s using (key)`;
+const LISTS: Record<string, Where[]> = {
+  screenshots: [
+    sql`
+      select key as place, ${entry(sql`auto_category`, PAGE)} as json
+      from (select s.*, ${CHOICES} as choices from screenshots as s) as s
+      cross join fingerprints using (key)`,
+    sql`select rowid as place, ${entry(sql`'other'`, sql`null`)} as json from unclaimed`,
+  ],
+  details: [
+    sql`
+      select key as place, (
+        select group_concat(json_object(
+          'screenshotId', s.id, 'kind', kind, 'normalized', normalized, 'start', start, 'end', "end"
+        ), ',' || char(10)) from details where details.key = s.key and ${TEXT_MAY_GO}
+      ) as json from screenshots as s`,
+  ],
+  reminders: [
+    sql`
+      select r.rowid as place,
+        json_object('id', r.id, 'screenshotId', s.id, 'fireAt', ${iso('r.fire_at')}, 'note', r.note) as json
+      from reminders as r cross join screenshots as s using (key)`,
+    sql`
+      select rowid as place, (
+        select group_concat(
+          json_set(value, '$.screenshotId', u.id, '$.fireAt', ${iso(`value ->> 'fireAt'`)}), ',' || char(10)
+        ) from json_each(u.choices, '$.reminders')
+      ) as json from unclaimed as u`,
+  ],
+  collections: [
+    sql`
+      select rowid as place, json_object(
+        'id', c.id, 'name', c.name, 'search', json(c.search), 'changedAt', ${iso('c.changed_at')},
+        'screenshotIds', json((select json_group_array(id) from (
+          select s.id from collection_items as i cross join screenshots as s using (key)
+          where i.collection_id = c.id
+          union all
+          select u.id from unclaimed as u, json_each(u.choices, '$.collectionIds') where value = c.id)))
+      ) as json from collections as c`,
+  ],
+};
 
-const COLLECTIONS = sql<{ json: string }>`
-  select json_object('id', c.id, 'name', c.name, 'search', json(c.search), 'screenshotIds', json((
-    select json_group_array(s.id) from collection_items as i cross join screenshots as s using (key)
-    where i.collection_id = c.id))
-  ) as json from collections as c`;
-
-async function listed(db: Db, query: typeof REMINDERS): Promise<string> {
-  return (await rowsOf(db, query)).map((row) => row.json).join(',\n');
+async function* pagesOf(db: Db, query: Where): AsyncGenerator<(string | null)[]> {
+  for (let after = Number.MIN_SAFE_INTEGER; ;) {
+    const rows = await rowsOf<{ place: number; json: string | null }>(
+      db,
+      sql`select * from (${query}) where place > ${after} order by place limit ${ROWS_A_CHUNK}`,
+    );
+    if (rows.length === 0) return;
+    after = rows.at(-1)?.place ?? after;
+    yield rows.map(({ json }) => json);
+  }
 }
 
 /** The backup's JSON, one entry a line, in chunks of UTF-8. */
-export async function writeBackup(core: Core, onProgress?: OnProgress): Promise<Uint8Array[]> {
-  const { db } = core;
-  const total = 2 * (await countShots(db, sql`true`));
-  const exportedAt = new Date(core.ports.clock.now()).toISOString();
-  const chunks = [
-    toUtf8(`{"format":"${FORMAT}","version":${VERSION},"exportedAt":"${exportedAt}"`),
-  ];
-  let done = 0;
-
-  for (const [name, query] of [
-    ['screenshots', SCREENSHOTS],
-    ['details', DETAILS],
-  ] as const) {
-    chunks.push(toUtf8(`,\n"${name}":[`));
-    let separator = '\n';
-    for (let after = Number.MIN_SAFE_INTEGER; ; await core.breathe()) {
-      const rows = await rowsOf<{ key: number; json: string | null }>(
-        db,
-        sql`${query} where s.key > ${after} order by s.key limit ${ROWS_A_CHUNK}`,
-      );
-      if (rows.length === 0) break;
-      const entries = rows.flatMap((row) => row.json ?? []);
-      if (entries.length > 0) {
-        chunks.push(toUtf8(separator + entries.join(',\n')));
-        separator = ',\n';
+export async function* writeBackup(
+  core: Core,
+  onProgress?: OnProgress,
+): AsyncGenerator<Uint8Array> {
+  // One transaction, so that nothing moves from a part still to come into one already written.
+  const tx = await core.db.startTransaction().execute();
+  try {
+    const total = 2 * (await countShots(tx, sql`true`));
+    const exportedAt = new Date(core.ports.clock.now()).toISOString();
+    let done = 0;
+    yield toUtf8(`{"format":"${FORMAT}","version":${VERSION},"exportedAt":"${exportedAt}"`);
+    for (const [name, queries] of Object.entries(LISTS)) {
+      yield toUtf8(`,\n"${name}":[`);
+      let separator = '\n';
+      for (const query of queries) {
+        for await (const rows of pagesOf(tx, query)) {
+          onProgress?.(Math.min((done += rows.length), total), total);
+          await core.breathe();
+          const entries = rows.filter(Boolean);
+          if (entries.length === 0) continue;
+          yield toUtf8(separator + entries.join(',\n'));
+          separator = ',\n';
+        }
       }
-      after = rows.at(-1)?.key ?? after;
-      onProgress?.((done += rows.length), total);
+      yield toUtf8('\n]');
     }
-    chunks.push(toUtf8('\n]'));
+    yield toUtf8('}\n');
+  } finally {
+    await tx.rollback().execute();
   }
-  const [reminders, collections] = [await listed(db, REMINDERS), await listed(db, COLLECTIONS)];
-  chunks.push(toUtf8(`,\n"reminders":[\n${reminders}\n],\n"collections":[\n${collections}\n]}\n`));
-  return chunks;
 }

@@ -1,47 +1,24 @@
-import { sql } from 'kysely';
 import {
   SMART_COLLECTIONS,
   type Collection,
   type Collections,
-  type NameRefusal,
   type SavedSearch,
   type Undo,
 } from '../api';
 import type { Core } from '../core';
 import { Fault } from '../faults';
-import { insertRows, listOf, rowsOf } from '../store/bulk';
-import type { CollectionItemRow, CollectionRow, Db } from '../store/schema';
-import { keysOf, stillAttached } from '../store/shots';
-import { fold } from '../text/fold';
+import { insertRows, listOf } from '../store/bulk';
+import type { CollectionRow, Db } from '../store/schema';
+import { keysOf } from '../store/shots';
 import { handPicked, savedSearch, smart, type Contents } from './contents';
+import { membersOf, putIn, takeOut } from './members';
+import { freeName, refusalOf } from './names';
 
 const COVERS = 3;
 
-async function refusalOf(db: Db, name: string, ownId = ''): Promise<NameRefusal | undefined> {
-  if (name === '') return 'name_empty';
-  const others = await db
-    .selectFrom('collections')
-    .select('name')
-    .where('id', '!=', ownId)
-    .execute();
-  return others.some((other) => fold(other.name) === fold(name)) ? 'name_taken' : undefined;
-}
-
-async function putBack(tx: Db, items: readonly CollectionItemRow[]): Promise<void> {
-  await insertRows(tx, 'collection_items', await stillAttached(tx, items));
-}
-
-function takeOut(tx: Db, id: string, keys: readonly number[]): Promise<CollectionItemRow[]> {
-  return tx
-    .deleteFrom('collection_items')
-    .where('collection_id', '=', id)
-    .where('key', 'in', listOf(keys))
-    .returningAll()
-    .execute();
-}
-
 export function createCollections(core: Core): Collections {
   const { db } = core;
+  const { now } = core.ports.clock;
   const write = <Value>(work: (tx: Db) => Promise<Value>): Promise<Value> =>
     core.write(['collections'], work);
   const undoBy =
@@ -101,6 +78,7 @@ export function createCollections(core: Core): Collections {
           id: core.newId(),
           name: typed.trim(),
           search: search ? JSON.stringify(search) : null,
+          changed_at: now(),
         };
         const error = await refusalOf(tx, row.name);
         if (error) return { ok: false, error };
@@ -113,49 +91,36 @@ export function createCollections(core: Core): Collections {
         if (error) return { ok: false, error };
         await tx
           .updateTable('collections')
-          .set({ name: typed.trim() })
+          .set({ name: typed.trim(), changed_at: now() })
           .where('id', '=', id)
           .execute();
         return { ok: true, value: undefined };
       }),
     delete: (id) =>
       write(async (tx) => {
-        const items = await tx
-          .selectFrom('collection_items')
-          .selectAll()
-          .where('collection_id', '=', id)
-          .execute();
-        const rows = await tx
+        const members = await membersOf(tx, id);
+        const row = await tx
           .deleteFrom('collections')
           .where('id', '=', id)
           .returningAll()
-          .execute();
+          .executeTakeFirst();
+        if (!row) throw new Fault('not_found');
+        await tx.replaceInto('deleted_collections').values({ id, at: now() }).execute();
         return undoBy(async (later) => {
-          await insertRows(later, 'collections', rows);
-          await putBack(later, items);
+          const name = await freeName(later, row.name, id);
+          await insertRows(later, 'collections', [{ ...row, name, changed_at: now() }]);
+          await putIn(later, id, members, now());
         });
       }),
     add: (id, screenshotIds) =>
       write(async (tx) => {
-        const added = await rowsOf<{ key: number }>(
-          tx,
-          sql`
-            insert or ignore into collection_items
-            select id, value from collections, ${listOf(await keysOf(tx, screenshotIds))}
-            where id = ${id} and search is null returning key`,
-        );
-        return undoBy((later) =>
-          takeOut(
-            later,
-            id,
-            added.map((item) => item.key),
-          ),
-        );
+        const added = await putIn(tx, id, screenshotIds, now());
+        return undoBy((later) => takeOut(later, id, added, now()));
       }),
     take: (id, screenshotIds) =>
       write(async (tx) => {
-        const taken = await takeOut(tx, id, await keysOf(tx, screenshotIds));
-        return undoBy((later) => putBack(later, taken));
+        const taken = await takeOut(tx, id, screenshotIds, now());
+        return undoBy((later) => putIn(later, id, taken, now()));
       }),
   };
 }

@@ -5,7 +5,9 @@ import type { Core } from '../core';
 import type { Instant } from '../model';
 import { createMatcher } from '../search/matcher';
 import { isSearchable, parseQuery } from '../search/query';
-import { countShots, listShots, matching, shotsByKey, VISIBLE, type Where } from '../store/shots';
+import { countShots, listShots, matching, shotsByKey, type Where } from '../store/shots';
+import { VISIBLE } from '../store/states';
+import { isMemberOf } from './members';
 
 /** What a collection holds at this moment. */
 export interface Contents {
@@ -42,11 +44,7 @@ export function smart(core: Core, key: SmartKey): Contents {
 }
 
 export function handPicked(core: Core, id: string): Contents {
-  return selection(
-    core,
-    sql`s.key in (select key from collection_items where collection_id = ${id})`,
-    false,
-  );
+  return selection(core, isMemberOf(id), false);
 }
 
 /** Near matches are guesses, and are left out. */

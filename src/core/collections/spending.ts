@@ -7,8 +7,10 @@ import { formatMoney, isCurrency, parseAmount, parseMoney } from '../details/mon
 import { groupBy, sumOf } from '../lists';
 import type { Period } from '../model';
 import { rowsOf } from '../store/bulk';
+import { dateChoice } from '../store/choices';
 import type { Db, ScreenshotRow } from '../store/schema';
-import { keyOf, matching, TOTAL, VISIBLE } from '../store/shots';
+import { keyOf, matching, TOTAL } from '../store/shots';
+import { VISIBLE } from '../store/states';
 import { toUtf8 } from '../text/bytes';
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
@@ -16,12 +18,15 @@ const BYTE_ORDER_MARK = '\ufeff';
 /** What a spreadsheet would run as a formula. */
 const FORMULA = /^[=+\-@\t\r＝＋－＠]/;
 
+/** A copy that Clean up cleared away is no second purchase. */
+const COUNTED = sql`${VISIBLE} and not (s.cleanup is 'copy' and s.review_state = 'archived')`;
+
 async function monthOf(db: Db, period: Period): Promise<MonthSpending> {
   const receipts = await rowsOf<{ total: string | null }>(
     db,
     sql`
       select ${TOTAL} as total from screenshots as s
-      where ${VISIBLE} and ${matching({ category: 'receipt', period })}`,
+      where ${COUNTED} and ${matching({ category: 'receipt', period })}`,
   );
   const totals = receipts.flatMap(({ total }) => (total ? [parseMoney(total)] : []));
   const sums = [...groupBy(totals, (money) => money.currency)]
@@ -59,6 +64,7 @@ export function createSpending(core: Core): Spending {
           .set({ manual_total: corrected })
           .where('key', '=', key)
           .execute();
+        await dateChoice(tx, [key], 'total', ports.clock.now());
       });
       return { ok: true, value: undefined };
     },
@@ -70,7 +76,7 @@ export function createSpending(core: Core): Spending {
         db,
         sql`
           select created_at, title, ${TOTAL} as total, note, name from screenshots as s
-          where ${VISIBLE} and ${matching({ category: 'receipt' })} order by s.key desc`,
+          where ${COUNTED} and ${matching({ category: 'receipt' })} order by s.key desc`,
       );
       const rows = [[date, title, amount, currency, note, file]];
       for (const receipt of receipts) {

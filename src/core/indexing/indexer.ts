@@ -1,57 +1,78 @@
 import { z } from 'zod';
-import type { Indexing, IndexStatus, Topic } from '../api';
+import type { Indexing, IndexStatus, OnProgress, Topic } from '../api';
 import type { Core } from '../core';
 import { Fault, faultCodeOf, type FaultCode } from '../faults';
 import type { PhotoAccess } from '../ports';
+import { keysOf } from '../store/shots';
+import {
+  countStates,
+  requeueAtLaunch,
+  requeueByHand,
+  requeueInCloud,
+  VANISHED,
+} from '../store/states';
 import { loadValue } from '../stored-value';
 import { coalesce } from '../turns';
-import { judgeAbsent, purge } from './purge';
-import { countStates, requeueAtLaunch, requeueByHand, requeueInCloud } from './queue';
+import { hashTheRest } from './hashing';
+import { createLister } from './lister';
+import { forget } from './purge';
 import { readQueue } from './read-queue';
 import { countOutdated, reanalyze } from './reanalyze';
-import { applyListing } from './sync';
+import { loadRemovals } from './removals';
 
 export interface Indexer extends Indexing {
   /** At the start, and on each return to the foreground. */
   catchUp(): void;
+  /** The app leaves the foreground. If it ends there, no picture is to blame. */
+  leave(): void;
   rescan(): void;
   notice(topics: readonly Topic[]): void;
+  /** Resolves when every file that can be reached has its hash. */
+  hashed(onProgress?: OnProgress): Promise<void>;
   /** Lists the library, and reads nothing until the work is done. Null where there is no access. */
   withFreshListing<Value>(work: () => Promise<Value>): Promise<Value | null>;
-  /** Drops the work in flight, and does no more until `resume`, in later launches too. */
+  /** Before "Delete all": drops the work in flight, and does no more until `resume`. */
   stop(): Promise<void>;
   close(): Promise<void>;
 }
 
 const holdSchema = z.enum(['paused', 'stopped']).nullable().catch(null);
 
-/** Two loops: one keeps the rows in step with the library, the other reads what they queue. */
+/** Three loops: one keeps the rows in step with the library, one hashes files, and one reads them. */
 export async function createIndexer(core: Core): Promise<Indexer> {
-  const { photos, recognizer, preferences, clock } = core.ports;
+  const { photos, recognizer, preferences } = core.ports;
   const hold = await loadValue(preferences, 'indexing', holdSchema);
-  const faults: Record<'listing' | 'reading', FaultCode | null> = { listing: null, reading: null };
+  const away = await loadValue(preferences, 'away', z.boolean().catch(false));
+  const lastRun = away.get() ? 'left' : 'crashed';
+  const removals = await loadRemovals(core);
+  const faults: Partial<Record<'listing' | 'hashing' | 'reading', FaultCode>> = {};
+  /** What the user asked to have read, which no hold keeps back. */
+  const askedFor = new Set<number>();
   let access: PhotoAccess = await photos.getAccess();
   let folders = core.settings.current().extraFolders;
-  let [listedOnce, launched, closed, reanalyzing, askedByHand] = [
-    false,
-    false,
-    false,
-    false,
-    false,
-  ];
+  let listedOnce = false;
+  let launched = false;
+  let inStep = false;
+  let closed = false;
+  let reanalyzing = false;
+  let resumedByHand = false;
+  let restoring = false;
   let suspensions = 0;
   let reading = new AbortController();
   let onQueued = (): void => undefined;
+  let onHashing: OnProgress | undefined;
 
   const granted = (): boolean => access === 'all' || access === 'limited';
-  const wanted = (): boolean => core.settings.current().autoIndex || askedByHand;
+  const wanted = (): boolean => core.settings.current().autoIndex || resumedByHand;
+  const stopped = (): boolean => closed || (hold.get() === 'stopped' && !restoring);
+  const rescan = (): void => core.detach(list());
 
   function loop(name: keyof typeof faults, job: () => Promise<void>): () => Promise<void> {
     return coalesce(async () => {
       if (closed) return;
       try {
         await job();
-        faults[name] = null;
+        delete faults[name];
       } catch (error) {
         faults[name] = faultCodeOf(error);
         core.log.add({ event: 'fault', code: faultCodeOf(error) });
@@ -62,13 +83,17 @@ export async function createIndexer(core: Core): Promise<Indexer> {
   }
 
   const read = loop('reading', async () => {
-    if (suspensions > 0 || !launched) return;
+    if (suspensions > 0) return;
     reading = new AbortController();
     const stop = reading.signal;
     await reanalyze(core, stop, () => (reanalyzing = true)).finally(() => (reanalyzing = false));
-    if (hold.get() || !granted() || !wanted() || faults.listing) return;
+    const only = (): number[] | undefined => (hold.get() || !wanted() ? [...askedFor] : undefined);
+    if (!inStep || !granted() || faults.listing || only()?.length === 0) return;
+    // This run may go on for an hour, and what stopped the last one must not be shown meanwhile.
+    delete faults.reading;
     await readQueue(core, {
       stop,
+      only,
       moreQueued: () => new Promise((resolve) => (onQueued = resolve)),
     });
   });
@@ -78,41 +103,39 @@ export async function createIndexer(core: Core): Promise<Indexer> {
     core.detach(read());
   }
 
+  const hash = loop('hashing', () =>
+    hashTheRest(
+      core,
+      () => !stopped(),
+      (done, total) => onHashing?.(done, total),
+    ),
+  );
+
+  const lister = createLister(core, {
+    onDue: rescan,
+    onQueued() {
+      delete faults.listing;
+      inStep = true;
+      readSoon();
+    },
+  });
+
   const list = loop('listing', async () => {
     access = await photos.getAccess();
-    if (!granted() || hold.get() === 'stopped') return;
-    const began = clock.now();
-    const assets = await photos.list(folders).catch((cause: unknown) => {
-      throw cause instanceof Fault ? cause : new Fault('library_unavailable', { cause });
-    });
-    // Access that changed during the listing may have cut it short.
-    const before = access;
-    access = await photos.getAccess();
-    if (access !== before) return core.detach(list());
-    faults.listing = null;
-    if (!launched) await requeueAtLaunch(core);
+    if (!launched) await core.write(['indexed'], (tx) => requeueAtLaunch(tx, lastRun));
     launched = true;
-    await applyListing(core, assets, readSoon);
-    if (access === 'all') await judgeAbsent(core);
-    core.log.add({ event: 'listed', count: assets.length, ms: clock.now() - began });
-    readSoon();
+    // Newer rules find more secrets, and apply to stored text even where nothing can be listed.
+    core.detach(read());
+    if (!granted() || stopped()) return;
+    await removals.putBack();
+    await lister.sync(access);
+    core.detach(hash());
   });
 
   async function interrupt(): Promise<void> {
     suspensions++;
     reading.abort();
     await read();
-  }
-
-  async function resume(): Promise<void> {
-    await hold.change(() => null);
-    askedByHand = true;
-    core.changes.send(['screenshots']);
-    core.detach(
-      list()
-        .then(read)
-        .finally(() => (askedByHand = false)),
-    );
   }
 
   function phaseOf(pending: number): IndexStatus['phase'] {
@@ -127,14 +150,14 @@ export async function createIndexer(core: Core): Promise<Indexer> {
     async status() {
       const counts = await countStates(core.db);
       const outdated = reanalyzing ? await countOutdated(core.db) : 0;
-      const fault = faults.listing ?? faults.reading;
+      const fault = faults.listing ?? faults.reading ?? null;
       return { ...counts, outdated, access, fault, phase: phaseOf(counts.pending) };
     },
     async requestAccess() {
       access = await photos.requestAccess();
       listedOnce = false;
       core.changes.send(['screenshots']);
-      core.detach(list());
+      rescan();
       return access;
     },
     async pause() {
@@ -142,60 +165,72 @@ export async function createIndexer(core: Core): Promise<Indexer> {
       reading.abort();
       core.changes.send(['screenshots']);
     },
-    resume,
-    async readAgain(ids) {
-      await requeueByHand(core, ids);
-      await resume();
-    },
-    async forgetVanished() {
-      const vanished = core.db.selectFrom('screenshots').where('absence', '=', 'vanished');
-      await purge(
-        core,
-        (await vanished.select('key').execute()).map((row) => row.key),
+    async resume() {
+      await hold.change(() => null);
+      resumedByHand = true;
+      core.changes.send(['screenshots']);
+      core.detach(
+        list()
+          .then(read)
+          .finally(() => (resumedByHand = false)),
       );
     },
+    async readAgain(ids) {
+      const keys = await core.write([], async (tx) => requeueByHand(tx, await keysOf(tx, ids)));
+      for (const key of keys) askedFor.add(key);
+      core.changes.send(['screenshots']);
+      core.detach(read().finally(() => keys.forEach((key) => askedFor.delete(key))));
+    },
+    forgetVanished: () => core.alone(() => forget(core, VANISHED)),
     settled: core.quiet,
-    // The first screen's own queries go before the listing.
-    catchUp: () =>
-      core.detach(
-        core
-          .breathe()
-          .then(() => requeueInCloud(core))
-          .finally(list),
-      ),
-    rescan: () => core.detach(list()),
+    catchUp() {
+      // The first screen's own queries go before the listing.
+      const requeued = core.breathe().then(() => requeueInCloud(core.db));
+      core.detach(requeued.finally(list));
+      core.detach(away.change(() => false));
+    },
+    leave: () => core.detach(away.change(() => true)),
+    rescan,
     notice(topics) {
       if (folders !== core.settings.current().extraFolders) {
         folders = core.settings.current().extraFolders;
-        core.detach(list());
+        rescan();
       }
       if (!wanted() && topics.includes('settings')) reading.abort();
       const mayFreeWork: Topic[] = ['screenshots', 'entitlement', 'settings'];
       if (topics.some((topic) => mayFreeWork.includes(topic))) readSoon();
     },
+    hashed(onProgress) {
+      onHashing = onProgress;
+      return hash().finally(() => (onHashing = undefined));
+    },
     async withFreshListing(work) {
       access = await photos.getAccess();
       if (!granted()) return null;
       await interrupt();
+      restoring = true;
       try {
-        await hold.change((held) => (held === 'stopped' ? null : held));
         await list();
         if (faults.listing) throw new Fault(faults.listing);
-        return await work();
+        const value = await work();
+        await hold.change((held) => (held === 'stopped' ? null : held));
+        return value;
       } finally {
+        restoring = false;
         suspensions--;
-        readSoon();
+        core.changes.send(['screenshots']);
       }
     },
     async stop() {
       await hold.change(() => 'stopped');
-      await Promise.all([interrupt(), list()]);
+      await Promise.all([interrupt(), list(), hash()]);
       suspensions--;
-      await recognizer.release();
+      await Promise.all([recognizer.release(), removals.setAside()]);
     },
     async close() {
       closed = true;
-      await Promise.all([interrupt(), list()]);
+      await Promise.all([interrupt(), list(), hash()]);
+      lister.close();
       await recognizer.release();
     },
   };

@@ -1,4 +1,4 @@
-import { DAY, many, openWorld, START } from '../../../test/support/world';
+import { DAY, many, MINUTE, openWorld, START } from '../../../test/support/world';
 
 test('a sync that finds nothing new writes nothing', async () => {
   const world = await openWorld(many(10));
@@ -21,7 +21,7 @@ test('an edited picture is read again, and keeps what the user set', async () =>
   ]);
 });
 
-test('a deleted picture is hidden at once, and purged when a second sync agrees', async () => {
+test('a deleted picture is hidden at once, and purged when a sync a minute later agrees', async () => {
   const world = await openWorld({ gone: 'Marzipan', stays: 'Hello' });
   await world.remind('gone');
   world.ports.photos.assets.delete('gone');
@@ -30,11 +30,12 @@ test('a deleted picture is hidden at once, and purged when a second sync agrees'
     await world.shelf(),
     await world.find('marzipan'),
     await world.app.library.count('inbox'),
-  ]).toEqual([['stays'], [], 1]);
+    world.scheduled(),
+  ]).toEqual([['stays'], [], 1, []]);
+  await world.pass(4000).then(world.sync);
   expect(world.bytesOnDisk().includes('Marzipan')).toBe(true);
-  await world.sync();
+  await world.pass(MINUTE);
   expect(world.bytesOnDisk().includes('Marzipan')).toBe(false);
-  expect(world.scheduled()).toEqual([]);
 });
 
 test.each([
@@ -75,7 +76,7 @@ test.each([
   await world.app.library.setNote('a', 'Precious');
   world.ports.put('a', 'Soup with red lentils', { name, createdAt: START + DAY });
   await world.sync();
-  expect(await world.shot('a')).toMatchObject({ text: 'Soup with red lentils', note: '' });
+  expect(await world.shotAt('a')).toMatchObject({ text: 'Soup with red lentils', note: '' });
 });
 
 test('a picture older than all that are known is still found', async () => {

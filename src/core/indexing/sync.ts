@@ -1,14 +1,26 @@
 import { sql } from 'kysely';
 import type { Core } from '../core';
+import { stampOf } from '../identity/fingerprint';
+import { matchPictures } from '../identity/match';
+import { IN_A_FOLDER, ON_A_PHONE } from '../identity/rules';
 import { chunksOf } from '../lists';
 import type { Asset } from '../model';
-import { updateSearchIndex } from '../search/search-index';
-import { insertRows, listOf, rowsOf, updateScreenshots } from '../store/bulk';
-import type { Db, ScreenshotRow } from '../store/schema';
-import { firstKeyAt } from '../store/shots';
-import { matchPictures } from './identity';
+import { rowsOf, updateRows } from '../store/bulk';
+import { manyKnownPictures, type KnownPicture } from '../store/fingerprints';
+import type { Db } from '../store/schema';
+import { keysWhere } from '../store/shots';
+import {
+  ABSENT,
+  forgetFailures,
+  markAbsent,
+  markEdited,
+  markPresent,
+  PRESENT,
+} from '../store/states';
+import { placeOf } from './arrivals';
+import { hashCandidates, toListed, type Listed } from './hashing';
 
-type Known = Asset & Pick<ScreenshotRow, 'key' | 'absence'>;
+type Pair = [KnownPicture, Listed];
 
 const ROWS_A_STEP = 1_000;
 const ROWS_A_COMPARISON = 10_000;
@@ -25,15 +37,15 @@ async function differences(
     const [packed] = await rowsOf<{ rows: string }>(
       db,
       sql`
-        select json_group_array(json_array(key, id, created_at, modified_at)) as rows from (
-          select * from screenshots where key > ${after} and absence is null
+        select json_group_array(json_array(key, asset_id, stamp)) as rows from (
+          select * from screenshots as s where key > ${after} and ${PRESENT}
           order by key limit ${ROWS_A_COMPARISON}
         )`,
     );
-    const rows: [number, string, number, number][] = JSON.parse(packed?.rows ?? '[]');
+    const rows: [key: number, assetId: string, stamp: string][] = JSON.parse(packed?.rows ?? '[]');
     for (const row of rows) {
       const asset = unmatched.get(row[1]);
-      if (asset?.createdAt === row[2] && asset.modifiedAt === row[3]) unmatched.delete(row[1]);
+      if (asset && stampOf(asset) === row[2]) unmatched.delete(row[1]);
       else keys.push(row[0]);
       after = row[0];
     }
@@ -41,109 +53,74 @@ async function differences(
   }
 }
 
-function columnsOf(asset: Asset): Partial<ScreenshotRow> {
-  const { id, name, folder, createdAt, modifiedAt } = asset;
-  return { id, name, folder, created_at: createdAt, modified_at: modifiedAt };
+/** The files in a renamed folder keep their names and stamps, and need not be hashed again. */
+function reuseHashes(rows: readonly KnownPicture[], listed: readonly Listed[]): void {
+  const hashes = new Map<string, string | null>();
+  for (const { hash, stamp, origin, name } of rows)
+    if (hash) hashes.set(`${stamp} ${origin} ${name}`, hash);
+  if (hashes.size === 0) return;
+  for (const picture of listed)
+    picture.hash =
+      hashes.get(`${stampOf(picture.asset)} ${picture.origin} ${picture.name}`) ?? null;
 }
 
-/** Gives each capture time the first free key from it on. The times come in ascending order. */
-async function keyDealer(db: Db, from: number): Promise<(time: number) => number> {
-  const [packed] = await rowsOf<{ keys: string }>(
-    db,
-    sql`select json_group_array(key) as keys from screenshots where key >= ${firstKeyAt(from)}`,
-  );
-  const taken = new Set<number>(JSON.parse(packed?.keys ?? '[]'));
-  let key = -Infinity;
-  return (time) => {
-    key = Math.max(firstKeyAt(time), key + 1);
-    while (taken.has(key)) key++;
-    return key;
-  };
+function isEdited([row, found]: Pair): boolean {
+  return row.hash && found.hash ? row.hash !== found.hash : row.modifiedAt !== found.modifiedAt;
 }
 
-/** Brings a row up to date with its picture, which may have moved, returned or been edited. */
-async function follow(tx: Db, row: Known, asset: Asset): Promise<void> {
-  const retaken = row.createdAt !== asset.createdAt;
-  if (retaken || row.modifiedAt !== asset.modifiedAt) {
-    await sql`
-      update screenshots set attempts = 0, failure = null,
-        width = ${asset.width || row.width}, height = ${asset.height || row.height},
-        reread = iif(index_state = 'indexed', iif(${Number(retaken)}, 'replaced', coalesce(reread, 'edited')), null),
-        index_state = iif(index_state = 'failed', 'pending', index_state)
-      where key = ${row.key}`.execute(tx);
-  }
-  if (!retaken) return;
-  const key = (await keyDealer(tx, asset.createdAt))(asset.createdAt);
-  await tx.updateTable('screenshots').set({ key }).where('key', '=', row.key).execute();
-  await updateSearchIndex(tx, [row.key, key]);
-}
-
-async function reconcile(
-  tx: Db,
-  rows: Known[],
-  assets: Asset[],
-  pairs: Map<Known, Asset>,
-): Promise<void> {
-  const listed = new Set(assets.map((asset) => asset.id));
-  const left = rows.filter((row) => !pairs.has(row) && row.absence === null);
-  await updateScreenshots(
+/** Brings rows up to date with their pictures, which may have moved, returned or been edited. */
+async function follow(tx: Db, pairs: readonly Pair[]): Promise<void> {
+  const keysOf = (some: readonly Pair[]): number[] => some.map(([{ key }]) => key);
+  await updateRows(
     tx,
-    left.map(({ key }) => ({ key, absence: 'unlisted' })),
+    'screenshots',
+    pairs.map(([row, { asset }]) => ({
+      key: row.key,
+      ...placeOf(asset),
+      width: asset.width || row.width,
+      height: asset.height || row.height,
+    })),
   );
-  // A row whose id now names another picture steps aside, and keeps all that the user made.
-  const displaced = rows.filter((row) => listed.has(row.id) && pairs.get(row)?.id !== row.id);
-  await updateScreenshots(
+  await updateRows(
     tx,
-    displaced.map(({ key }) => ({ key, id: `//displaced/${key}`, absence: 'vanished' })),
+    'fingerprints',
+    pairs.map(([row, found]) => ({
+      key: row.key,
+      origin: found.origin,
+      hash: found.hash ?? (isEdited([row, found]) ? null : row.hash),
+    })),
   );
-  await updateScreenshots(
-    tx,
-    [...pairs].map(([{ key }, asset]) => ({ key, ...columnsOf(asset), absence: null })),
-  );
-  for (const [row, asset] of pairs) await follow(tx, row, asset);
+  await markPresent(tx, keysOf(pairs));
+  await forgetFailures(tx, keysOf(pairs));
+  await markEdited(tx, keysOf(pairs.filter(isEdited)));
 }
 
-async function add(core: Core, assets: Asset[], onQueued: () => void): Promise<void> {
-  assets.sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
-  if (!assets[0]) return;
-  const keyFor = await keyDealer(core.db, assets[0].createdAt);
-  const keyed = assets.map((asset) => ({ key: keyFor(asset.createdAt), asset })).reverse();
-  for (const step of chunksOf(keyed, ROWS_A_STEP)) {
-    const rows = step.map(({ key, asset }) => ({
-      key,
-      ...columnsOf(asset),
-      width: asset.width,
-      height: asset.height,
-    }));
-    await core.write(['indexed'], (tx) => insertRows(tx, 'screenshots', rows));
-    onQueued();
-    await core.breathe();
-  }
-}
-
-/** Makes the rows agree with a listing. It hides what is not listed, and deletes nothing. */
-export async function applyListing(
-  core: Core,
-  listing: readonly Asset[],
-  onQueued: () => void,
-): Promise<void> {
+/**
+ * Makes the rows agree with a listing: it follows what has moved or changed, hides what is not
+ * listed, and deletes nothing. Answers with the pictures that have no row yet.
+ */
+export async function applyListing(core: Core, listing: readonly Asset[]): Promise<Listed[]> {
   const { keys, assets } = await differences(core, listing);
-  if (keys.length === 0 && assets.length === 0) return;
-  const rows = await rowsOf<Known>(
-    core.db,
-    sql`
-      select key, id, name, folder, created_at as createdAt, modified_at as modifiedAt,
-        width, height, absence
-      from screenshots where key in ${listOf(keys)} or absence is not null`,
-  );
-  const pairs = matchPictures(rows, assets, 'same_library');
-  if (rows.length > 0) {
-    await core.write(['screenshots', 'reminders'], (tx) => reconcile(tx, rows, assets, pairs));
+  if (keys.length === 0 && assets.length === 0) return [];
+  const absent = assets.length > 0 ? await keysWhere(core.db, ABSENT) : [];
+  const rows = await manyKnownPictures(core, keys.concat(absent));
+  const listed = await toListed(core, assets);
+  reuseHashes(rows, listed);
+  await hashCandidates(core, listed, rows);
+
+  const rules = core.ports.photos.hashesOf ? IN_A_FOLDER : ON_A_PHONE;
+  const pairs = await matchPictures(rows, listed, rules, core.breathe);
+  const unlisted = rows.filter((row) => row.present && !pairs.has(row)).map(({ key }) => key);
+  if (unlisted.length + pairs.size > 0) {
+    // One transaction: with half of a renumbering saved, the rest would look saved over.
+    await core.write(['screenshots', 'reminders'], async (tx) => {
+      await markAbsent(tx, unlisted, 'unlisted', core.ports.clock.now());
+      for (const [at, step] of chunksOf([...pairs], ROWS_A_STEP).entries()) {
+        if (at > 0) await core.breathe();
+        await follow(tx, step);
+      }
+    });
   }
   const placed = new Set(pairs.values());
-  await add(
-    core,
-    assets.filter((asset) => !placed.has(asset)),
-    onQueued,
-  );
+  return listed.filter((picture) => !placed.has(picture));
 }

@@ -119,6 +119,11 @@ test('diagnostics are off at first, and never hold text or names', async () => {
   await world.app.settings.update({ diagnostics: true });
   world.ports.put('quokka', () => Promise.reject(new Error('quokka')));
   await world.sync();
-  expect(await world.app.diagnostics.read()).toMatch('failure code=unreadable');
+  for (const line of [
+    'failure code=crashed',
+    'read count=0 failed=1',
+    'totals indexed=1 pending=0 failed=1',
+  ])
+    expect(await world.app.diagnostics.read()).toMatch(line);
   expect(await world.app.diagnostics.read()).not.toMatch('quokka');
 });

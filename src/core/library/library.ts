@@ -1,22 +1,21 @@
 import { sql } from 'kysely';
-import type { Filter, Holdings, Library, Shelf, Undo } from '../api';
+import type { Filter, Holdings, Library, Shelf } from '../api';
 import type { Core } from '../core';
-import { purge } from '../indexing/purge';
-import { MAX_NOTE_LENGTH } from '../limits';
-import { groupBy } from '../lists';
-import { updateSearchIndex } from '../search/search-index';
 import { listOf, rowsOf } from '../store/bulk';
-import type { ScreenshotRow } from '../store/schema';
-import { countShots, keyOf, listShots, matching, VISIBLE, type Where } from '../store/shots';
-import { remove } from './remove';
+import { countShots, listShots, matching, type Where } from '../store/shots';
+import { FAILED, INDEXED, PRESENT, REMOVED, VISIBLE } from '../store/states';
+import { draftNote, setNote } from './notes';
+import { assetIdsOf, deleteFromPhotos } from './photos';
+import { bringBack, remove } from './remove';
+import { setField } from './set-field';
 import { getShotDetail } from './shot-detail';
 
 const SHELVES: Record<Shelf, Where> = {
   library: sql`${VISIBLE} and s.review_state != 'archived'`,
-  inbox: sql`s.absence is null and s.index_state = 'indexed' and s.review_state = 'unreviewed'`,
+  inbox: sql`${PRESENT} and ${INDEXED} and s.review_state = 'unreviewed'`,
   archived: sql`${VISIBLE} and s.review_state = 'archived'`,
-  removed: sql`s.absence is null and s.index_state = 'removed'`,
-  failed: sql`s.absence is null and s.index_state = 'failed'`,
+  removed: sql`${PRESENT} and ${REMOVED}`,
+  failed: sql`+${PRESENT} and ${FAILED}`,
 };
 
 export function onShelf(shelf: Shelf, filter: Filter = {}): Where {
@@ -27,49 +26,18 @@ export function createLibrary(core: Core): Library {
   const { db } = core;
   const among = (ids: readonly string[]): Where => sql`${VISIBLE} and s.id in ${listOf(ids)}`;
 
-  function setColumn<Column extends 'review_state' | 'manual_category'>(
-    where: Where,
-    column: Column,
-    value: ScreenshotRow[Column],
-  ): Promise<{ count: number; undo: Undo }> {
-    const set = (to: unknown, keys: readonly { key: number }[]): Where => sql`
-      update screenshots set ${sql.id(column)} = ${to}
-      where key in ${listOf(keys.map((row) => row.key))} and index_state != 'removed'`;
-    return core.write(['screenshots'], async (tx) => {
-      const before = await rowsOf<{ key: number; was: unknown }>(
-        tx,
-        sql`select s.key, ${sql.id(column)} as was from screenshots as s where ${where}`,
-      );
-      await set(value, before).execute(tx);
-      const undo: Undo = () =>
-        core.write(['screenshots'], async (later) => {
-          for (const [was, rows] of groupBy(before, (row) => row.was))
-            await set(was, rows).execute(later);
-        });
-      return { count: before.length, undo };
-    });
-  }
-
   return {
     list: (shelf, filter, slice) => listShots(db, onShelf(shelf, filter), slice),
     count: (shelf, filter) => countShots(db, onShelf(shelf, filter)),
     get: (id) => getShotDetail(core, id),
-    setReviewState: async (ids, state) => (await setColumn(among(ids), 'review_state', state)).undo,
+    setReviewState: async (ids, state) =>
+      (await setField(core, among(ids), 'reviewState', state)).undo,
     keepAllBefore: (time) =>
-      setColumn(
-        sql`${VISIBLE} and s.review_state = 'unreviewed' and s.created_at < ${time}`,
-        'review_state',
-        'kept',
-      ),
+      setField(core, sql`${SHELVES.inbox} and s.created_at < ${time}`, 'reviewState', 'kept'),
     setCategory: async (ids, category) =>
-      (await setColumn(among(ids), 'manual_category', category)).undo,
-    setNote: (id, typed) =>
-      core.erase(['screenshots'], async (tx) => {
-        const key = await keyOf(tx, id);
-        const note = typed.trim().slice(0, MAX_NOTE_LENGTH);
-        await tx.updateTable('screenshots').set({ note }).where('key', '=', key).execute();
-        await updateSearchIndex(tx, [key]);
-      }),
+      (await setField(core, among(ids), 'category', category)).undo,
+    setNote: (id, note) => setNote(core, id, note),
+    draftNote: (id, text) => draftNote(core, id, text),
     async holdings(ids) {
       const [holdings] = await rowsOf<Holdings>(
         db,
@@ -83,25 +51,8 @@ export function createLibrary(core: Core): Library {
       return holdings as Holdings;
     },
     remove: (ids, onProgress) => remove(core, ids, onProgress),
-    bringBack: (ids) =>
-      core.write(['screenshots'], async (tx) => {
-        await sql`
-          update screenshots set index_state = 'pending'
-          where index_state = 'removed' and id in ${listOf(ids)}`.execute(tx);
-      }),
-    share: (ids) => core.ports.photos.share(ids),
-    async deleteFromPhotos(ids) {
-      const rows = await db
-        .selectFrom('screenshots')
-        .select('key')
-        .where('id', 'in', listOf(ids))
-        .execute();
-      if (!(await core.ports.photos.deleteAssets?.(ids))) return false;
-      await purge(
-        core,
-        rows.map((row) => row.key),
-      );
-      return true;
-    },
+    bringBack: (ids) => bringBack(core, ids),
+    share: async (ids) => core.ports.photos.share(await assetIdsOf(db, ids)),
+    deleteFromPhotos: (ids) => deleteFromPhotos(core, ids),
   };
 }

@@ -1,72 +1,69 @@
-import type { OnProgress, Topic, Undo } from '../api';
+import { sql } from 'kysely';
+import type { OnProgress, Undo } from '../api';
 import type { Core } from '../core';
+import { mergeChoices, NO_CHOICES } from '../identity/merge-choices';
 import { freeSlots } from '../indexing/queue';
-import { chunksOf } from '../lists';
-import { forgetSearchesOf } from '../search/recent';
-import { updateSearchIndex } from '../search/search-index';
-import { insertRows, listOf, updateScreenshots } from '../store/bulk';
-import { OWNED_TABLES, wipe } from '../store/pages';
+import type { Choices, Instant } from '../model';
+import { eraseInSteps, workInSteps } from '../steps';
+import { listOf } from '../store/bulk';
+import { dateChoice, loadChoices, saveChoices } from '../store/choices';
+import { knownPictures, type KnownPicture } from '../store/fingerprints';
+import { copyTexts, type PutTextsBack } from '../store/pages';
 import type { Db } from '../store/schema';
-import { keysOf } from '../store/shots';
+import { countShots, keysWhere } from '../store/shots';
+import { markBroughtBack, markTextGiven, REMOVED } from '../store/states';
 
-const TOPICS: readonly Topic[] = ['screenshots', 'reminders', 'collections', 'searches'];
-const REMOVED_A_STEP = 20;
-const USER_MADE = ['key', 'manual_category', 'review_state', 'note', 'manual_total'] as const;
-const COMPUTED = [
-  'key',
-  'index_state',
-  'reread',
-  'indexed_at',
-  'rules_version',
-  'language',
-  'auto_category',
-  'title',
-  'sensitive',
-  'total',
-] as const;
+/** All that one step of a removal erased. */
+interface Erased {
+  at: Instant;
+  pictures: KnownPicture[];
+  choices: Map<number, Choices>;
+  putTextsBack: PutTextsBack;
+}
 
-/** Reads all that removal erases, and answers with the way to put it back. */
-async function remember(core: Core, tx: Db, keys: number[]): Promise<(later: Db) => Promise<void>> {
-  const rows = tx.selectFrom('screenshots').where('key', 'in', listOf(keys));
-  const userMade = await rows.select(USER_MADE).execute();
-  const computed = await rows.select(COMPUTED).where('index_state', '=', 'indexed').execute();
-  const owned: [(typeof OWNED_TABLES)[number], { key: number }[]][] = [];
-  for (const table of OWNED_TABLES)
-    owned.push([
-      table,
-      await tx.selectFrom(table).selectAll().where('key', 'in', listOf(keys)).execute(),
-    ]);
-  const removedAt = core.ports.clock.now();
+async function erase(tx: Db, ids: readonly string[], at: Instant): Promise<Erased> {
+  const pictures = await knownPictures(tx, sql`s.id in ${listOf(ids)} and not ${REMOVED}`);
+  const keys = pictures.map(({ key }) => key);
+  const [choices, putTextsBack] = [await loadChoices(tx, keys), await copyTexts(tx, keys)];
+  const removals = [...choices].map(([key, { dates }]): [number, Choices] => [
+    key,
+    { ...NO_CHOICES, removed: true, dates: { removed: dates.removed ?? 0 } },
+  ]);
+  await saveChoices(tx, new Map(removals));
+  await dateChoice(tx, keys, 'removed', at);
+  return { at, pictures, choices, putTextsBack };
+}
 
-  return async (later) => {
-    const revived = await later
-      .updateTable('screenshots')
-      .set({ index_state: 'pending' })
-      .where('key', 'in', listOf(keys))
-      .where('index_state', '=', 'removed')
-      .returning('key')
-      .execute();
-    const among = (some: { key: number }[]) => (row: { key: number }) =>
-      some.some(({ key }) => key === row.key);
-    // Where other screenshots took the freed slots, these wait for new ones. The user's work returns.
-    const slots = await freeSlots(core, later);
-    const taken =
-      slots < keys.length &&
-      (await later
-        .selectFrom('screenshots')
-        .select('key')
-        .where('indexed_at', '>=', removedAt)
-        .limit(1)
-        .executeTakeFirst());
-    const withText = computed.filter(among(revived)).slice(0, taken ? slots : undefined);
-    await updateScreenshots(later, userMade.filter(among(revived)));
-    await updateScreenshots(later, withText);
-    for (const [table, kept] of owned) {
-      const owners = table === 'pages' || table === 'details' ? withText : revived;
-      await insertRows(later, table, kept.filter(among(owners)));
-    }
-    await updateSearchIndex(later, keys);
-  };
+/** Where other screenshots took the freed slots, these wait for new ones. */
+async function slotsForReturn(core: Core, tx: Db, { at, pictures }: Erased): Promise<number> {
+  const slots = await freeSlots(core, tx);
+  const taken = slots < pictures.length && (await countShots(tx, sql`s.indexed_at >= ${at}`)) > 0;
+  return taken ? slots : Infinity;
+}
+
+async function putBack(core: Core, tx: Db, erased: Erased): Promise<void> {
+  const before = new Map(erased.pictures.map((picture) => [picture.id, picture]));
+  const pictures = await knownPictures(tx, sql`s.id in ${listOf([...before.keys()])}`);
+  const since = await loadChoices(
+    tx,
+    pictures.map(({ key }) => key),
+  );
+  const choices = new Map<number, Choices>();
+  const unchanged: number[] = [];
+  for (const { id, key, seenAt, stamp } of pictures) {
+    const was = before.get(id);
+    // The id of a purged screenshot may have gone to a new one.
+    if (was?.seenAt !== seenAt) continue;
+    const own = { ...(since.get(key) as Choices), removed: false };
+    choices.set(key, mergeChoices(own, erased.choices.get(was.key) as Choices));
+    if (was.key === key && was.stamp === stamp) unchanged.push(key);
+  }
+  const keys = [...choices.keys()];
+  await markBroughtBack(tx, keys);
+  const withText = unchanged.slice(0, await slotsForReturn(core, tx, erased));
+  await erased.putTextsBack(tx, await markTextGiven(tx, withText));
+  await saveChoices(tx, choices);
+  await dateChoice(tx, keys, 'removed', core.ports.clock.now());
 }
 
 export async function remove(
@@ -74,21 +71,30 @@ export async function remove(
   ids: readonly string[],
   onProgress?: OnProgress,
 ): Promise<Undo> {
-  const steps: ((tx: Db) => Promise<void>)[] = [];
-  for (const keys of chunksOf(await keysOf(core.db, ids), REMOVED_A_STEP)) {
-    onProgress?.(steps.length * REMOVED_A_STEP, ids.length);
-    await core.erase(TOPICS, async (tx) => {
-      steps.push(await remember(core, tx, keys));
-      await forgetSearchesOf(tx, keys);
-      await wipe(tx, keys, 'removed');
-    });
-    await core.breathe();
-  }
-  return async (onUndoProgress) => {
-    for (const [at, putBack] of steps.entries()) {
-      onUndoProgress?.(at, steps.length);
-      await core.write(TOPICS, putBack);
-      await core.breathe();
-    }
-  };
+  const erased: Erased[] = [];
+  const undo: Undo = (onUndoProgress) =>
+    core.alone(() =>
+      workInSteps(core, { erasures: 0 }, async (step) => {
+        const total = erased.length;
+        // A step leaves the list once it is back, so a failed undo can go on, and none runs twice.
+        for (const next of [...erased]) {
+          onUndoProgress?.(total - erased.length, total);
+          await step((tx) => putBack(core, tx, next));
+          erased.shift();
+        }
+      }),
+    );
+  const began = core.ports.clock.now();
+  const eraseSome = async (tx: Db, some: string[]): Promise<void> =>
+    void erased.push(await erase(tx, some, began));
+  await core.alone(() => eraseInSteps(core, ids, eraseSome, onProgress));
+  return undo;
+}
+
+export function bringBack(core: Core, ids: readonly string[]): Promise<void> {
+  return core.write(['screenshots'], async (tx) => {
+    const keys = await keysWhere(tx, sql`s.id in ${listOf(ids)} and +${REMOVED}`);
+    await markBroughtBack(tx, keys);
+    await dateChoice(tx, keys, 'removed', core.ports.clock.now());
+  });
 }

@@ -4,7 +4,8 @@ import type { Core } from '../core';
 import { rowsOf } from '../store/bulk';
 import { unpackPage } from '../store/pages';
 import type { ScreenshotRow } from '../store/schema';
-import { SHOT_COLUMNS, toShot, VISIBLE, type ShotRow } from '../store/shots';
+import { SHOT_COLUMNS, toShot, type ShotRow } from '../store/shots';
+import { VISIBLE } from '../store/states';
 
 type Row = ShotRow &
   Pick<ScreenshotRow, 'language' | 'auto_category' | 'manual_category' | 'manual_total' | 'note'>;

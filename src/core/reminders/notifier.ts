@@ -1,11 +1,15 @@
+import { sql } from 'kysely';
 import type { AppOptions, NotificationTexts } from '../api';
 import type { Core } from '../core';
 import type { Language } from '../model';
 import type { PlannedNotification } from '../ports';
+import { rowsOf } from '../store/bulk';
+import type { ReminderRow } from '../store/schema';
+import { VISIBLE } from '../store/states';
 import { coalesce } from '../turns';
 
 export interface Notifier {
-  /** Makes the system's list equal to the stored reminders. A second call changes nothing. */
+  /** Makes what the system holds and shows agree with the listed reminders. A second call changes nothing. */
   reconcile(): Promise<void>;
   close(): void;
 }
@@ -14,9 +18,8 @@ export const MORNING_HOUR = 9;
 /** Timers overflow at 25 days. */
 const LONGEST_WAIT = 24 * 60 * 60 * 1000;
 
-export function notificationIdOf(reminderId: string): string {
-  return `reminder-${reminderId}`;
-}
+/** A reminder's notification has the reminder's id after this. */
+const REMINDER = 'reminder-';
 
 function weeklyReview(texts: NotificationTexts, now: number): PlannedNotification {
   return {
@@ -52,19 +55,19 @@ export function createNotifier(core: Core, options: AppOptions): Notifier {
   async function reconcile(): Promise<void> {
     const texts = await currentTexts();
     const now = clock.now();
-    const stored = await core.db
-      .selectFrom('reminders')
-      .innerJoin('screenshots', 'screenshots.key', 'reminders.key')
-      .select(['reminders.id', 'reminders.note', 'fire_at', 'screenshots.id as screenshotId'])
-      .orderBy('fire_at')
-      .execute();
+    const stored = await rowsOf<ReminderRow & { screenshotId: string }>(
+      core.db,
+      sql`
+        select r.*, s.id as screenshotId from reminders as r cross join screenshots as s using (key)
+        where ${VISIBLE} order by r.fire_at`,
+    );
     const plan = ({
       id,
       note,
       fire_at,
       screenshotId,
     }: (typeof stored)[number]): PlannedNotification => ({
-      id: notificationIdOf(id),
+      id: REMINDER + id,
       title: texts.reminderTitle,
       body: note || texts.reminderBody,
       trigger: { at: fire_at },
@@ -88,6 +91,10 @@ export function createNotifier(core: Core, options: AppOptions): Notifier {
     );
     // One that is due may still be on its way, as inexact alarms are.
     const due = stored.filter((reminder) => reminder.fire_at <= now).map(plan);
+    // One on show goes with its reminder, whether that was ended, moved, erased or hidden.
+    for (const id of allowed ? await notifications.listShown() : [])
+      if (id.startsWith(REMINDER) && !due.some((one) => one.id === id))
+        await notifications.cancel(id);
     const right = new Set([...wanted, ...due].map(signature));
     const scheduled = await notifications.listScheduled();
     for (const notification of scheduled)

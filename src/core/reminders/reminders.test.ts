@@ -65,6 +65,7 @@ test('Snooze and Done work from the notification', async () => {
   world.ports.notifications.respond({ action: 'snooze', target });
   await world.settle();
   expect(world.scheduled()).toMatchObject([{ trigger: { at: START + 2 * HOUR } }]);
+  await world.pass(HOUR);
   world.ports.notifications.respond({ action: 'done', target });
   await world.settle();
   expect([await world.app.reminders.list(), world.scheduled()]).toEqual([[], []]);

@@ -1,14 +1,30 @@
 import { sql } from 'kysely';
-import type { Delivery, Reminders, Undo } from '../api';
+import type { Delivery, ReminderDraft, Reminders, Undo } from '../api';
 import { shifted } from '../calendar';
 import type { Core } from '../core';
 import { MAX_NOTE_LENGTH } from '../limits';
 import type { NotificationResponse, NotificationTarget } from '../ports';
 import { insertRows, rowsOf } from '../store/bulk';
-import type { Db, ReminderRow } from '../store/schema';
-import { keyOf, SHOT_COLUMNS, stillAttached, toShot, VISIBLE, type ShotRow } from '../store/shots';
+import { dateChoice } from '../store/choices';
+import type { Db } from '../store/schema';
+import { keyOf, keysOf, SHOT_COLUMNS, toShot, type ShotRow } from '../store/shots';
+import { VISIBLE } from '../store/states';
 import { defaultReminderTime, tomorrowMorning } from './default-time';
-import { notificationIdOf, type Notifier } from './notifier';
+import type { Notifier } from './notifier';
+
+type Stored = Required<ReminderDraft>;
+
+/** A system may deliver a moment early. */
+const EARLY = 2_000;
+
+function load(db: Db, id: string): Promise<Stored | undefined> {
+  return db
+    .selectFrom('reminders as r')
+    .innerJoin('screenshots as s', 's.key', 'r.key')
+    .select(['r.id', 's.id as screenshotId', 'r.fire_at as fireAt', 'r.note'])
+    .where('r.id', '=', id)
+    .executeTakeFirst();
+}
 
 export function createReminders(
   core: Core,
@@ -25,28 +41,36 @@ export function createReminders(
     };
   }
 
-  const take = (tx: Db, id: string): Promise<ReminderRow[]> =>
-    tx.deleteFrom('reminders').where('id', '=', id).returningAll().execute();
+  async function end(tx: Db, id: string): Promise<void> {
+    const row = await tx
+      .deleteFrom('reminders')
+      .where('id', '=', id)
+      .returning('key')
+      .executeTakeFirst();
+    if (row) await dateChoice(tx, [row.key], `reminder:${id}`, clock.now());
+  }
 
-  /** Ends a reminder, or moves it, and withdraws its notification if that is on show. */
+  async function put(tx: Db, key: number, { id, fireAt, note }: Stored): Promise<void> {
+    await end(tx, id);
+    await insertRows(tx, 'reminders', [{ id, key, fire_at: Math.round(fireAt), note }]);
+    await dateChoice(tx, [key], `reminder:${id}`, clock.now());
+  }
+
+  /** Ends a reminder, or moves it. */
   async function settle(id: string, moveTo?: number): Promise<Undo> {
-    await notifications.cancel(notificationIdOf(id));
     const before = await core.erase(['reminders'], async (tx) => {
-      const rows = await take(tx, id);
-      if (moveTo)
-        await insertRows(
-          tx,
-          'reminders',
-          rows.map((row) => ({ ...row, fire_at: moveTo })),
-        );
-      return rows;
+      const stored = await load(tx, id);
+      if (stored && moveTo)
+        await put(tx, await keyOf(tx, stored.screenshotId), { ...stored, fireAt: moveTo });
+      else await end(tx, id);
+      return stored;
     });
     // A notification's button may leave the app only a moment to run.
     await notifier.reconcile();
     return () =>
       core.write(['reminders'], async (tx) => {
-        await take(tx, id);
-        await insertRows(tx, 'reminders', await stillAttached(tx, before));
+        if (!before) return;
+        for (const key of await keysOf(tx, [before.screenshotId])) await put(tx, key, before);
       });
   }
 
@@ -76,13 +100,8 @@ export function createReminders(
     defaultTime: (details) => defaultReminderTime(details, clock.now()),
     async save({ id = core.newId(), screenshotId, fireAt, note }) {
       if (!(fireAt > clock.now())) return { ok: false, error: 'in_the_past' };
-      await core.erase(['reminders'], async (tx) => {
-        const key = await keyOf(tx, screenshotId);
-        await take(tx, id);
-        await insertRows(tx, 'reminders', [
-          { id, key, fire_at: Math.round(fireAt), note: note.trim().slice(0, MAX_NOTE_LENGTH) },
-        ]);
-      });
+      const stored = { id, screenshotId, fireAt, note: note.trim().slice(0, MAX_NOTE_LENGTH) };
+      await core.erase(['reminders'], async (tx) => put(tx, await keyOf(tx, screenshotId), stored));
       if ((await notifications.getPermission()) === 'undetermined') {
         await notifications.requestPermission();
         core.changes.send(['reminders']);
@@ -109,6 +128,9 @@ export function createReminders(
     },
     async respond({ action, target }) {
       if (action !== 'open' && target.kind === 'reminder') {
+        // The reminder may have been moved since this notification came.
+        const stored = await load(core.db, target.reminderId);
+        if (stored && stored.fireAt > clock.now() + EARLY) return;
         await (action === 'snooze' ? snooze(target.reminderId, 'hour') : settle(target.reminderId));
       } else if (onOpen) onOpen(target);
       else unopened = target;

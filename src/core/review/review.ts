@@ -5,7 +5,8 @@ import type { Core } from '../core';
 import { groupBy } from '../lists';
 import { CATEGORIES, type Category, type Instant, type Period, type ReviewState } from '../model';
 import { rowsOf } from '../store/bulk';
-import { CATEGORY, listShots, matching, VISIBLE } from '../store/shots';
+import { CATEGORY, listShots, matching } from '../store/shots';
+import { SEARCHABLE, VISIBLE } from '../store/states';
 
 const SHOWN_A_GROUP = 8;
 
@@ -23,7 +24,7 @@ export function createReview({ db, ports: { clock } }: Core, reminders: Reminder
         sql`
           select s.created_at as takenAt, ${CATEGORY} as category, s.review_state as state
           from screenshots as s
-          where ${matching({ period })} and +s.absence is null and +s.index_state = 'indexed'`,
+          where ${matching({ period })} and ${SEARCHABLE}`,
       );
 
       const days = Array.from({ length: 7 }, (_, offset) => {

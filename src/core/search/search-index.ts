@@ -1,33 +1,45 @@
 import { sql } from 'kysely';
+import { insertRows, listOf } from '../store/bulk';
 import type { Db } from '../store/schema';
 import { foldWords } from '../text/words';
 import { indexTerms } from './index-terms';
+import { isSweepDue } from './sweep';
 import { addToVocabulary, takeFromVocabulary } from './vocabulary';
 
 /** Parts the text's words from the note's, so that no match runs from one into the other. */
 export const NOTE_MARK = '\n';
 
-interface Entry {
+interface Row {
   key: number;
   text: string | null;
   note: string | null;
   words: string | null;
 }
 
-async function add(db: Db, key: number, words: string): Promise<void> {
-  await sql`insert into search_words values (${key}, ${words})`.execute(db);
-  await sql`
-    insert into search_terms (rowid, terms)
-    values (cast(${key} as integer), ${indexTerms(words)})`.execute(db);
-  await addToVocabulary(db, words);
+interface Entry {
+  key: number;
+  words: string;
 }
 
-async function erase(db: Db, key: number, words: string): Promise<void> {
-  await sql`delete from search_words where key = ${key}`.execute(db);
+const termsOf = (entries: readonly Entry[]): string =>
+  JSON.stringify(entries.map(({ key, words }) => [key, indexTerms(words)]));
+const wordsOf = (entries: readonly Entry[]): string[] => entries.map(({ words }) => words);
+
+async function add(db: Db, entries: readonly Entry[]): Promise<void> {
+  await insertRows(db, 'search_words', entries);
+  await addToVocabulary(db, wordsOf(entries));
+  await sql`
+    insert into search_terms (rowid, terms)
+    select value ->> 0, value ->> 1 from json_each(${termsOf(entries)})`.execute(db);
+}
+
+async function erase(db: Db, entries: readonly Entry[]): Promise<void> {
+  const keys = listOf(entries.map(({ key }) => key));
+  await db.deleteFrom('search_words').where('key', 'in', keys).execute();
   await sql`
     insert into search_terms (search_terms, rowid, terms)
-    values ('delete', cast(${key} as integer), ${indexTerms(words)})`.execute(db);
-  await takeFromVocabulary(db, words);
+    select 'delete', value ->> 0, value ->> 1 from json_each(${termsOf(entries)})`.execute(db);
+  await takeFromVocabulary(db, wordsOf(entries), { lookUpLater: await isSweepDue(db) });
 }
 
 /**
@@ -37,18 +49,22 @@ async function erase(db: Db, key: number, words: string): Promise<void> {
 export async function updateSearchIndex(db: Db, keys: readonly number[]): Promise<void> {
   // FTS5 writes a segment of its own whenever a rowid is lower than the one before.
   const ascending = [...new Set(keys)].sort((a, b) => a - b);
-  const { rows } = await sql<Entry>`
+  // A text that is not analysed yet stays out: its secrets would show in the snippets.
+  const { rows } = await sql<Row>`
     select listed.value as key, pages.text, screenshots.note, search_words.words
     from json_each(${JSON.stringify(ascending)}) as listed
     left join screenshots on screenshots.key = listed.value
-    left join pages on pages.key = screenshots.key
+    left join pages on pages.key = screenshots.key and screenshots.rules_version > 0
     left join search_words on search_words.key = listed.value
     order by listed.key`.execute(db);
 
+  const [outdated, fresh]: [Entry[], Entry[]] = [[], []];
   for (const { key, text, note, words: before } of rows) {
     const after = text || note ? foldWords(text ?? '') + NOTE_MARK + foldWords(note ?? '') : null;
     if (after === before) continue;
-    if (before !== null) await erase(db, key, before);
-    if (after !== null) await add(db, key, after);
+    if (before !== null) outdated.push({ key, words: before });
+    if (after !== null) fresh.push({ key, words: after });
   }
+  if (outdated.length > 0) await erase(db, outdated);
+  if (fresh.length > 0) await add(db, fresh);
 }

@@ -7,10 +7,10 @@ import {
   matching,
   SHOT_COLUMNS,
   toShot,
-  VISIBLE,
   type ShotRow,
   type Where,
 } from '../store/shots';
+import { VISIBLE } from '../store/states';
 import { suggestFilters } from '../suggest/suggest-filters';
 import { createMatcher } from './matcher';
 import { isSearchable, parseQuery } from './query';

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../store/schema';
 import { isCjk, splitWords } from '../text/words';
 import { startsWords } from './index-terms';
@@ -11,6 +11,9 @@ const SHORTEST_UNFINISHED = 6;
 const MOST_SIMILAR_WORDS = 8;
 /** Uses are counted up to here, so that a common word costs no write. */
 const COMMON = 8;
+/** Stands for the uses of a common word that may have lost its last. */
+const IN_DOUBT = COMMON + 1;
+const LOOKED_UP_A_STEP = 1_000;
 const SHAPE_ALPHABET = [...'abcdefghjklmnopqrstuvwxyz234679'];
 const LOOK_ALIKES: Record<string, string> = { 0: 'o', 1: 'l', i: 'l', 5: 's', 8: 'b' };
 
@@ -19,40 +22,67 @@ function shapeOf(word: string): string {
   return word.replace(/[01i58]/g, (character) => LOOK_ALIKES[character] ?? character);
 }
 
-function entriesOf(words: string): string {
-  const entries = [...new Set(splitWords(words))]
+/** A table of each word, its shape, and how many of the texts have it. */
+function entriesOf(texts: readonly string[]): RawBuilder<unknown> {
+  const uses = new Map<string, number>();
+  for (const words of texts)
+    for (const word of new Set(splitWords(words))) uses.set(word, (uses.get(word) ?? 0) + 1);
+  const kept = [...uses.keys()]
     .filter((word) => word.length >= SHORTEST && word.length <= LONGEST)
     .filter((word) => !isCjk(word) && /\D/.test(word));
-  const shapes = shapeOf(entries.join(' ')).split(' ');
-  return JSON.stringify(entries.map((word, index) => [shapes[index], word]));
+  const shapes = shapeOf(kept.join(' ')).split(' ');
+  const entries = JSON.stringify(kept.map((word, index) => [shapes[index], word, uses.get(word)]));
+  return sql`(select value ->> 0 as shape, value ->> 1 as word, value ->> 2 as texts from json_each(${entries}))`;
 }
 
-export async function addToVocabulary(db: Db, words: string): Promise<void> {
+export async function addToVocabulary(db: Db, texts: readonly string[]): Promise<void> {
   await sql`
     insert into search_vocabulary (shape, word, uses)
-    select value ->> 0, value ->> 1, 1 from json_each(${entriesOf(words)}) where true
-    on conflict do update set uses = uses + 1 where uses < ${COMMON}`.execute(db);
+    select shape, word, min(texts, ${COMMON}) from ${entriesOf(texts)} where true
+    on conflict do update set uses = min(uses + excluded.uses, ${COMMON}) where uses < ${COMMON}
+  `.execute(db);
 }
 
-export async function takeFromVocabulary(db: Db, words: string): Promise<void> {
-  const listed = sql`(shape, word) in (select value ->> 0, value ->> 1 from json_each(${entriesOf(words)}))`;
-  await sql`delete from search_vocabulary where ${listed} and uses = 1`.execute(db);
-  await sql`update search_vocabulary set uses = uses - 1 where ${listed} and uses < ${COMMON}`.execute(
-    db,
-  );
-  // Whether a common word is still in use, only the index can say.
-  const { rows } = await sql<{
-    shape: string;
-    word: string;
-  }>`select shape, word from search_vocabulary where ${listed} and uses = ${COMMON}`.execute(db);
-  const common = JSON.stringify(
-    rows.map(({ shape, word }) => [shape, word, startsWords(word), ` ${word} `]),
-  );
+/** Whether a common word is still in use, only the index can say. */
+async function lookUp(db: Db, doubtful: readonly { shape: string; word: string }[]): Promise<void> {
+  const entries = sql`json_each(${JSON.stringify(
+    doubtful.map(({ shape, word }) => [shape, word, startsWords(word), ` ${word} `]),
+  )})`;
   await sql`
     delete from search_vocabulary where (shape, word) in (
-      select value ->> 0, value ->> 1 from json_each(${common}) where not exists (
+      select value ->> 0, value ->> 1 from ${entries} where not exists (
         select 1 from search_terms as t cross join search_words as w on w.key = t.rowid
         where search_terms match value ->> 2 and instr(w.words, value ->> 3)))`.execute(db);
+  await sql`
+    update search_vocabulary set uses = ${COMMON}
+    where (shape, word) in (select value ->> 0, value ->> 1 from ${entries})`.execute(db);
+}
+
+/** With `lookUpLater`, the common words wait for `settleVocabulary`. */
+export async function takeFromVocabulary(
+  db: Db,
+  texts: readonly string[],
+  { lookUpLater }: { lookUpLater: boolean },
+): Promise<void> {
+  const taken = entriesOf(texts);
+  const listed = sql`(shape, word) in (select shape, word from ${taken})`;
+  await sql`
+    update search_vocabulary as v set uses = iif(uses < ${COMMON}, uses - texts, ${IN_DOUBT})
+    from ${taken} as taken where v.shape = taken.shape and v.word = taken.word and uses != ${IN_DOUBT}
+  `.execute(db);
+  await sql`delete from search_vocabulary where ${listed} and uses <= 0`.execute(db);
+  if (!lookUpLater) await settleVocabulary(db, sql`and ${listed}`);
+}
+
+/** Looks up some of the words in doubt. False when there was none. */
+export async function settleVocabulary(
+  db: Db,
+  which: RawBuilder<unknown> = sql`limit ${LOOKED_UP_A_STEP}`,
+): Promise<boolean> {
+  const { rows } = await sql<{ shape: string; word: string }>`
+    select shape, word from search_vocabulary where uses = ${IN_DOUBT} ${which}`.execute(db);
+  if (rows.length > 0) await lookUp(db, rows);
+  return rows.length > 0;
 }
 
 /** The shapes one typo away: a letter dropped, added, changed or swapped, or "rn" for "m". */

@@ -2,13 +2,15 @@ import { z } from 'zod';
 import type { Diagnostics, SettingsStore } from '../api';
 import type { FailureCode, FaultCode } from '../faults';
 import type { Ports } from '../ports';
+import type { StateCounts } from '../store/states';
 import { loadValue } from '../stored-value';
 import { toUtf8 } from '../text/bytes';
 
 /** The types admit numbers and fixed codes only, so no text, name or id can reach the log. */
 export type DiagnosticEvent =
   | { event: 'listed'; count: number; ms: number }
-  | { event: 'read'; count: number; ms: number }
+  | { event: 'read'; count: number; failed: number; ms: number }
+  | ({ event: 'totals' } & StateCounts)
   | { event: 'failure'; code: FailureCode }
   | { event: 'fault'; code: FaultCode };
 

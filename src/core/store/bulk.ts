@@ -4,6 +4,9 @@ import type { Db, Schema } from './schema';
 // Many values travel as one JSON parameter: there is no limit on their number, the statement's text
 // stays the same, and the engine's own JSON code does the work that is slow without a JIT.
 
+/** A condition on the `screenshots` table under the name `s`. */
+export type Where = RawBuilder<unknown>;
+
 /** The right side of an `in`. */
 export function listOf<Value extends string | number>(values: readonly Value[]): RawBuilder<Value> {
   return sql`(select value from json_each(${JSON.stringify(values)}))`;
@@ -33,10 +36,11 @@ export async function insertRows<Table extends keyof Schema>(
     where true on conflict do nothing`.execute(db);
 }
 
-/** Sets the same columns of many screenshots, each to its own values. */
-export async function updateScreenshots(
+/** Sets the same columns of many rows, each to its own values. */
+export async function updateRows<Table extends 'screenshots' | 'fingerprints'>(
   db: Db,
-  rows: readonly (Partial<Schema['screenshots']> & { key: number })[],
+  table: Table,
+  rows: readonly (Partial<Schema[Table]> & { key: number })[],
 ): Promise<void> {
   if (rows.length === 0) return;
   const { columns, json } = asTuples(rows);
@@ -46,6 +50,6 @@ export async function updateScreenshots(
     .filter((name) => name !== 'key')
     .map((name) => sql`${sql.id(name)} = ${given(name)}`);
   await sql`
-    update screenshots set ${sql.join(changes)} from json_each(${json}) as given
-    where screenshots.key = ${given('key')}`.execute(db);
+    update ${sql.table(table)} as target set ${sql.join(changes)} from json_each(${json}) as given
+    where target.key = ${given('key')}`.execute(db);
 }

@@ -57,8 +57,44 @@ const VERSION_1 = [
   ) strict, without rowid`,
 ];
 
+const VERSION_2 = [
+  `alter table screenshots add column asset_id text not null default ''`,
+  `alter table screenshots add column stamp text not null default ''`,
+  `alter table screenshots add column absent_at integer`,
+  `alter table screenshots add column cleanup text`,
+  // Version 1 kept no time with a verdict, and took a reload during a reading for a crash.
+  `update screenshots set asset_id = id, stamp = created_at || ' ' || modified_at,
+    reread = iif(reread is null, null, 'edited'),
+    absence = iif(absence = 'gone', 'unlisted', absence),
+    attempts = iif(failure = 'crashed', 1, attempts)`,
+  `create index screenshots_failed on screenshots (key) where failure is not null`,
+  // The next listing fills in origins and hashes, and the next analysis digests and sketches.
+  `create table fingerprints (
+    key integer primary key ${OF_A_SCREENSHOT}, seen_at integer not null,
+    hash text, origin text, digest text, sketch text
+  ) strict`,
+  `insert into fingerprints (key, seen_at) select key, 0 from screenshots`,
+  `create table choice_dates (
+    key integer not null ${OF_A_SCREENSHOT}, subject text not null, at integer not null,
+    primary key (key, subject)
+  ) strict, without rowid`,
+  `insert into choice_dates select key, 'note:', 0 from screenshots where note != ''`,
+  `create table note_drafts (key integer primary key ${OF_A_SCREENSHOT}, text text not null) strict`,
+  `create table unclaimed (
+    id text primary key, asset_id text not null, name text not null,
+    created_at integer not null, modified_at integer not null,
+    width integer not null, height integer not null,
+    hash text, origin text, digest text, sketch text,
+    expires_at integer, choices text not null
+  ) strict`,
+  `alter table collections add column changed_at integer not null default 0`,
+  `create table deleted_collections (id text primary key, at integer not null) strict`,
+  `create table library (id text not null) strict`,
+  `insert into library values (lower(hex(randomblob(4))))`,
+];
+
 /** Entry n takes a database from version n to n + 1. A released entry is never edited. */
-const MIGRATIONS: readonly (readonly string[])[] = [VERSION_1];
+const MIGRATIONS: readonly (readonly string[])[] = [VERSION_1, VERSION_2];
 
 /** On a failure the caller closes the connection, which rolls the step back. */
 export async function migrate(connection: SqlConnection): Promise<void> {

@@ -2,8 +2,7 @@ import { sql } from 'kysely';
 import { RULES_VERSION } from '../analysis/version';
 import { chunksOf } from '../lists';
 import type { Analysis, Page, PlacedLine } from '../model';
-import { updateSearchIndex } from '../search/search-index';
-import { insertRows, listOf } from './bulk';
+import { insertRows, listOf, updateRows } from './bulk';
 import type { Db, PageRow } from './schema';
 
 export type PackedPage = Pick<PageRow, 'text' | 'lines' | 'codes'>;
@@ -57,36 +56,37 @@ export async function saveAnalysis(tx: Db, key: number, analysis: Analysis): Pro
   );
 }
 
-export const OWNED_TABLES = ['pages', 'details', 'reminders', 'collection_items'] as const;
-
-/** Leaves only what the library itself says of these screenshots, in the given state. */
-export async function wipe(
-  tx: Db,
-  keys: readonly number[],
-  state: 'removed' | 'pending',
-): Promise<void> {
-  for (const table of OWNED_TABLES)
+/** Deletes the text of these screenshots, and all that the rules made of it. */
+export async function dropPages(tx: Db, keys: readonly number[]): Promise<void> {
+  for (const table of ['pages', 'details'] as const)
     await tx.deleteFrom(table).where('key', 'in', listOf(keys)).execute();
+  // `sensitive` stays, since the picture may still show its secret.
   await tx
     .updateTable('screenshots')
-    .set({
-      index_state: state,
-      reread: null,
-      attempts: 0,
-      failure: null,
-      indexed_at: null,
-      rules_version: 0,
-      language: null,
-      auto_category: 'other',
-      title: null,
-      sensitive: 0,
-      total: null,
-      manual_category: null,
-      review_state: 'unreviewed',
-      note: '',
-      manual_total: null,
-    })
+    .set({ rules_version: 0, language: null, auto_category: 'other', title: null, total: null })
     .where('key', 'in', listOf(keys))
     .execute();
-  await updateSearchIndex(tx, keys);
+}
+
+export type PutTextsBack = (tx: Db, keys: readonly number[]) => Promise<void>;
+
+/** Reads into memory all that `dropPages` deletes. */
+export async function copyTexts(db: Db, keys: readonly number[]): Promise<PutTextsBack> {
+  const computed = await db
+    .selectFrom('screenshots')
+    .select(['key', 'rules_version', 'language', 'auto_category', 'title', 'total'])
+    .where('key', 'in', listOf(keys))
+    .execute();
+  const pages = await db.selectFrom('pages').selectAll().where('key', 'in', listOf(keys)).execute();
+  const details = await db
+    .selectFrom('details')
+    .selectAll()
+    .where('key', 'in', listOf(keys))
+    .execute();
+  return async (tx, wanted) => {
+    const isWanted = ({ key }: { key: number }): boolean => wanted.includes(key);
+    await updateRows(tx, 'screenshots', computed.filter(isWanted));
+    await insertRows(tx, 'pages', pages.filter(isWanted));
+    await insertRows(tx, 'details', details.filter(isWanted));
+  };
 }

@@ -1,6 +1,15 @@
 import type { Generated, Kysely } from 'kysely';
 import type { FailureCode } from '../faults';
-import type { Category, DetailKind, IndexState, Instant, Language, ReviewState } from '../model';
+import type {
+  Category,
+  CleanupMark,
+  DetailKind,
+  Fingerprint,
+  IndexState,
+  Instant,
+  Language,
+  ReviewState,
+} from '../model';
 
 export type Flag = 0 | 1;
 
@@ -8,27 +17,26 @@ export type Flag = 0 | 1;
 export interface ScreenshotRow {
   /** Unique, and ordered by capture time: the rowid here and in the search index. */
   key: number;
+  /** The screenshot's own name, which stays when its picture is renamed or moved. */
   id: string;
+  // As the library last listed it.
+  asset_id: string;
+  stamp: string;
   name: string;
   folder: string;
+  /** Settled when the picture is first seen. Only an earlier record of it moves this back. */
   created_at: Instant;
   modified_at: Instant;
   width: number;
   height: number;
+  // Its states, which `states/` explains and alone changes.
   index_state: IndexState;
-  /**
-   * Set on an indexed screenshot that waits to be read again, and stays findable meanwhile.
-   * `replaced` has a new capture time, so it may turn out to be another picture.
-   */
-  reread: 'edited' | 'replaced' | null;
+  reread: 'edited' | 'asked' | null;
   attempts: number;
   failure: FailureCode | null;
   indexed_at: Instant | null;
-  /**
-   * Set while the library does not list it. Such a row is in no list. `gone`: the platform said once
-   * that it does not exist. `vanished`: it went with many others, and waits for the user's word.
-   */
   absence: 'unlisted' | 'gone' | 'vanished' | null;
+  absent_at: Instant | null;
   // Computed by the rules of `rules_version`.
   rules_version: number;
   language: Language | null;
@@ -42,6 +50,29 @@ export interface ScreenshotRow {
   review_state: ReviewState;
   note: string;
   manual_total: string | null;
+  cleanup: CleanupMark | null;
+}
+
+type Hashes = Pick<Fingerprint, 'hash' | 'origin' | 'digest' | 'sketch'>;
+
+export interface FingerprintRow extends Hashes {
+  key: number;
+  /** When the library first listed it. */
+  seen_at: Instant;
+}
+
+/** What the user made of a picture that is not here. */
+export interface UnclaimedRow
+  extends
+    Hashes,
+    Pick<
+      ScreenshotRow,
+      'id' | 'asset_id' | 'name' | 'created_at' | 'modified_at' | 'width' | 'height'
+    > {
+  /** Null for what came from a backup, and for removals that outlived "Delete all". */
+  expires_at: Instant | null;
+  /** JSON of `Choices`. */
+  choices: string;
 }
 
 export interface PageRow {
@@ -80,6 +111,8 @@ export interface CollectionRow {
   name: string;
   /** JSON of a `SavedSearch`; null for a collection that is filled by hand. */
   search: string | null;
+  /** When it was made, renamed or brought back. */
+  changed_at: Instant;
 }
 
 export interface CollectionItemRow {
@@ -94,6 +127,13 @@ export interface Schema {
   reminders: ReminderRow;
   collections: CollectionRow;
   collection_items: CollectionItemRow;
+  deleted_collections: { id: string; at: Instant };
+  fingerprints: FingerprintRow;
+  choice_dates: { key: number; subject: string; at: Instant };
+  note_drafts: { key: number; text: string };
+  unclaimed: UnclaimedRow;
+  /** One row. It tells this library's notes from those of another, in a backup. */
+  library: { id: string };
   recent_searches: { turn: Generated<number>; query: string };
   search_words: { key: number; words: string };
 }

@@ -2,14 +2,16 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Filter, Shot, Slice, SliceRequest } from '../api';
 import { parseMoney } from '../details/money';
 import { Fault } from '../faults';
-import { listOf, rowsOf } from './bulk';
+import { listOf, rowsOf, type Where } from './bulk';
+import { firstKeyAt } from './keys';
 import type { Db, Flag } from './schema';
+import { INDEXED, REMOVED, STATE_COLUMNS } from './states';
 
-/** A condition on the `screenshots` table under the name `s`. */
-export type Where = RawBuilder<unknown>;
+export type { Where };
 
 export type ShotRow = Omit<Shot, 'picture' | 'sensitive' | 'hasReminder' | 'total'> & {
   key: number;
+  assetId: string;
   stamp: string;
   sensitive: Flag;
   hasReminder: Flag;
@@ -18,7 +20,6 @@ export type ShotRow = Omit<Shot, 'picture' | 'sensitive' | 'hasReminder' | 'tota
 
 export const CATEGORY = sql.raw('coalesce(s.manual_category, s.auto_category)');
 export const TOTAL = sql.raw('coalesce(s.manual_total, s.total)');
-export const VISIBLE: Where = sql.raw(`s.absence is null and s.index_state != 'removed'`);
 
 /** The user has put work of their own into it. */
 export const CARED_FOR: Where = sql`(
@@ -27,20 +28,18 @@ export const CARED_FOR: Where = sql`(
   or exists (select 1 from collection_items where collection_items.key = s.key))`;
 
 export const SHOT_COLUMNS = sql.raw(`
-  s.key, s.id, s.name, s.created_at as createdAt, cast(s.modified_at as text) as stamp, s.width, s.height,
-  s.index_state as indexState, s.failure, s.review_state as reviewState, s.title, s.sensitive,
+  s.key, s.id, s.asset_id as assetId, s.stamp, s.name, s.created_at as createdAt, s.width, s.height,
+  ${STATE_COLUMNS}, s.review_state as reviewState, s.title, s.sensitive,
   coalesce(s.manual_category, s.auto_category) as category,
   coalesce(s.manual_total, s.total) as total,
   exists (select 1 from reminders where reminders.key = s.key) as hasReminder`);
 
-/** A key is the second of capture, or the next free number. Milliseconds would make the index a third larger. */
-export const firstKeyAt = (time: number): number => Math.floor(time / 1000);
 const MOST_IN_A_ROW = 1e6;
 
 export function toShot(row: ShotRow): Shot {
   return {
     id: row.id,
-    picture: { id: row.id, stamp: row.stamp },
+    picture: { id: row.assetId, stamp: row.stamp },
     name: row.name,
     createdAt: row.createdAt,
     width: row.width,
@@ -73,8 +72,7 @@ export function matching(filter: Filter, key = 's.key'): Where {
       sql`${column} >= cast(${firstKeyAt(period.from)} as integer) and ${column} < cast(${firstKeyAt(period.to) + MOST_IN_A_ROW} as integer)
         and s.created_at >= ${period.from} and s.created_at < ${period.to}`,
     hasReminder && sql`+${column} in (select key from reminders)`,
-    category &&
-      sql`${CATEGORY} = ${category} and (s.index_state = 'indexed' or s.manual_category is not null)`,
+    category && sql`${CATEGORY} = ${category} and (${INDEXED} or s.manual_category is not null)`,
     amount && costs(amount),
   ].filter(Boolean);
   return conditions.length > 0 ? sql.join(conditions, sql` and `) : sql`true`;
@@ -113,34 +111,21 @@ export async function shotsByKey(db: Db, keys: readonly number[]): Promise<Map<n
   return new Map(rows.map((row) => [row.key, toShot(row)]));
 }
 
+export async function keysWhere(db: Db, where: Where): Promise<number[]> {
+  const [packed] = await rowsOf<{ keys: string }>(
+    db,
+    sql`select json_group_array(s.key) as keys from screenshots as s where ${where}`,
+  );
+  return JSON.parse(packed?.keys ?? '[]');
+}
+
 /** Of those that have a row and are not removed. */
-export async function keysOf(db: Db, ids: readonly string[]): Promise<number[]> {
-  const rows = await db
-    .selectFrom('screenshots')
-    .select('key')
-    .where('id', 'in', listOf(ids))
-    .where('index_state', '!=', 'removed')
-    .execute();
-  return rows.map((row) => row.key);
+export function keysOf(db: Db, ids: readonly string[]): Promise<number[]> {
+  return keysWhere(db, sql`s.id in ${listOf(ids)} and not ${REMOVED}`);
 }
 
 export async function keyOf(db: Db, id: string): Promise<number> {
   const [key] = await keysOf(db, [id]);
   if (key === undefined) throw new Fault('not_found');
   return key;
-}
-
-/** The rows whose screenshot is still there, as an undo must check. */
-export async function stillAttached<Row extends { key: number }>(
-  db: Db,
-  rows: readonly Row[],
-): Promise<Row[]> {
-  const present = await db
-    .selectFrom('screenshots')
-    .select('key')
-    .where('key', 'in', listOf(rows.map((row) => row.key)))
-    .where('index_state', '!=', 'removed')
-    .execute();
-  const keys = new Set(present.map((row) => row.key));
-  return rows.filter((row) => keys.has(row.key));
 }

@@ -8,8 +8,12 @@ export function download(file: File): void {
 }
 
 export const webFiles: Files = {
-  save: async (name, type, chunks) =>
-    download(new File(chunks as Uint8Array<ArrayBuffer>[], name, { type })),
+  async save(name, type, chunks) {
+    // The browser moves blobs to disk when they grow, which it cannot do with arrays.
+    const parts: Blob[] = [];
+    for await (const chunk of chunks) parts.push(new Blob([chunk as Uint8Array<ArrayBuffer>]));
+    download(new File(parts, name, { type }));
+  },
   async pick() {
     const input = Object.assign(document.createElement('input'), { type: 'file' });
     await new Promise((resolve) =>
@@ -20,7 +24,8 @@ export const webFiles: Files = {
       ? {
           name: file.name,
           size: file.size,
-          bytes: async () => new Uint8Array(await file.arrayBuffer()),
+          read: async (offset, length) =>
+            new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
         }
       : null;
   },

@@ -1,3 +1,4 @@
+import type { PictureRef } from '@/core/model';
 import type { Unsubscribe } from '@/core/ports';
 import type { FolderInfo, ListedFile } from './protocol';
 import { request } from './requests';
@@ -5,6 +6,7 @@ import { request } from './requests';
 export interface Launcher extends Omit<FolderInfo, 'key'> {
   list(): Promise<ListedFile[]>;
   pictureUrl(path: string, version: string, size: 'thumbnail' | 'full'): string;
+  hashesOf(pictures: readonly PictureRef[]): Promise<(string | null)[]>;
   isMissing(path: string): Promise<boolean>;
   /** Also when the launcher stops or returns. */
   onChange(listener: () => void): Unsubscribe;
@@ -36,7 +38,10 @@ export async function connectToLauncher(): Promise<Launcher> {
     ...folder,
     pictureUrl,
     list: async () => (await request(urlOf('files'))).json(),
-    isMissing: async (path) => (await request(pictureUrl(path, '', 'full'), 'HEAD')).status === 404,
+    hashesOf: async (pictures) =>
+      (await request(urlOf('hashes'), { method: 'POST', body: JSON.stringify(pictures) })).json(),
+    isMissing: async (path) =>
+      (await request(pictureUrl(path, '', 'full'), { method: 'HEAD' })).status === 404,
     onChange(listener) {
       let events: EventSource;
       let connected = true;

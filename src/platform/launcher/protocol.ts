@@ -11,4 +11,8 @@ export interface ListedFile {
   /** Zero where the file system keeps no such time. */
   bornAt: number;
   modifiedAt: number;
+  size: number;
+  /** Changes with a write, and with a rename. */
+  stamp: string;
+  inode: number;
 }

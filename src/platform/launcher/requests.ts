@@ -1,9 +1,9 @@
-import { Fault, RecognitionFailure } from '@/core/faults';
+import { Fault, RecognitionFailure, type FailureCode } from '@/core/faults';
 import type { LoadFile } from '../recognizer/engine/files';
 
 /** Asks the launcher, which is the only host that the page may reach. */
-export async function request(path: string, method = 'GET'): Promise<Response> {
-  const response = await fetch(path, { method }).catch(stopped);
+export async function request(path: string, options?: RequestInit): Promise<Response> {
+  const response = await fetch(path, options).catch(stopped);
   // A launcher on another folder has taken this one's place, or this browser was never let in.
   if (response.status === 401) throw new Fault('not_admitted');
   if (response.status === 503) throw new Fault('library_unavailable');
@@ -14,10 +14,11 @@ function stopped(cause: unknown): never {
   throw new Fault('launcher_stopped', { cause });
 }
 
+const FAILURES: Record<number, FailureCode> = { 403: 'not_permitted', 413: 'too_large' };
+
 export async function fetchPicture(path: string): Promise<Blob> {
   const response = await request(path);
-  if (!response.ok)
-    throw new RecognitionFailure(response.status === 413 ? 'too_large' : 'unreadable');
+  if (!response.ok) throw new RecognitionFailure(FAILURES[response.status] ?? 'unreadable');
   return response.blob().catch(stopped);
 }
 

@@ -93,6 +93,8 @@ export function createPhoneNotifications(): Notifications {
       (await System.getAllScheduledNotificationsAsync()).flatMap(
         (request) => planOf(request) ?? [],
       ),
+    listShown: async () =>
+      (await System.getPresentedNotificationsAsync()).map(({ request }) => request.identifier),
     async schedule(planned) {
       const { id, title, body, trigger, target } = planned;
       // A time that has just passed throws on iOS, and is dropped on Android.

@@ -37,8 +37,9 @@ export function createWebNotifications(clock: Clock): Notifications {
   const waiting = new Map<string, { planned: PlannedNotification; cancel: Unsubscribe }>();
   let labels: NotificationLabels | undefined;
 
-  const inTurn = (work: (tray: ServiceWorkerRegistration) => Promise<void>): Promise<void> =>
-    navigator.locks.request(NOTIFICATIONS_LOCK, () => registration.then(work));
+  const inTurn = <Value>(
+    work: (tray: ServiceWorkerRegistration) => Promise<Value>,
+  ): Promise<Value> => navigator.locks.request(NOTIFICATIONS_LOCK, () => registration.then(work));
 
   async function show({ id, title, body, target }: PlannedNotification): Promise<void> {
     if (permission() !== 'granted') return;
@@ -84,6 +85,7 @@ export function createWebNotifications(clock: Clock): Notifications {
     requestPermission: () => Notification.requestPermission().then(permission),
     setLabels: async (given) => void (labels = given),
     listScheduled: async () => [...waiting.values()].map(({ planned }) => planned),
+    listShown: () => inTurn(async (tray) => (await tray.getNotifications()).map(({ tag }) => tag)),
     schedule: async (planned) => wait(planned, clock.now()),
     cancel(id) {
       waiting.get(id)?.cancel();

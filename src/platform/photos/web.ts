@@ -8,7 +8,7 @@ import { captureTime } from './capture-time';
 
 const nameOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 
-function assetOf({ path, bornAt, modifiedAt }: ListedFile): Asset {
+function assetOf({ path, bornAt, modifiedAt, size, stamp, inode }: ListedFile): Asset {
   const name = nameOf(path);
   const createdAt = captureTime(name, [bornAt, modifiedAt]);
   return {
@@ -19,6 +19,8 @@ function assetOf({ path, bornAt, modifiedAt }: ListedFile): Asset {
     modifiedAt,
     width: 0,
     height: 0,
+    // A deleted file's inode goes to the next new one, which only its birth tells apart.
+    file: { size, stamp, serial: bornAt && inode ? `${inode} ${bornAt}` : null },
   };
 }
 
@@ -34,6 +36,7 @@ export function createWebPhotos(launcher: Launcher, preferences: Preferences): P
     widenAccess: async () => void (await requestAccess()),
     list: async () => (await launcher.list()).map(assetOf),
     isGone: (id) => launcher.isMissing(id).catch(() => false),
+    hashesOf: launcher.hashesOf,
     onChange: launcher.onChange,
     pictureUri: ({ id, stamp }, size) => launcher.pictureUrl(id, stamp, size),
     async share(ids) {

@@ -1,0 +1,81 @@
+import { sql } from 'kysely';
+import type { OnProgress, Topic } from './api';
+import type { Core } from './core';
+import { chunksOf } from './lists';
+import { beginSweep, continueSweep, deferErasing, isSweepDue } from './search/sweep';
+import type { Db } from './store/schema';
+import { countShots } from './store/shots';
+
+/** Whatever can show something that the user made. */
+export const CHOICE_TOPICS: readonly Topic[] = [
+  'screenshots',
+  'reminders',
+  'collections',
+  'searches',
+];
+
+export const ROWS_A_STEP = 100;
+/** Erasing one text at once takes about as long as sweeping the index of this many. */
+const SWEPT_FOR_ONE = 300;
+
+/** Reports one of several stages as its share of the whole. */
+export function stage(onProgress: OnProgress | undefined, index: number, of: number): OnProgress {
+  return (done, total) => onProgress?.(index * total + Math.min(done, total), of * total);
+}
+
+/** Takes from the files whatever a long erasure left there, also one that an earlier run began. */
+export async function finishErasing(core: Core, onProgress?: OnProgress): Promise<void> {
+  if (await isSweepDue(core.db)) {
+    const total = 1 + (await core.write([], beginSweep));
+    for (let done = 0; await core.write([], continueSweep); done++) {
+      onProgress?.(done, total);
+      await core.breathe();
+    }
+  }
+  await core.checkpoint();
+}
+
+export type Step = (work: (tx: Db) => Promise<void>) => Promise<void>;
+
+/**
+ * Runs long work as many short transactions, with the screen drawing in between. Afterwards no
+ * file holds any text that it deleted. `erasures` is about how many texts it takes from the index.
+ */
+export async function workInSteps(
+  core: Core,
+  { erasures, onSweep }: { erasures: number; onSweep?: OnProgress },
+  work: (step: Step) => Promise<void>,
+): Promise<void> {
+  const deferred =
+    erasures > 1 && erasures * SWEPT_FOR_ONE > (await countShots(core.db, sql`true`));
+  try {
+    await work(async (write) => {
+      await core.write(['indexed'], async (tx) => {
+        if (deferred) await deferErasing(tx);
+        await write(tx);
+      });
+      await core.breathe();
+    });
+  } finally {
+    core.changes.send(CHOICE_TOPICS);
+    await finishErasing(core, onSweep);
+  }
+}
+
+/** The same for a list, each item of which may take one text from the index. */
+export async function eraseInSteps<Item>(
+  core: Core,
+  items: readonly Item[],
+  write: (tx: Db, some: Item[]) => Promise<void>,
+  onProgress?: OnProgress,
+): Promise<void> {
+  if (items.length === 0) return;
+  // The sweep is the last quarter of the bar.
+  const options = { erasures: items.length, onSweep: stage(onProgress, 3, 4) };
+  await workInSteps(core, options, async (step) => {
+    for (const [at, some] of chunksOf(items, ROWS_A_STEP).entries()) {
+      onProgress?.(3 * at * ROWS_A_STEP, 4 * items.length);
+      await step((tx) => write(tx, some));
+    }
+  });
+}

@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import type { IndexStatus } from '@/core/api';
+import { sumOf } from '@/core/lists';
+import type { IndexState } from '@/core/model';
+import { rowsOf, type Where } from '../bulk';
+import type { Db, ScreenshotRow } from '../schema';
+
+export const STATE_COLUMNS = 's.index_state as indexState, s.failure';
+
+export const PRESENT: Where = sql.raw('(s.absence is null)');
+export const ABSENT: Where = sql.raw('(s.absence is not null)');
+/** Absent under full access, and not merely out of sight. */
+export const LOST: Where = sql.raw(`(s.absence is not null and s.absence in ('gone', 'vanished'))`);
+export const VANISHED: Where = sql.raw(`(s.absence = 'vanished')`);
+
+export const PENDING: Where = sql.raw(`(s.index_state = 'pending')`);
+export const INDEXED: Where = sql.raw(`(s.index_state = 'indexed')`);
+export const REMOVED: Where = sql.raw(`(s.index_state = 'removed')`);
+/** Its last reading failed, whether or not an earlier one left it a text. */
+export const FAILED: Where = sql.raw('(s.failure is not null)');
+/** The picture has changed since its text was read. */
+export const EDITED: Where = sql.raw(`(s.reread is 'edited')`);
+
+/** May stand in a list. */
+export const VISIBLE: Where = sql.raw(`(s.absence is null and s.index_state != 'removed')`);
+/** Present and indexed. The plus signs leave SQLite free to go by key, and not by state. */
+export const SEARCHABLE: Where = sql.raw(`(+s.absence is null and +s.index_state = 'indexed')`);
+
+export type StateCounts = Omit<IndexStatus, 'access' | 'phase' | 'fault' | 'outdated'>;
+
+export async function countStates(db: Db): Promise<StateCounts> {
+  type Group = Pick<ScreenshotRow, 'index_state' | 'absence'>;
+  const groups = await rowsOf<Group & { count: number; failedAgain: number }>(
+    db,
+    sql`
+      select index_state, absence, count(*) as count,
+        (select count(*) from screenshots as s where ${FAILED} and ${SEARCHABLE}) as failedAgain
+      from screenshots group by 1, 2`,
+  );
+  const present = (state: IndexState): number =>
+    groups.find((group) => group.index_state === state && !group.absence)?.count ?? 0;
+  const counts = {
+    indexed: present('indexed'),
+    pending: present('pending'),
+    failed: present('failed'),
+    overLimit: present('skipped_limit'),
+  };
+  return {
+    ...counts,
+    total: sumOf(Object.values(counts), (count) => count),
+    failed: counts.failed + (groups[0]?.failedAgain ?? 0),
+    removed: present('removed'),
+    vanished: sumOf(groups, (group) => (group.absence === 'vanished' ? group.count : 0)),
+  };
+}

@@ -1,0 +1,80 @@
+import { sql } from 'kysely';
+import { shortHash, sizeIn } from '../identity/fingerprint';
+import type { Sought } from '../identity/match';
+import { mergeChoices } from '../identity/merge-choices';
+import type { Choices, Fingerprint, Instant } from '../model';
+import { insertRows, listOf, rowsOf } from './bulk';
+import { FINGERPRINT_COLUMNS } from './fingerprints';
+import type { Db } from './schema';
+
+/** What the user made of a picture, with the means to know that picture again. */
+export interface Belongings {
+  fingerprint: Fingerprint;
+  choices: Choices;
+}
+
+export interface UnclaimedPicture extends Sought {
+  unclaimedId: string;
+}
+
+/** No path starts with two slashes, so in a backup it cannot be taken for a screenshot's id. */
+function idOf({ assetId, createdAt, hash, origin }: Fingerprint): string {
+  return `//${shortHash(JSON.stringify([assetId, createdAt, hash, origin]))}`;
+}
+
+/** Takes entries out, and answers with their choices. */
+export async function takeUnclaimed(tx: Db, ids: readonly string[]): Promise<Map<string, Choices>> {
+  const rows = await tx
+    .deleteFrom('unclaimed')
+    .where('id', 'in', listOf(ids))
+    .returning(['id', 'choices'])
+    .execute();
+  return new Map(rows.map(({ id, choices }) => [id, JSON.parse(choices)]));
+}
+
+/** Keeps belongings until their picture turns up, merged with any that wait for it already. */
+export async function putUnclaimed(
+  tx: Db,
+  all: readonly Belongings[],
+  expiresAt: Instant | null,
+): Promise<void> {
+  if (all.length === 0) return;
+  const entries = all.map((belongings) => ({ ...belongings, id: idOf(belongings.fingerprint) }));
+  const waiting = await takeUnclaimed(
+    tx,
+    entries.map(({ id }) => id),
+  );
+  const rows = entries.map(({ id, fingerprint, choices }) => {
+    const { assetId, name, createdAt, modifiedAt, width, height } = fingerprint;
+    const { hash, origin, digest, sketch } = fingerprint;
+    const earlier = waiting.get(id);
+    return {
+      ...{ id, asset_id: assetId, name, created_at: createdAt, modified_at: modifiedAt },
+      ...{ width, height, hash, origin, digest, sketch },
+      expires_at: expiresAt,
+      choices: JSON.stringify(earlier ? mergeChoices(earlier, choices) : choices),
+    };
+  });
+  await insertRows(tx, 'unclaimed', rows);
+}
+
+/** The entries that could be of one of these pictures. `sizes` stand in for hashes not yet taken. */
+export function unclaimedLike(
+  db: Db,
+  pictures: readonly Fingerprint[],
+  sizes: readonly number[] = pictures.flatMap(({ hash }) => (hash ? sizeIn(hash) : [])),
+): Promise<UnclaimedPicture[]> {
+  const any = (field: keyof Fingerprint): ReturnType<typeof listOf> =>
+    listOf(pictures.flatMap((picture) => picture[field] ?? []));
+  return rowsOf<UnclaimedPicture>(
+    db,
+    sql`
+      select id as unclaimedId, choices ->> 'removed' as removed, ${FINGERPRINT_COLUMNS} from unclaimed
+      where cast(hash as integer) in ${listOf(sizes)} or origin in ${any('origin')}
+        or digest in ${any('digest')} or name in ${any('name')} or asset_id in ${any('assetId')}`,
+  );
+}
+
+export async function hasUnclaimed(db: Db): Promise<boolean> {
+  return (await rowsOf(db, sql`select 1 from unclaimed limit 1`)).length > 0;
+}
