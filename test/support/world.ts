@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { openApp } from '@/core/app';
 import { notificationTexts } from '@/i18n/notification-texts';
 import { createStandIns } from '../../tools/stand-ins';
+import { createFolder } from './folder';
 
 export const [MINUTE, HOUR, DAY] = [60_000, 3_600_000, 86_400_000];
 /** A Wednesday, at noon local time. */
@@ -32,15 +33,20 @@ export async function until(condition) {
 }
 
 /** The whole core on real SQLite, on a device in memory that holds these screenshots, oldest first. */
-export async function createWorld(scenes = {}, { premium = false, prepare = () => {} } = {}) {
+export async function createWorld(
+  scenes = {},
+  { premium = false, inFolder = false, prepare = () => {} } = {},
+) {
   const directory = mkdtempSync(join(tmpdir(), 'screenshot-search-test-'));
   const ports = Object.assign(createStandIns(directory), { clock: createClock() });
   if (premium) ports.purchases.subscription = { plan: 'yearly', expiresAt: null };
-  for (const [id, scene] of Object.entries(scenes)) ports.put(id, scene);
+  const folder = inFolder ? createFolder(ports) : undefined;
+  for (const [id, scene] of Object.entries(scenes)) (folder?.write ?? ports.put)(id, scene);
   // Lists are told by where the pictures are now.
   const ids = ({ items }) => items.map((item) => (item.shot ?? item).picture.id);
   const world = {
     ports,
+    folder,
     directory,
     app: undefined,
     settle: () => world.app.indexing.settled(),

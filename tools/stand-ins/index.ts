@@ -21,6 +21,7 @@ export interface StandIns extends Ports {
   /** Puts a screenshot in the library, without announcing it. */
   put(id: string, scene: Scene, asset?: Partial<Asset>): void;
   toForeground(): void;
+  toBackground(): void;
 }
 
 function createPreferencesStandIn(): Preferences {
@@ -76,6 +77,7 @@ export function createStandIns(directory: string): StandIns {
       ports.recognizer.scenes.set(id, scene);
     },
     toForeground: () => foreground.send(true),
+    toBackground: () => foreground.send(false),
   };
   return ports;
 }

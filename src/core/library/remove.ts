@@ -11,27 +11,30 @@ import { knownPictures, type KnownPicture } from '../store/fingerprints';
 import { copyTexts, type PutTextsBack } from '../store/pages';
 import type { Db } from '../store/schema';
 import { countShots, keysWhere } from '../store/shots';
-import { markBroughtBack, markTextGiven, REMOVED } from '../store/states';
+import { EDITED, INDEXED, markBroughtBack, markTextGiven, REMOVED } from '../store/states';
 
 /** All that one step of a removal erased. */
 interface Erased {
   at: Instant;
   pictures: KnownPicture[];
   choices: Map<number, Choices>;
+  /** The keys of those whose text was that of their picture. */
+  read: number[];
   putTextsBack: PutTextsBack;
 }
 
 async function erase(tx: Db, ids: readonly string[], at: Instant): Promise<Erased> {
   const pictures = await knownPictures(tx, sql`s.id in ${listOf(ids)} and not ${REMOVED}`);
   const keys = pictures.map(({ key }) => key);
-  const [choices, putTextsBack] = [await loadChoices(tx, keys), await copyTexts(tx, keys)];
+  const read = await keysWhere(tx, sql`s.key in ${listOf(keys)} and +${INDEXED} and not ${EDITED}`);
+  const [choices, putTextsBack] = [await loadChoices(tx, keys), await copyTexts(tx, read)];
   const removals = [...choices].map(([key, { dates }]): [number, Choices] => [
     key,
     { ...NO_CHOICES, removed: true, dates: { removed: dates.removed ?? 0 } },
   ]);
   await saveChoices(tx, new Map(removals));
   await dateChoice(tx, keys, 'removed', at);
-  return { at, pictures, choices, putTextsBack };
+  return { at, pictures, choices, read, putTextsBack };
 }
 
 /** Where other screenshots took the freed slots, these wait for new ones. */
@@ -50,13 +53,14 @@ async function putBack(core: Core, tx: Db, erased: Erased): Promise<void> {
   );
   const choices = new Map<number, Choices>();
   const unchanged: number[] = [];
-  for (const { id, key, seenAt, stamp } of pictures) {
+  for (const { id, key, seenAt, stamp, hash } of pictures) {
     const was = before.get(id);
     // The id of a purged screenshot may have gone to a new one.
     if (was?.seenAt !== seenAt) continue;
     const own = { ...(since.get(key) as Choices), removed: false };
     choices.set(key, mergeChoices(own, erased.choices.get(was.key) as Choices));
-    if (was.key === key && was.stamp === stamp) unchanged.push(key);
+    const isSamePicture = was.stamp === stamp || (hash !== null && was.hash === hash);
+    if (isSamePicture && was.key === key && erased.read.includes(key)) unchanged.push(key);
   }
   const keys = [...choices.keys()];
   await markBroughtBack(tx, keys);

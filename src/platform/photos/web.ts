@@ -8,7 +8,7 @@ import { captureTime } from './capture-time';
 
 const nameOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 
-function assetOf({ path, bornAt, modifiedAt, size, stamp, inode }: ListedFile): Asset {
+export function assetOf({ path, bornAt, modifiedAt, size, stamp, inode }: ListedFile): Asset {
   const name = nameOf(path);
   const createdAt = captureTime(name, [bornAt, modifiedAt]);
   return {
