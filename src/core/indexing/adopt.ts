@@ -17,7 +17,7 @@ export interface Adoption extends Belongings {
  * picture with another name that shows the same is another capture, and keeps its own time.
  */
 export function isDatedLate(picture: Fingerprint, original: Fingerprint): boolean {
-  const isCopy = picture.hash !== null || picture.name === original.name;
+  const isCopy = Boolean(picture.hash ?? original.hash) || picture.name === original.name;
   return (
     isCopy &&
     original.createdAt > 0 &&

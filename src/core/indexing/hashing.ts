@@ -47,17 +47,17 @@ export async function hashCandidates(
   }
 }
 
-/** Hashes each file that has a row and no hash yet, newest first. */
+/** Hashes each file that has a row and no hash yet, newest first. Answers with their number. */
 export async function hashTheRest(
   { db, ports: { photos } }: Core,
   isWanted: () => boolean,
   onProgress?: OnProgress,
-): Promise<void> {
-  if (!photos.hashesOf) return;
+): Promise<number> {
+  if (!photos.hashesOf) return 0;
   const unhashed = sql`+${PRESENT} and s.key in (select key from fingerprints where hash is null)`;
   const keys = (await keysWhere(db, unhashed)).sort((a, b) => b - a);
   for (const [at, step] of chunksOf(keys, HASHED_A_STEP).entries()) {
-    if (!isWanted()) return;
+    if (!isWanted()) break;
     onProgress?.(at * HASHED_A_STEP, keys.length);
     const pictures = await rowsOf<PictureRef & { key: number }>(
       db,
@@ -74,4 +74,5 @@ export async function hashTheRest(
       where s.key = result.value ->> 0 and s.stamp = result.value ->> 1 and fingerprints.key = s.key
     `.execute(db);
   }
+  return keys.length;
 }

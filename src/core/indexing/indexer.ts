@@ -19,6 +19,7 @@ import { forget } from './purge';
 import { readQueue } from './read-queue';
 import { countOutdated, reanalyze } from './reanalyze';
 import { loadRemovals } from './removals';
+import { passToCopies } from './reunite';
 
 export interface Indexer extends Indexing {
   /** At the start, and on each return to the foreground. */
@@ -103,13 +104,15 @@ export async function createIndexer(core: Core): Promise<Indexer> {
     core.detach(read());
   }
 
-  const hash = loop('hashing', () =>
-    hashTheRest(
+  const hash = loop('hashing', async () => {
+    const count = await hashTheRest(
       core,
       () => !stopped(),
       (done, total) => onHashing?.(done, total),
-    ),
-  );
+    );
+    // One of them may be the copy of a picture that was lost meanwhile.
+    if (count > 0 && !stopped()) await passToCopies(core);
+  });
 
   const lister = createLister(core, {
     onDue: rescan,

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Core } from '../core';
 import { groupBy } from '../lists';
-import type { Asset } from '../model';
+import type { Asset, Choices } from '../model';
 import { forgetSearchesOf } from '../search/recent';
 import { updateSearchIndex } from '../search/search-index';
 import { eraseInSteps } from '../steps';
@@ -34,30 +34,38 @@ export async function deleteRows(tx: Db, keys: readonly number[]): Promise<void>
   await updateSearchIndex(tx, keys);
 }
 
-async function deleteWithTraces(tx: Db, keys: readonly number[]): Promise<void> {
-  await forgetSearchesOf(tx, keys);
-  await deleteRows(tx, keys);
+/** Checks the condition again in each step, since a key may have gone to another screenshot. */
+async function deleteWhere(
+  core: Core,
+  where: Where,
+  beforehand?: (tx: Db, keys: number[]) => Promise<void>,
+): Promise<void> {
+  await eraseInSteps(core, await keysWhere(core.db, where), async (tx, some) => {
+    const keys = await keysWhere(tx, sql`s.key in ${listOf(some)} and +(${where})`);
+    await beforehand?.(tx, keys);
+    await forgetSearchesOf(tx, keys);
+    await deleteRows(tx, keys);
+  });
 }
 
 /** At the user's own command: deletes screenshots with all that is stored of them. */
-export async function forget(core: Core, where: Where): Promise<void> {
-  await eraseInSteps(core, await keysWhere(core.db, where), deleteWithTraces);
+export function forget(core: Core, where: Where): Promise<void> {
+  return deleteWhere(core, where);
 }
 
 /** Deletes screenshots and their text. What the user made of them waits for their return. */
-function purge(core: Core, keys: readonly number[]): Promise<void> {
-  return eraseInSteps(core, keys, async (tx, some) => {
-    const choices = await loadChoices(tx, some);
-    const pictures = await knownPictures(tx, sql`s.key in ${listOf(some)} and ${HAS_CHOICES}`);
+function purge(core: Core, where: Where): Promise<void> {
+  return deleteWhere(core, where, async (tx, keys) => {
+    const choices = await loadChoices(tx, keys);
+    const pictures = await knownPictures(tx, sql`s.key in ${listOf(keys)} and ${HAS_CHOICES}`);
     await putUnclaimed(
       tx,
-      pictures.flatMap((fingerprint) => {
-        const own = choices.get(fingerprint.key);
-        return own ? { fingerprint, choices: own } : [];
-      }),
+      pictures.map((fingerprint) => ({
+        fingerprint,
+        choices: choices.get(fingerprint.key) as Choices,
+      })),
       core.ports.clock.now() + SHELF_LIFE,
     );
-    await deleteWithTraces(tx, some);
   });
 }
 
@@ -104,14 +112,13 @@ export async function purgeGone(core: Core, gone: readonly Absentee[]): Promise<
   if (gone.length === 0) return null;
   const now = core.ports.clock.now();
   const confirmed = gone.filter(({ since }) => now - since >= GRACE).map(({ key }) => key);
-  const due = await keysWhere(
-    core.db,
-    sql`s.key in ${listOf(confirmed)} and not ${PRESENT}
-      and (${ABSENT_SINCE} <= ${now - DAY} or ${AWAITS_A_READING} is not true)`,
+  const isConfirmed = sql`s.key in ${listOf(confirmed)} and not ${PRESENT}`;
+  await purge(
+    core,
+    sql`${isConfirmed} and (${ABSENT_SINCE} <= ${now - DAY} or ${AWAITS_A_READING} is not true)`,
   );
-  await purge(core, due);
   if (confirmed.length < gone.length) return GRACE;
-  return due.length < confirmed.length ? HOUR : null;
+  return (await countShots(core.db, isConfirmed)) > 0 ? HOUR : null;
 }
 
 /** Erases what has waited its time, once no unread picture is left that could still claim it. */

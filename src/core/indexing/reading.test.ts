@@ -1,5 +1,7 @@
-import { many, openWorld, until } from '../../../test/support/world';
+import { notificationTexts } from '@/i18n/notification-texts';
+import { many, openWorld, START, until } from '../../../test/support/world';
 import { connectTo } from '../../../tools/sqlite/node-database';
+import { openApp } from '../app';
 import { Fault, RecognitionFailure } from '../faults';
 import { MAX_TEXT_LENGTH } from '../limits';
 
@@ -107,6 +109,84 @@ test('newer rules analyse the stored text again, and keep what the user set', as
   expect(await world.shot('a')).toMatchObject({ category: 'receipt' });
   expect(await world.shot('b')).toMatchObject({ category: 'work', autoCategory: 'receipt' });
   expect(world.ports.recognizer.asked).toHaveLength(2);
+});
+
+describe('a run that ends in the middle of a reading', () => {
+  /** Leaves the database as it stands during a reading, as a killed app or a closed page does. */
+  async function endThrice(world, beforeTheEnd) {
+    const { asked } = world.ports.recognizer;
+    for (let run = 0; run < 3; run++) {
+      await stuckOn(world, 'heavy');
+      await beforeTheEnd();
+      const database = connectTo(`${world.directory}/library.db`);
+      const rows = await database.execute('select id, attempts from screenshots', []);
+      await world.app.close();
+      for (const { id, attempts } of rows)
+        await database.execute('update screenshots set attempts = ? where id = ?', [attempts, id]);
+      await database.close();
+      asked.length = 0;
+      if (run === 2)
+        for (const id of ['heavy', 'beside']) world.ports.recognizer.scenes.set(id, 'Hello');
+      world.app = await openApp(world.ports, { notificationTexts });
+    }
+    await world.settle();
+  }
+
+  test.each([
+    ['by a reload blames no picture', (ports) => ports.toBackground(), []],
+    ['by a crash blames that picture, and not one read beside it', () => {}, ['heavy']],
+  ])('%s', async (_, leave, failed) => {
+    const world = await openWorld();
+    for (const id of ['beside', 'heavy']) world.ports.put(id, endless);
+    await endThrice(world, () => new Promise(setImmediate).then(() => leave(world.ports)));
+    expect(await world.shelf('failed')).toEqual(failed);
+  });
+});
+
+test('a failed second reading is shown, and the text stays while the picture is the same', async () => {
+  const world = await openWorld({ a: 'Marzipan' });
+  world.ports.recognizer.scenes.set('a', failing('timeout'));
+  await world.app.indexing.readAgain(['a']).then(world.settle);
+  expect(await world.shot('a')).toMatchObject({ failure: 'timeout', text: 'Marzipan' });
+  expect([await world.shelf('failed'), await world.status()]).toMatchObject([
+    ['a'],
+    { failed: 1, total: 1 },
+  ]);
+});
+
+test('an edited picture that cannot be read loses its old text, and keeps its note', async () => {
+  const world = await openWorld({ a: 'Marzipan' });
+  await world.app.library.setNote('a', 'Precious');
+  world.ports.put('a', failing('unreadable'), {
+    ...world.ports.photos.assets.get('a'),
+    modifiedAt: START,
+  });
+  await world.sync();
+  expect(await world.shot('a')).toMatchObject({ indexState: 'failed', text: '', note: 'Precious' });
+  expect(world.bytesOnDisk().includes('arzipan')).toBe(false);
+});
+
+test.each([
+  ['paused', (app) => app.indexing.pause()],
+  ['waiting', (app) => app.settings.update({ autoIndex: false })],
+])('Read again reads only that picture, and indexing stays %s', async (phase, hold) => {
+  const world = await openWorld({ a: 'Hello' });
+  await hold(world.app);
+  world.ports.put('b', 'Hello');
+  await world.sync();
+  await world.app.indexing.readAgain(['a']).then(world.settle);
+  expect([world.ports.recognizer.asked, await world.status()]).toMatchObject([
+    ['a', 'a'],
+    { phase },
+  ]);
+});
+
+test('what stopped the reading is no longer shown once it goes on', async () => {
+  const world = await openWorld({ a: () => Promise.reject(new Fault('launcher_stopped')) });
+  world.ports.recognizer.scenes.set('a', endless);
+  world.ports.recognizer.asked.length = 0;
+  await stuckOn(world, 'a');
+  expect(await world.status()).toMatchObject({ phase: 'indexing', fault: null });
 });
 
 describe('the free limit', () => {

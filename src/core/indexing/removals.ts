@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Core } from '../core';
+import { faultCodeOf } from '../faults';
 import { originOnPhone } from '../identity/fingerprint';
 import { NO_CHOICES } from '../identity/merge-choices';
 import type { Fingerprint } from '../model';
@@ -36,7 +37,11 @@ export async function loadRemovals(core: Core): Promise<Removals> {
           union all
           select ${FINGERPRINT_COLUMNS}, choices ->> '$.dates.removed'
           from unclaimed where choices ->> 'removed'`,
-      );
+      ).catch((error: unknown) => {
+        // A damaged database must still be deletable.
+        if (faultCodeOf(error) === 'database_damaged') return [];
+        throw error;
+      });
       await stored.change((earlier) =>
         earlier.concat(
           removed.map((one) => [

@@ -6,7 +6,7 @@ import { NO_CHOICES } from '../identity/merge-choices';
 import { ANYWHERE, IDENTICAL } from '../identity/rules';
 import type { Choices, Instant } from '../model';
 import { eraseInSteps } from '../steps';
-import { listOf, rowsOf } from '../store/bulk';
+import { listOf, rowsOf, type Where } from '../store/bulk';
 import { HAS_CHOICES, loadChoices } from '../store/choices';
 import { knownPictures, manyKnownPictures, type KnownPicture } from '../store/fingerprints';
 import type { Db } from '../store/schema';
@@ -56,7 +56,7 @@ export async function passToCopies(core: Core): Promise<void> {
   if ((await rowsOf(db, sql`select 1 where ${ANY_LOST}`)).length === 0) return;
   const content = sql.raw(core.ports.photos.hashesOf ? 'hash' : 'digest');
   const free = sql`${VISIBLE} and not ${CARED_FOR} and s.manual_category is null`;
-  const twins = async (side: typeof LOST, otherSide: typeof LOST): Promise<KnownPicture[]> => {
+  const twins = async (side: Where, otherSide: Where): Promise<KnownPicture[]> => {
     const hasTwin = sql`(select ${content} from fingerprints where key = s.key) in (
       select ${content} from screenshots as s cross join fingerprints using (key) where ${otherSide})`;
     return manyKnownPictures(core, await keysWhere(db, sql`${hasTwin} and ${side}`));
@@ -66,11 +66,12 @@ export async function passToCopies(core: Core): Promise<void> {
   const pairs = [...(await matchPictures(lost, await twins(free, LOST), IDENTICAL, core.breathe))];
   await eraseInSteps(core, pairs, async (tx, some) => {
     // A reading may have taken over or moved either row meanwhile.
-    const keys = some.flat().map(({ key }) => key);
-    const there = new Set(await keysWhere(tx, sql`s.key in ${listOf(keys)}`));
+    const keys = listOf(some.flat().map(({ key }) => key));
+    const stillLost = await keysWhere(tx, sql`s.key in ${keys} and +${LOST}`);
+    const stillFree = await keysWhere(tx, sql`s.key in ${keys} and ${free}`);
     await succeed(
       tx,
-      some.filter((pair) => pair.every(({ key }) => there.has(key))),
+      some.filter(([one, copy]) => stillLost.includes(one.key) && stillFree.includes(copy.key)),
     );
   });
 }
