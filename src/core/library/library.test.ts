@@ -127,3 +127,29 @@ test('diagnostics are off at first, and never hold text or names', async () => {
     expect(await world.app.diagnostics.read()).toMatch(line);
   expect(await world.app.diagnostics.read()).not.toMatch('quokka');
 });
+
+test('Keep many takes only what is in the Inbox', async () => {
+  const world = await openWorld({ a: 'Hello' });
+  await world.app.indexing.pause();
+  world.ports.put('unread', 'Hello');
+  await world.sync();
+  expect(await world.app.library.keepAllBefore(Infinity)).toMatchObject({ count: 1 });
+  await world.app.indexing.resume().then(world.settle);
+  expect(await world.shelf('inbox')).toEqual(['unread']);
+});
+
+test('a repeated command has nothing to undo, and leaves the first one its Undo', async () => {
+  const world = await openWorld({ a: 'Hello' });
+  const archive = () => world.app.library.setReviewState(['a'], 'archived');
+  for (const undo of [await archive(), await archive()]) await undo();
+  expect(await world.shelf('inbox')).toEqual(['a']);
+});
+
+test('a note that was being typed when the app ended is there at the next start', async () => {
+  const world = await openWorld({ a: 'Hello', b: 'Hello', c: 'Hello' });
+  for (const id of 'abc') await world.app.library.draftNote(id, `Half a thought on ${id}`);
+  await world.app.library.setNote('b', 'Finished');
+  await world.app.library.remove(['c']).then(world.launch);
+  expect([await world.find('thought'), await world.find('finished')]).toEqual([['a'], ['b']]);
+  expect(world.bytesOnDisk().includes('thought on c')).toBe(false);
+});

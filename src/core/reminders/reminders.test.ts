@@ -102,3 +102,40 @@ test('on a Monday the review shows the week that just ended', async () => {
   await world.pass(DAY);
   expect(await world.app.review.week()).toMatchObject({ total: 0, hasNext: false });
 });
+
+describe('a notification on show', () => {
+  async function withOneShown() {
+    const world = await openWorld({ a: 'Hello' });
+    await world.remind('a', HOUR, 'Private').then(() => world.pass(2 * HOUR));
+    const [{ target }] = world.ports.notifications.shown.values();
+    const move = () =>
+      world.app.reminders.save({
+        id: target.reminderId,
+        screenshotId: 'a',
+        fireAt: START + DAY,
+        note: '',
+      });
+    return { ...world, target, move };
+  }
+
+  test.each([
+    ['is moved', (world) => world.move()],
+    ['is erased by Remove', ({ app }) => app.library.remove(['a'])],
+    [
+      'is hidden by narrowed access',
+      (world) => ((world.ports.photos.access = 'limited'), world.sync()),
+    ],
+  ])('is withdrawn when its reminder %s', async (_, change) => {
+    const world = await withOneShown();
+    await change(world).then(world.settle);
+    expect(await world.ports.notifications.listShown()).toEqual([]);
+  });
+
+  test('cannot end the reminder once that has been moved', async () => {
+    const { move, ports, target, settle, scheduled } = await withOneShown();
+    await move();
+    ports.notifications.respond({ action: 'done', target });
+    await settle();
+    expect(scheduled()).toMatchObject([{ trigger: { at: START + DAY } }]);
+  });
+});

@@ -1,15 +1,10 @@
-import { copyFileSync, writeFileSync } from 'node:fs';
-import { expectVersion1Contents, putVersion1Pictures } from '../../../test/fixtures/version-1';
+import { writeFileSync } from 'node:fs';
+import { expectVersion1Contents, openVersion1Library } from '../../../test/fixtures/version-1';
 import { many, openWorld } from '../../../test/support/world';
 import { connectTo } from '../../../tools/sqlite/node-database';
 
 test('a version 1 database opens whole', async () => {
-  const prepare = (ports, directory) => {
-    putVersion1Pictures(ports);
-    ports.notifications.permission = 'granted';
-    copyFileSync('test/fixtures/version-1.db', `${directory}/library.db`);
-  };
-  await expectVersion1Contents(await openWorld({}, { premium: true, prepare }));
+  await expectVersion1Contents(await openVersion1Library());
 });
 
 test('a newer database is refused and left alone', async () => {
