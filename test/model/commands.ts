@@ -1,68 +1,53 @@
 import fc from 'fast-check';
 import { HOUR } from '../support/world';
+import { LIBRARY_COMMANDS, widen } from './library-commands';
+import { BLANK, choose } from './model';
 
-const WORDS = ['apple', 'harbor', 'invoice', '東京', 'total $5.00', 'flight'];
-
-/** The picture that a number picks among those on show, if there is one. */
-async function pick(world, number) {
-  const ids = [...(await world.shelf()), ...(await world.shelf('archived'))];
-  return ids[number % ids.length];
+/** The screenshot that a number picks on these shelves, unless the app's view of it is outdated. */
+async function pick(world, model, number, shelves) {
+  const shots = [];
+  for (const shelf of shelves)
+    shots.push(...(await world.app.library.list(shelf, {}, { limit: 999 })).items);
+  const shot = shots[number % shots.length];
+  return shot && world.isCurrent(shot.picture)
+    ? [shot.id, model.pictures.get(shot.picture.id)]
+    : [];
 }
 
-/**
- * Does something that the user asked for. The model holds every value that a field may have: one,
- * or two where a crash left open whether the write landed.
- */
-async function set(entry, changes, write) {
-  for (const [field, value] of Object.entries(changes)) entry[field].push(value);
-  await write();
-  for (const [field, value] of Object.entries(changes)) entry[field] = [value];
+/** One time in three the command is pressed twice. */
+const onPicture =
+  (change, shelves = ['library', 'archived']) =>
+  async (world, model, number) => {
+    const [id, picture] = await pick(world, model, number, shelves);
+    if (!picture) return;
+    const [changes, write] = change(world, id, number);
+    const before = Object.fromEntries(
+      Object.keys(changes).map((field) => [field, picture.may[field][0]]),
+    );
+    if (Object.keys(changes).every((field) => before[field] === changes[field])) return;
+    const presses = number % 3 ? [write] : [write, write];
+    const undos = await choose(world, picture, changes, () =>
+      Promise.all(presses.map((press) => press())),
+    );
+    if (typeof undos[0] === 'function') model.undos.push({ picture, before, undos });
+    else if ('removed' in changes) model.undos = [];
+  };
+
+/** What a restore may leave in a field, given what the backup has and when it was written. */
+function restoredValues(picture, saved, field, backup) {
+  const [own, chosenAt] = [picture.may[field], picture.chosenAt[field]];
+  const values = saved.may[field];
+  const mayNotMatch = picture.edits !== saved.edits;
+  const touchesRemoval = saved.may.removed.includes(true) || picture.everRemoved;
+  if (field === 'note' && own[0])
+    return [own[0], `${own[0]}\n${values[0]}`, ...values.filter((note) => note.includes(own[0]))];
+  if (touchesRemoval && field === 'review') return [...own, ...values, BLANK.review];
+  if (mayNotMatch || touchesRemoval || chosenAt <= backup.latest) return [...own, ...values];
+  return chosenAt === undefined ? values : own;
 }
-
-export const BLANK = {
-  note: '',
-  category: null,
-  review: 'unreviewed',
-  reminded: false,
-  removed: false,
-};
-const entryOf = (values) =>
-  Object.fromEntries(Object.entries(values).map(([field, value]) => [field, [value]]));
-
-const onPicture = (change) => async (world, model, number) => {
-  const id = await pick(world, number);
-  if (model.pictures.has(id)) await set(model.pictures.get(id), ...change(world, id, number));
-};
 
 const COMMANDS = {
-  async add(world, model, number) {
-    for (let count = 0; count <= number % 4; count++) {
-      const id = `p${model.added++}`;
-      world.ports.put(id, `${WORDS[(number + count) % WORDS.length]} ${id}`, {
-        createdAt: 1e12 + 1000 * model.added,
-      });
-      model.pictures.set(id, entryOf(BLANK));
-    }
-  },
-  async edit(world, _, number) {
-    const asset = world.ports.photos.assets.get(await pick(world, number));
-    if (asset)
-      world.ports.put(asset.id, WORDS[number % WORDS.length], {
-        ...asset,
-        modifiedAt: asset.modifiedAt + 1000,
-      });
-  },
-  async delete(world, model, number) {
-    const id = await pick(world, number);
-    world.ports.photos.assets.delete(id);
-    model.pictures.delete(id);
-  },
-  async narrow({ ports: { photos } }, _, number) {
-    photos.access = number % 3 ? 'limited' : 'denied';
-    photos.selected = new Set([...photos.assets.keys()].filter((_, at) => (at + number) % 2));
-  },
-  widen: async ({ ports }) => Object.assign(ports.photos, { access: 'all', broken: false }),
-  breakListing: async ({ ports }) => (ports.photos.broken = true),
+  ...LIBRARY_COMMANDS,
   upgrade: (world) => world.app.premium.purchase('monthly'),
   async lapse({ ports }) {
     ports.purchases.subscription = null;
@@ -74,57 +59,83 @@ const COMMANDS = {
     ports.toForeground();
   },
   relaunch: (world) => world.launch(),
+  resume: (world) => world.app.indexing.resume(),
   note: onPicture(({ app }, id, number) => [
     { note: `note ${number}.` },
     () => app.library.setNote(id, `note ${number}.`),
   ]),
-  categorize: onPicture(({ app }, id) => [
-    { category: 'work' },
-    () => app.library.setCategory([id], 'work'),
-  ]),
-  archive: onPicture(({ app }, id) => [
-    { review: 'archived' },
-    () => app.library.setReviewState([id], 'archived'),
-  ]),
+  categorize: onPicture(({ app }, id, number) => {
+    const category = ['work', 'travel', null][number % 5] ?? null;
+    return [{ category }, () => app.library.setCategory([id], category)];
+  }),
+  review: onPicture(({ app }, id, number) => {
+    const review = number % 2 ? 'archived' : 'kept';
+    return [{ review }, () => app.library.setReviewState([id], review)];
+  }),
   remind: onPicture((world, id, number) => [
     { reminded: true },
     () => world.remind(id, (1 + (number % 90)) * HOUR),
   ]),
   remove: onPicture(({ app }, id) => [{ ...BLANK, removed: true }, () => app.library.remove([id])]),
+  bringBack: onPicture(
+    ({ app }, id) => [{ removed: false }, () => app.library.bringBack([id])],
+    ['removed'],
+  ),
+  async undo(world, model) {
+    const { picture, before, undos } = model.undos.pop() ?? {};
+    if (picture)
+      await choose(world, picture, before, () => Promise.all(undos.map((undo) => undo())));
+  },
   async backUp(world, model) {
-    if (world.app.premium.current().isPremium)
-      model.backup = { file: await world.exported(), pictures: structuredClone(model.pictures) };
+    await Promise.all([widen(world), COMMANDS.upgrade(world), COMMANDS.resume(world)]).then(
+      world.syncWhole,
+    );
+    const pictures = new Map(
+      [...model.pictures.values()].map((picture) => [picture, structuredClone(picture)]),
+    );
+    const { deletions, latest } = model;
+    model.backup = { file: await world.exported(), pictures, deletions, latest };
   },
   async deleteAll(world, model) {
+    model.deletions++;
+    model.undos = [];
     const erasing = world.app.deleteAll();
+    const { removed: _kept, ...erased } = BLANK;
+    const pictures = [...model.pictures.values()];
     await Promise.all([
       erasing,
-      ...[...model.pictures.values()].map((entry) => set(entry, BLANK, () => erasing)),
+      ...pictures.map((picture) => choose(world, picture, erased, () => erasing)),
     ]);
+    for (const picture of pictures) picture.chosenAt = {};
   },
-  resume: (world) => world.app.indexing.resume(),
+  /** Onto the library as it is. Unless all was deleted since, every choice in it is the later one. */
   async restore(world, model) {
-    if (!model.backup) return;
-    await Promise.all([COMMANDS.widen(world), COMMANDS.upgrade(world)]);
-    await COMMANDS.deleteAll(world, model);
-    const saved = [...structuredClone(model.backup.pictures)].filter(([id]) =>
-      model.pictures.has(id),
-    );
-    for (const [id, entry] of saved)
-      for (const field in entry) model.pictures.get(id)[field].push(...entry[field]);
-    expect(await world.app.backup.restore(model.backup.file, {})).toMatchObject({ ok: true });
-    for (const [id, entry] of saved) model.pictures.set(id, entry);
+    const { backup } = model;
+    if (!backup) return;
+    await Promise.all([widen(world), COMMANDS.upgrade(world)]);
+    const outcomes = [];
+    if (backup.deletions < model.deletions) {
+      model.undos = [];
+      for (const [picture, saved] of backup.pictures)
+        for (const field in BLANK)
+          outcomes.push([picture.may, field, restoredValues(picture, saved, field, backup)]);
+    }
+    for (const [may, field, values] of outcomes) may[field] = [...may[field], ...values];
+    expect(await world.app.backup.restore(backup.file, {})).toMatchObject({ ok: true });
+    for (const [may, field, values] of outcomes) may[field] = [...values];
   },
 };
+
+const OFTEN = ['add', 'add', 'widen', 'note', 'note', 'undo', 'restore'];
 
 /** `crashAt` counts the database statements that write, from the start of the step. */
 export const steps = fc.array(
   fc.record({
-    name: fc.constantFrom('add', 'add', 'widen', ...Object.keys(COMMANDS)),
+    name: fc.constantFrom(...OFTEN, ...Object.keys(COMMANDS)),
     number: fc.nat(999),
-    crashAt: fc.oneof({ weight: 3, arbitrary: fc.constant(Infinity) }, fc.nat(4), fc.nat(40)),
+    crashAt: fc.oneof({ weight: 3, arbitrary: fc.constant(Infinity) }, fc.nat(4), fc.nat(60)),
   }),
-  { maxLength: 30, size: 'max' },
+  { maxLength: 50, size: 'max' },
 );
 
 export const perform = ({ name, number }, world, model) => COMMANDS[name](world, model, number);

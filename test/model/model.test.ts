@@ -1,9 +1,12 @@
 import fc from 'fast-check';
 import { FREE_LIMIT } from '@/core/api';
+import { stampOf } from '@/core/identity/fingerprint';
 import { indexTerms } from '@/core/search/index-terms';
 import { foldWords } from '@/core/text/words';
 import { createWorld } from '../support/world';
-import { BLANK, perform, steps } from './commands';
+import { perform, steps } from './commands';
+import { widen } from './library-commands';
+import { createModel } from './model';
 
 // A small limit, so that short sequences reach it.
 jest.mock('@/core/api/account', () => ({ FREE_LIMIT: 4 }));
@@ -31,19 +34,25 @@ function crashable(database) {
   return power;
 }
 
-async function expectNothingLost({ rows }, model) {
+/** Checks each picture that the app sees, and notes what a crash had left open. Answers with their number. */
+async function expectNothingLost({ rows }, world, model) {
   const stored = await rows(`
-    select id, note, manual_category as category, review_state as review, index_state = 'removed' as removed,
-      key in (select key from reminders) as reminded from screenshots`);
-  for (const [id, allowed] of model.pictures) {
-    const row = stored.find((candidate) => candidate.id === id) ?? BLANK;
+    select asset_id as id, stamp, note, manual_category as category, review_state as review,
+      index_state = 'removed' as removed, key in (select key from reminders) as reminded
+    from screenshots where absence is null`);
+  const seen = [...stored].filter(world.isCurrent);
+  for (const row of seen) {
+    const picture = model.pictures.get(row.id);
     const actual = { ...row, removed: Boolean(row.removed), reminded: Boolean(row.reminded) };
-    expect(
-      Object.keys(allowed)
-        .filter((field) => !allowed[field].includes(actual[field]))
-        .map((field) => `${id} ${field}`),
-    ).toEqual([]);
+    for (const [field, values] of Object.entries(picture.may)) {
+      expect({ [`${row.id} ${field}`]: values }).toEqual({
+        [`${row.id} ${field}`]: expect.arrayContaining([actual[field]]),
+      });
+      picture.may[field] = [actual[field]];
+    }
+    picture.everRemoved ||= actual.removed;
   }
+  return seen.length;
 }
 
 async function expectIndexEqualsRows({ rows }) {
@@ -82,14 +91,29 @@ async function expectNotificationsEqualReminders({ rows }, { ports, scheduled })
   expect(ahead(scheduled())).toEqual(ahead(stored));
 }
 
-async function run(sequence) {
+async function run(sequence, inFolder) {
   let power;
   const prepare = (ports) => {
     ports.notifications.permission = 'granted';
     power = crashable(ports.database);
   };
-  const world = await createWorld({}, { prepare });
-  const model = { pictures: new Map(), added: 0, backup: null, zone: 0 };
+  const world = await createWorld({}, { prepare, inFolder });
+  const model = createModel();
+  const { launch } = world;
+  Object.assign(world, {
+    launch: () => ((model.undos = []), launch()),
+    isCurrent({ id, stamp }) {
+      const asset = world.ports.photos.assets.get(id);
+      return asset !== undefined && stampOf(asset) === stamp;
+    },
+    /** Syncs, and starts the app again if it has crashed. */
+    async syncWhole() {
+      await world.pass(0).then(world.sync);
+      if (power.writesLeft >= 0) return;
+      power.writesLeft = Infinity;
+      await world.launch();
+    },
+  });
   const zone = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockImplementation(() => model.zone);
   const countIndexed = async () =>
     (await power.rows("select 1 from screenshots where index_state = 'indexed'")).length;
@@ -103,31 +127,40 @@ async function run(sequence) {
       await perform(step, world, model).catch(
         (error) => power.writesLeft < 0 || Promise.reject(error),
       );
-      await world.pass(0).then(world.sync);
-      const crashed = power.writesLeft < 0;
+      await world.syncWhole();
       power.writesLeft = Infinity;
-      if (crashed) await world.launch();
+      model.latest = Math.max(model.latest, world.ports.clock.now() + 500);
+      await world.pass(1000);
 
-      await expectNothingLost(power, model);
+      await expectNothingLost(power, world, model);
       await expectIndexEqualsRows(power);
       await expectNotificationsEqualReminders(power, world);
       expect(world.scheduled().filter(({ target }) => target.kind === 'review')).toHaveLength(1);
-      if (!world.app.premium.current().isPremium)
+      // Undo gives back what a lapsed plan had left indexed.
+      if (!world.app.premium.current().isPremium && step.name !== 'undo')
         expect(await countIndexed()).toBeLessThanOrEqual(ceiling);
     }
+    await widen(world).then(world.app.indexing.resume).then(world.settle);
+    expect(await expectNothingLost(power, world, model)).toBe(model.pictures.size);
   } finally {
     zone.mockRestore();
     await world.end();
   }
 }
 
-test(
-  'whatever happens, and wherever it crashes, nothing is lost and everything agrees',
-  () =>
-    fc.assert(fc.asyncProperty(steps, run), {
-      seed: 7,
-      numRuns: SEQUENCES,
-      includeErrorInReport: true,
-    }),
+test.each([
+  ['on a phone', false],
+  ['in a folder', true],
+])(
+  'whatever happens %s, and wherever it crashes, nothing is lost and everything agrees',
+  (_, inFolder) =>
+    fc.assert(
+      fc.asyncProperty(steps, (sequence) => run(sequence, inFolder)),
+      {
+        seed: 7,
+        numRuns: SEQUENCES,
+        includeErrorInReport: true,
+      },
+    ),
   3000 * SEQUENCES,
 );
