@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Inline, Stack } from './layout';
 import { Text } from './text';
-import { radius, space, themed } from './theme';
+import { radius, space, themed, useColors } from './theme';
 
 export interface BannerProps {
-  icon: IconName;
+  icon: IconName | 'spinner';
   title: string;
   hint?: string;
   alert?: boolean;
@@ -17,13 +17,18 @@ export interface BannerProps {
 
 export function Banner({ icon, title, hint, alert, action, children }: BannerProps): ReactElement {
   const styles = useStyles();
+  const { accent } = useColors();
   return (
     <Inline
       gap="md"
       role={alert ? 'alert' : undefined}
-      style={[styles.banner, alert && styles.alert]}
+      style={[styles.banner, action && styles.withAction, alert && styles.alert]}
     >
-      <Icon name={icon} color={alert ? 'danger' : 'accent'} />
+      {icon === 'spinner' ? (
+        <ActivityIndicator aria-hidden color={accent} />
+      ) : (
+        <Icon name={icon} color={alert ? 'danger' : 'accent'} />
+      )}
       <Stack grow gap="xs" style={styles.words}>
         <Text variant="label">{title}</Text>
         {hint ? (
@@ -46,48 +51,17 @@ export function Banner({ icon, title, hint, alert, action, children }: BannerPro
   );
 }
 
-export function ProgressBar({
-  label,
-  done,
-  total,
-}: {
-  label: string;
-  done: number;
-  total: number;
-}): ReactElement {
-  const styles = useStyles();
-  const percent = total > 0 ? Math.round((100 * done) / total) : 0;
-  return (
-    <View
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
-    >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
-    </View>
-  );
-}
-
 const useStyles = themed((colors) =>
   StyleSheet.create({
     banner: {
       paddingLeft: space.lg,
-      paddingRight: space.xs,
+      paddingRight: space.lg,
       borderRadius: radius.card,
       backgroundColor: colors.surface,
     },
+    withAction: { paddingRight: space.xs },
     alert: { backgroundColor: colors.dangerSoft },
     words: { paddingVertical: space.md },
     action: { maxWidth: '40%' },
-    track: {
-      height: space.xs,
-      borderRadius: radius.round,
-      backgroundColor: colors.sunken,
-      overflow: 'hidden',
-    },
-    fill: { height: '100%', borderRadius: radius.round, backgroundColor: colors.accent },
   }),
 );

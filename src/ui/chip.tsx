@@ -36,6 +36,7 @@ export function Chip({
       label={label}
       role={role}
       aria-checked={checked}
+      repeatable={role !== 'button'}
       onPress={onPress}
       style={styles.target}
     >

@@ -1,5 +1,5 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, Switch, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Card, Inline, Stack } from './layout';
 import { Text } from './text';
@@ -13,6 +13,7 @@ interface Props {
   icon?: IconName;
   trailing?: IconName;
   danger?: boolean;
+  busy?: boolean;
   /** Makes the row one of a set of choices. */
   choice?: { role: 'radio' | 'checkbox'; checked: boolean };
   onPress?(): void;
@@ -26,11 +27,13 @@ export function Row({
   icon,
   trailing,
   danger,
+  busy,
   choice,
   onPress,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
+  const { accent } = useColors();
   const content = (
     <>
       {icon && <Icon name={icon} color={danger ? 'danger' : 'accent'} />}
@@ -48,6 +51,7 @@ export function Row({
         </Text>
       ) : null}
       {children}
+      {busy && <ActivityIndicator aria-hidden color={accent} />}
       {choice?.checked && <Icon name="check" color="accent" />}
       {trailing && <Icon name={trailing} color="secondary" size={18} />}
     </>
@@ -58,6 +62,7 @@ export function Row({
       label={[title, value, hint].filter(Boolean).join(', ')}
       role={choice?.role}
       aria-checked={choice?.checked}
+      disabled={busy}
       onPress={onPress}
       style={styles.row}
     >

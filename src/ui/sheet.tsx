@@ -1,12 +1,13 @@
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { ChromeContext } from './chrome';
 import { Inline, layout } from './layout';
+import { acceptPress, guardLastTap } from './tap-guard';
+import { TapShield } from './tap-shield';
 import { Text } from './text';
 import { radius, size, space, themed, useWide } from './theme';
-import { ToastHost } from './toast';
 
 interface Props {
   title: string;
@@ -21,7 +22,9 @@ export function Sheet({ title, dirty, onClose, children }: Props): ReactElement 
   const styles = useStyles();
   const wide = useWide();
   const { top, bottom } = useSafeAreaInsets();
-  const { closeLabel, covered } = use(ChromeContext);
+  const { closeLabel, covered, sheetStatus } = use(ChromeContext);
+  // It may close long after the tap that began its work, just as a second tap comes down.
+  useLayoutEffect(() => () => guardLastTap(), []);
   return (
     <Modal
       transparent
@@ -35,7 +38,9 @@ export function Sheet({ title, dirty, onClose, children }: Props): ReactElement 
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => !dirty}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) => {
+            if (acceptPress(event)) onClose();
+          }}
         />
         <View style={[styles.sheet, wide ? styles.dialog : { marginTop: top + space.xl }]}>
           <Inline style={styles.header}>
@@ -44,6 +49,7 @@ export function Sheet({ title, dirty, onClose, children }: Props): ReactElement 
             </Text>
             <IconButton icon="close" label={closeLabel} onPress={onClose} />
           </Inline>
+          {sheetStatus}
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
@@ -51,8 +57,8 @@ export function Sheet({ title, dirty, onClose, children }: Props): ReactElement 
             {children}
           </ScrollView>
         </View>
-        <ToastHost faultsOnly />
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

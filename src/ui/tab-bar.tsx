@@ -24,6 +24,7 @@ function TabButton({ label, icon, badge, selected, onPress }: Tab): ReactElement
   const color = selected ? 'accent' : 'secondary';
   return (
     <Touchable
+      repeatable
       role="tab"
       label={label}
       aria-selected={selected}

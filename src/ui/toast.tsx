@@ -1,88 +1,75 @@
-import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from './button';
-import { Inline, layout } from './layout';
+import { Inline, Stack, layout } from './layout';
+import { ProgressBar, type Progress } from './progress-bar';
 import { Text } from './text';
-import { radius, size, space, themed } from './theme';
+import { radius, size, space, themed, useColors } from './theme';
 
-interface Toast {
-  message: string;
-  fault?: boolean;
-  action?: { label: string; run(): void };
-}
-
-/** Null takes the current toast away. */
-type ShowToast = (toast: Toast | null) => void;
-
-const BRIEF_MS = 3000;
-const LONG_MS = 8000;
 /** Clears the tab bar and the bars of buttons. */
 const LIFT = 88;
 
-const CurrentToast = createContext<Toast | null>(null);
-const ShowToastContext = createContext<ShowToast>(() => undefined);
+interface Props {
+  message: string;
+  hint?: string;
+  /** Work under way. Without a total it shows a spinner only. */
+  progress?: Progress;
+  /** Buttons at its side. */
+  children?: ReactNode;
+}
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [toast, show] = useState<Toast | null>(null);
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => show(null), toast.action || toast.fault ? LONG_MS : BRIEF_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
+export function Toast({ message, hint, progress, children }: Props): ReactElement {
+  const styles = useStyles();
+  const { inverseAccent } = useColors();
+  const measured = progress !== undefined && progress.total > 0;
   return (
-    <ShowToastContext value={show}>
-      <CurrentToast value={toast}>{children}</CurrentToast>
-    </ShowToastContext>
+    <Inline style={[styles.toast, measured && styles.wide]}>
+      {progress && <ActivityIndicator aria-hidden color={inverseAccent} style={styles.spinner} />}
+      <Stack gap={measured ? 'sm' : 'xxs'} style={[layout.shrink, styles.words]}>
+        <Text variant={hint ? 'label' : 'small'} color="onInverse">
+          {message}
+        </Text>
+        {hint ? (
+          <Text variant="caption" color="onInverse">
+            {hint}
+          </Text>
+        ) : null}
+        {measured && <ProgressBar inverse label={message} {...progress} />}
+      </Stack>
+      {children}
+    </Inline>
   );
 }
 
-export function useToast(): ShowToast {
-  return use(ShowToastContext);
-}
-
-export function ToastHost({ faultsOnly }: { faultsOnly?: boolean }): ReactElement {
-  const styles = useStyles();
-  const show = useToast();
-  const toast = use(CurrentToast);
+/** Toasts, one above the other, near the bottom of the window. */
+export function ToastStack({ children }: { children: ReactNode }): ReactElement {
   const bottom = useSafeAreaInsets().bottom + LIFT;
-  const act = (): void => {
-    show(null);
-    toast?.action?.run();
-  };
   return (
-    <View role="status" style={[styles.host, { bottom }]}>
-      {toast && (toast.fault || !faultsOnly) && (
-        <Inline style={styles.toast}>
-          <Text variant="small" color="onInverse" style={[layout.shrink, styles.message]}>
-            {toast.message}
-          </Text>
-          {toast.action && (
-            <Button compact kind="inverse" label={toast.action.label} onPress={act} />
-          )}
-        </Inline>
-      )}
+    <View role="status" style={[useStyles().stack, { bottom }]}>
+      {children}
     </View>
   );
 }
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    host: {
+    stack: {
       position: 'absolute',
       left: space.lg,
       right: space.lg,
       alignItems: 'center',
+      gap: space.sm,
       pointerEvents: 'box-none',
     },
     toast: {
       maxWidth: size.sheet,
-      gap: 0,
+      columnGap: 0,
       paddingHorizontal: space.xs,
       borderRadius: radius.control,
       backgroundColor: colors.inverse,
     },
-    message: { padding: space.md },
+    wide: { width: '100%' },
+    spinner: { marginLeft: space.md },
+    words: { flexGrow: 1, padding: space.md },
   }),
 );

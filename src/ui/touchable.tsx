@@ -1,36 +1,57 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type ViewProps,
+} from 'react-native';
+import { acceptPress } from './tap-guard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. No control is without one. */
   label: string;
+  /** It stays where it is when pressed, so each of several quick taps may count. */
+  repeatable?: boolean;
   style?: ViewProps['style'];
 }
 
+type KeyEvent = GestureResponderEvent & { key: string; repeat: boolean };
+
+/** Every control is one of these, so that none answers a double tap or a held key twice. */
 export function Touchable({
   label,
   role = 'button',
+  repeatable,
   style,
   disabled,
+  onPress,
   ...rest
 }: TouchableProps): ReactElement {
-  // In a browser the space bar presses buttons only, and people expect it of toggles too.
-  const spaceBar = role !== 'button' && {
-    onKeyDown: (
-      event: Parameters<NonNullable<PressableProps['onPress']>>[0] & { key?: string },
-    ) => {
-      if (event.key !== ' ') return;
+  const press = (event: GestureResponderEvent): void => {
+    if (acceptPress(event, repeatable)) onPress?.(event);
+  };
+  const browserKeys: object = {
+    onKeyDownCapture(event: KeyEvent) {
+      if (!event.repeat || (event.key !== 'Enter' && event.key !== ' ')) return;
       event.preventDefault();
-      rest.onPress?.(event);
+      event.stopPropagation();
+    },
+    // The space bar presses buttons only, and people expect it of toggles too.
+    onKeyDown(event: KeyEvent) {
+      if (event.key !== ' ' || role === 'button') return;
+      event.preventDefault();
+      press(event);
     },
   };
   return (
     <Pressable
       {...rest}
-      {...(spaceBar as object)}
+      {...browserKeys}
       role={role}
       aria-label={label}
       disabled={disabled}
+      onPress={onPress && press}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

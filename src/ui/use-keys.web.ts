@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import type { KeyHandlers } from './use-keys';
+import type { KeyHandlers, KeyOptions } from './use-keys';
 
-export function useKeys(handlers: KeyHandlers | null): void {
+export function useKeys(handlers: KeyHandlers | null, { repeatable }: KeyOptions = {}): void {
   useEffect(() => {
     if (!handlers) return;
     const listener = (event: KeyboardEvent): void => {
@@ -9,9 +9,9 @@ export function useKeys(handlers: KeyHandlers | null): void {
       const handler = handlers[event.key];
       if (busy || !handler || event.ctrlKey || event.metaKey || event.altKey) return;
       event.preventDefault();
-      handler();
+      if (repeatable || !event.repeat) handler();
     };
     document.addEventListener('keydown', listener);
     return () => document.removeEventListener('keydown', listener);
-  }, [handlers]);
+  }, [handlers, repeatable]);
 }

@@ -21,6 +21,12 @@ const eventually = (check) =>
 const control = (name, role = 'button') =>
   eventually(() => screen.getAllByRole(role, { name: namePattern(name), disabled: false }).at(-1));
 
+/** Nothing is laid out here, so each tap is given a spot of its own, unless it names an earlier one. */
+let spots = 0;
+export const newSpot = () => ({ pageX: 0, pageY: 100 * ++spots, timestamp: Date.now() });
+export const tapAt = (spot, name, role) =>
+  control(name, role).then((element) => act(() => fireEvent.press(element, { nativeEvent: spot })));
+
 /** The real screens and the phone adapters, on fakes of the native modules. */
 export const driver = {
   start: async () => void (await renderRouter('src/app')),
@@ -28,7 +34,7 @@ export const driver = {
     phone.agrees = answer === 'allow';
     return driver.press('Allow access');
   },
-  press: (name, role) => control(name, role).then((element) => act(() => fireEvent.press(element))),
+  press: (name, role) => tapAt(newSpot(), name, role),
   type: async (label, text) =>
     fireEvent.changeText(await eventually(() => screen.getByLabelText(label)), text),
   async pickTime(minutes) {

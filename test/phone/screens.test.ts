@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { SCENARIOS } from '../../acceptance/scenarios';
 import { expectInbox, onboard, remind, startWith } from '../../acceptance/steps';
 import { IOS, phone, takePicture } from '../../tools/fake-phone/state';
-import { driver as app } from './driver';
+import { driver as app, newSpot, tapAt } from './driver';
 
 test.each(Object.keys(SCENARIOS))('%s', (name) => SCENARIOS[name](app));
 
@@ -58,3 +58,28 @@ test.each([[{ success: true }], [{ success: false, error: 'passcode_not_set' }]]
     await app.seeControl('Settings');
   },
 );
+
+test('the second half of a double tap does nothing, and a later tap on the spot does', async () => {
+  await startWith(app, 'First', 'Second', 'Third');
+  await app.press('Inbox', 'tab');
+  const spot = newSpot();
+  await tapAt(spot, 'Archive');
+  await app.seeText('2 to review');
+  await tapAt({ ...spot, pageX: spot.pageX + 8, timestamp: spot.timestamp + 200 }, 'Archive');
+  await app.wait(0.1);
+  await app.seeText('2 to review');
+  await tapAt({ ...spot, timestamp: spot.timestamp + 600 }, 'Archive');
+  await app.seeText('1 to review');
+});
+
+test('Delete from Photos asks first where it would erase a reminder', async () => {
+  await startWith(app, 'Plum cake recipe');
+  await remind(app, 'Plum cake recipe', 'Buy plums');
+  await app.press('Plum cake recipe');
+  await app.press('Delete from Photos');
+  await app.seeText('1 reminder');
+  await app.expectPhotos(1);
+  await app.press('Delete from Photos');
+  await app.seeText('1 screenshot deleted');
+  await app.expectPhotos(0);
+});

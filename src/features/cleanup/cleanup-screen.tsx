@@ -1,19 +1,24 @@
 import { useState, type ReactElement } from 'react';
 import type { DuplicateGroup, StaleShot } from '@/core/api';
 import { useI18n } from '@/i18n';
-import { Banner, ProgressBar } from '@/ui/banner';
+import { Banner } from '@/ui/banner';
+import { ProgressBar } from '@/ui/progress-bar';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Card, Inline, Stack } from '@/ui/layout';
 import { ListHeading } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { useCommand } from '../commands/use-command';
 import { BackHeader } from '../shell/back-header';
 import { useData } from '../shell/use-data';
 import { titleOf } from '../shots/describe';
 import { ShotRow } from '../shots/shot-row';
 import { ShotStrip } from '../shots/shot-strip';
 import { SliceList } from '../shots/slice-list';
+import { useApp } from '../shell/app-context';
+import { ErasureSheet } from '../shots/erasure-warning';
+import { useErasure } from '../shots/use-erasure';
 import { useShotCommands } from '../shots/use-shot-commands';
 
 type Suggestion = ({ kind: 'duplicates' } & DuplicateGroup) | ({ kind: 'stale' } & StaleShot);
@@ -30,8 +35,9 @@ function surplusOf(suggestion: Suggestion): string[] {
 function Duplicates({ best, others }: DuplicateGroup): ReactElement {
   const i18n = useI18n();
   const { t } = i18n;
-  const { archive, deleteFromPhotos } = useShotCommands();
   const ids = others.map((shot) => shot.id);
+  const { archive } = useShotCommands(ids);
+  const erasure = useErasure(ids);
   return (
     <Card padded gap="md">
       <Stack>
@@ -48,15 +54,16 @@ function Duplicates({ best, others }: DuplicateGroup): ReactElement {
         kind="soft"
         icon="archive"
         label={t('cleanup.archiveCopies')}
-        onPress={() => archive(ids)}
+        onPress={archive}
       />
-      {deleteFromPhotos && (
+      <ErasureSheet question={erasure.question} />
+      {erasure.canDelete && (
         <Button
           compact
           kind="danger"
           icon="trash"
           label={t('cleanup.deleteCopies')}
-          onPress={() => deleteFromPhotos(ids)}
+          onPress={() => erasure.request('delete')}
         />
       )}
     </Card>
@@ -65,21 +72,18 @@ function Duplicates({ best, others }: DuplicateGroup): ReactElement {
 
 function Stale({ shot, reason }: StaleShot): ReactElement {
   const { t } = useI18n();
-  const { archive, deleteFromPhotos } = useShotCommands();
+  const { archive } = useShotCommands([shot.id]);
+  const erasure = useErasure([shot.id]);
   return (
     <ShotRow shot={shot} text={t(`cleanup.${reason}`)}>
-      <IconButton
-        kind="soft"
-        icon="archive"
-        label={t('command.archive')}
-        onPress={() => archive([shot.id])}
-      />
-      {deleteFromPhotos && (
+      <IconButton kind="soft" icon="archive" label={t('command.archive')} onPress={archive} />
+      <ErasureSheet question={erasure.question} />
+      {erasure.canDelete && (
         <IconButton
           kind="danger"
           icon="trash"
           label={t('command.delete')}
-          onPress={() => deleteFromPhotos([shot.id])}
+          onPress={() => erasure.request('delete')}
         />
       )}
     </ShotRow>
@@ -88,7 +92,8 @@ function Stale({ shot, reason }: StaleShot): ReactElement {
 
 export function CleanupScreen(): ReactElement {
   const { t } = useI18n();
-  const { archive } = useShotCommands();
+  const { library } = useApp();
+  const { undoable } = useCommand();
   const [progress, setProgress] = useState({ done: 0, total: 0 });
   const {
     data: items,
@@ -102,8 +107,12 @@ export function CleanupScreen(): ReactElement {
       ...stale.map((one) => ({ kind: 'stale', ...one }) as const),
     ];
   });
-  const archiveAll = (kind: Suggestion['kind']): unknown =>
-    archive((items ?? []).filter((item) => item.kind === kind).flatMap(surplusOf));
+  const archiveAll = (kind: Suggestion['kind']): unknown => {
+    const ids = (items ?? []).filter((item) => item.kind === kind).flatMap(surplusOf);
+    return undoable(t('command.archived', { count: ids.length }), () =>
+      library.setReviewState(ids, 'archived'),
+    );
+  };
   const render = (item: Suggestion, index: number): ReactElement => (
     <>
       {items?.[index - 1]?.kind !== item.kind && (

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useI18n } from '@/i18n';
 import { Group, Row } from '@/ui/row';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
 import { Awaiting } from '../shell/fault-state';
 import { useData } from '../shell/use-data';
-import { useRun } from '../shell/use-run';
 import { NameForm } from './name-form';
 import { useCollections } from './use-collections';
 
@@ -18,7 +18,7 @@ export function CollectionChoices({
 }): ReactElement {
   const { t } = useI18n();
   const { collections } = useApp();
-  const { undoable } = useRun();
+  const { undoable } = useCommand();
   const [naming, setNaming] = useState(false);
   const all = useCollections();
   const single = ids.length === 1 ? ids[0] : undefined;

@@ -7,11 +7,11 @@ import { EmptyState } from '@/ui/empty-state';
 import { Group, Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
-import { BackHeader, goBack } from '../shell/back-header';
+import { BackHeader, useLeave } from '../shell/back-header';
 import { Awaiting } from '../shell/fault-state';
 import { useSlices } from '../shell/use-data';
-import { useRun } from '../shell/use-run';
 import { SelectableScreen, SelectButton } from '../shots/selectable-screen';
 import { ShotGrid } from '../shots/shot-grid';
 import { useSelection } from '../shots/use-selection';
@@ -22,12 +22,13 @@ import { COLLECTION_TOPICS, nameOf, useCollections } from './use-collections';
 function CollectionMenu({ id, name }: { id: string; name: string }): ReactElement {
   const { t } = useI18n();
   const { collections } = useApp();
-  const { undoable } = useRun();
+  const { undoable } = useCommand();
+  const leave = useLeave();
   const [step, setStep] = useState<'menu' | 'rename' | null>(null);
   const close = (): void => setStep(null);
   const remove = async (): Promise<void> => {
     close();
-    if (await undoable(t('collections.deleted'), () => collections.delete(id))) goBack();
+    if (await undoable(t('collections.deleted'), () => collections.delete(id))) leave();
   };
   return (
     <>
@@ -55,7 +56,6 @@ function CollectionMenu({ id, name }: { id: string; name: string }): ReactElemen
 function OpenCollection({ collection }: { collection: Collection }): ReactElement {
   const i18n = useI18n();
   const { t } = i18n;
-  const selection = useSelection();
   const { id, kind, locked, count } = collection;
   const name = nameOf(collection, i18n);
   const shots = useSlices(
@@ -63,6 +63,7 @@ function OpenCollection({ collection }: { collection: Collection }): ReactElemen
     async (app, slice) => (locked ? { items: [], next: null } : app.collections.shots(id, slice)),
     { topics: COLLECTION_TOPICS },
   );
+  const selection = useSelection(shots);
   const header = (
     <BackHeader title={name} subtitle={locked ? undefined : t('common.screenshots', { count })}>
       {count > 0 && <SelectButton selection={selection} />}
@@ -89,7 +90,7 @@ function OpenCollection({ collection }: { collection: Collection }): ReactElemen
       place="page"
       within={kind === 'manual' ? { id, name } : undefined}
       selection={selection}
-      loadAll={shots.loadAll}
+
       header={header}
     >
       <ShotGrid

@@ -4,24 +4,32 @@ import type { Result } from '@/core/faults';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
-import { useWork } from '../shell/use-work';
+import { useCommand } from '../commands/use-command';
 
 interface Props<Value> {
   initial?: string;
+  /** What to say once it is saved. */
+  confirmation?: string;
   save(name: string): Promise<Result<Value, NameRefusal>>;
   onSaved(value: Value, name: string): void;
 }
 
-export function NameForm<Value>({ initial = '', save, onSaved }: Props<Value>): ReactElement {
+export function NameForm<Value>({
+  initial = '',
+  confirmation,
+  save,
+  onSaved,
+}: Props<Value>): ReactElement {
   const { t } = useI18n();
-  const work = useWork();
+  const { busy, run } = useCommand();
   const [name, setName] = useState(initial);
   const [refusal, setRefusal] = useState<NameRefusal | null>(null);
   const submit = (): unknown =>
-    work.start(async () => {
+    run(async ({ confirm }) => {
       const result = await save(name);
-      if (result.ok) onSaved(result.value, name.trim());
-      else setRefusal(result.error);
+      if (!result.ok) return setRefusal(result.error);
+      if (confirmation) confirm(confirmation);
+      onSaved(result.value, name.trim());
     });
   return (
     <>
@@ -34,7 +42,7 @@ export function NameForm<Value>({ initial = '', save, onSaved }: Props<Value>): 
         onSubmitEditing={submit}
         error={refusal && t(`collections.${refusal}`)}
       />
-      <Button busy={work.busy} label={t('common.save')} onPress={submit} />
+      <Button busy={busy} label={t('common.save')} onPress={submit} />
     </>
   );
 }

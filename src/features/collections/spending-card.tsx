@@ -7,9 +7,9 @@ import { Chip } from '@/ui/chip';
 import { Card, Inline, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { size } from '@/ui/theme';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
 import { useData } from '../shell/use-data';
-import { useWork } from '../shell/use-work';
 import { COLLECTION_TOPICS } from './use-collections';
 
 const MONTHS = 6;
@@ -17,7 +17,7 @@ const MONTHS = 6;
 export function SpendingCard(): ReactElement | null {
   const { t, format } = useI18n();
   const { spending } = useApp();
-  const work = useWork();
+  const { busy, run } = useCommand();
   const [chosen, setChosen] = useState<string>();
   const months = useData(['spending'], COLLECTION_TOPICS, () => spending.months(MONTHS)).data;
   if (!months) return null;
@@ -41,7 +41,7 @@ export function SpendingCard(): ReactElement | null {
       };
     });
   const exportCsv = (): unknown =>
-    work.start(() =>
+    run(() =>
       spending.exportCsv({
         date: t('detail.date'),
         title: t('spending.titleColumn'),
@@ -84,7 +84,7 @@ export function SpendingCard(): ReactElement | null {
         compact
         kind="soft"
         icon="download"
-        busy={work.busy}
+        busy={busy}
         label={t('spending.export')}
         onPress={exportCsv}
       />

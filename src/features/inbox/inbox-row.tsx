@@ -23,12 +23,12 @@ export function InboxRow({ shot, selection }: { shot: Shot; selection: Selection
   const styles = useStyles();
   const { t } = useI18n();
   const { device } = useApp().ports;
-  const { keep, archive } = useShotCommands();
+  const { keep, archive } = useShotCommands([shot.id]);
   const swipeable = useRef<SwipeableMethods>(null);
   // A browser follows a drag with a click.
   const dragging = useRef(false);
   const swiped = async (direction: SwipeDirection): Promise<void> => {
-    const done = await (direction === SwipeDirection.RIGHT ? keep : archive)([shot.id]);
+    const done = await (direction === SwipeDirection.RIGHT ? keep : archive)();
     if (!done) swipeable.current?.close();
   };
   return (
@@ -62,18 +62,8 @@ export function InboxRow({ shot, selection }: { shot: Shot; selection: Selection
         selection={selection}
         onOpen={() => !dragging.current && openShot(shot.id)}
       >
-        <IconButton
-          kind="neutral"
-          icon="archive"
-          label={t('command.archive')}
-          onPress={() => archive([shot.id])}
-        />
-        <IconButton
-          kind="soft"
-          icon="check"
-          label={t('command.keep')}
-          onPress={() => keep([shot.id])}
-        />
+        <IconButton kind="neutral" icon="archive" label={t('command.archive')} onPress={archive} />
+        <IconButton kind="soft" icon="check" label={t('command.keep')} onPress={keep} />
       </ShotRow>
     </Swipeable>
   );

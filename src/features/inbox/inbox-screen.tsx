@@ -15,12 +15,12 @@ import { useInboxCount } from './use-inbox-count';
 
 export function InboxScreen(): ReactElement {
   const { t } = useI18n();
-  const selection = useSelection();
   const count = useInboxCount();
   const [keeping, setKeeping] = useState(false);
   const shots = useSlices(['inbox'], (app, slice) => app.library.list('inbox', {}, slice), {
     limit: 40,
   });
+  const selection = useSelection(shots);
   const header = (
     <Header
       title={t('tab.inbox')}
@@ -33,7 +33,7 @@ export function InboxScreen(): ReactElement {
     </Header>
   );
   return (
-    <SelectableScreen selection={selection} loadAll={shots.loadAll} header={header}>
+    <SelectableScreen selection={selection} header={header}>
       <SliceList
         slices={shots}
         keyOf={(shot) => shot.id}

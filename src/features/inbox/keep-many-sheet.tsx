@@ -4,13 +4,13 @@ import { useI18n } from '@/i18n';
 import { Group, Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
-import { useRun } from '../shell/use-run';
 
 export function KeepManySheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useI18n();
   const { library, ports } = useApp();
-  const { run, confirm } = useRun();
+  const { run } = useCommand();
   const now = DateTime.fromMillis(ports.clock.now());
   const choices = [
     ['olderThanMonth', now.minus({ months: 1 }).toMillis()],
@@ -18,10 +18,10 @@ export function KeepManySheet({ onClose }: { onClose(): void }): ReactElement {
     ['everything', Number.MAX_SAFE_INTEGER],
   ] as const;
   const keepBefore = (time: number): unknown =>
-    run(async () => {
+    run(async ({ confirm }) => {
       const { count, undo } = await library.keepAllBefore(time);
       onClose();
-      confirm(t('command.kept', { count }), undo);
+      confirm(t('command.kept', { count }), count > 0 ? undo : undefined);
     });
   return (
     <Sheet title={t('inbox.keepMany')} onClose={onClose}>

@@ -6,16 +6,15 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { useCommand } from '../commands/use-command';
 import { useReminders } from '../reminders/use-reminders';
 import { useApp } from '../shell/app-context';
-import { useRun } from '../shell/use-run';
-import { useWork } from '../shell/use-work';
 import { ProgressBanner } from './progress-banner';
 
 function VanishedBanner({ count }: { count: number }): ReactElement {
   const { t } = useI18n();
   const { indexing } = useApp();
-  const work = useWork();
+  const { busy, run } = useCommand();
   const [asking, setAsking] = useState(false);
   const title = t('indexing.vanished', { count });
   return (
@@ -31,9 +30,9 @@ function VanishedBanner({ count }: { count: number }): ReactElement {
           <Text>{t('indexing.forgetWarning')}</Text>
           <Button
             kind="danger"
-            busy={work.busy}
+            busy={busy}
             label={t('indexing.forget')}
-            onPress={() => work.start(() => indexing.forgetVanished())}
+            onPress={() => run(() => indexing.forgetVanished())}
           />
         </Sheet>
       )}
@@ -43,7 +42,7 @@ function VanishedBanner({ count }: { count: number }): ReactElement {
 
 export function LibraryBanners({ status }: { status: IndexStatus }): ReactElement {
   const { t } = useI18n();
-  const { run } = useRun();
+  const { run } = useCommand({ label: null });
   const { indexing, ports } = useApp();
   const due = useReminders().data?.filter((reminder) => reminder.overdue).length ?? 0;
   const widen = (): unknown =>

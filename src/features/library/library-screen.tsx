@@ -41,12 +41,12 @@ function EmptyLibrary({
 
 export function LibraryScreen(): ReactElement {
   const { t } = useI18n();
-  const selection = useSelection();
   const status = useIndexStatus().data;
   const [category, setCategory] = useState<Category>();
   const shots = useSlices(['library', category], (app, slice) =>
     app.library.list('library', { category }, slice),
   );
+  const selection = useSelection(shots);
   const refused =
     status?.phase !== 'starting' &&
     (status?.access === 'denied' || status?.access === 'undetermined');
@@ -66,7 +66,7 @@ export function LibraryScreen(): ReactElement {
     </Header>
   );
   return (
-    <SelectableScreen selection={selection} loadAll={shots.loadAll} header={header}>
+    <SelectableScreen selection={selection} header={header}>
       {refused ? (
         <PermissionNeeded canAsk={status.access === 'undetermined'} />
       ) : (

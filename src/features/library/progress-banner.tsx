@@ -1,20 +1,22 @@
 import { use, type ReactElement } from 'react';
 import type { IndexStatus } from '@/core/api';
 import { useI18n } from '@/i18n';
-import { Banner, ProgressBar } from '@/ui/banner';
+import { Banner } from '@/ui/banner';
+import { ProgressBar } from '@/ui/progress-bar';
+import { useCommand } from '../commands/use-command';
 import { StartAfreshContext, useApp } from '../shell/app-context';
-import { useRun } from '../shell/use-run';
 
 /** What the indexer is doing. Whatever holds it is named, with the way on beside it. */
 export function ProgressBanner({ status }: { status: IndexStatus }): ReactElement | null {
   const { t } = useI18n();
-  const { run } = useRun();
+  const pausing = useCommand();
+  const resuming = useCommand();
   const { indexing } = useApp();
   const startAfresh = use(StartAfreshContext);
   const progress = t('indexing.progress', { done: status.indexed, total: status.total });
   const resume = (label: string): { label: string; run(): void } => ({
     label,
-    run: () => run(() => indexing.resume()),
+    run: () => resuming.run(() => indexing.resume()),
   });
   switch (status.phase) {
     case 'starting':
@@ -25,7 +27,7 @@ export function ProgressBanner({ status }: { status: IndexStatus }): ReactElemen
         <Banner
           icon="scan"
           title={progress}
-          action={{ label: t('indexing.pause'), run: () => run(() => indexing.pause()) }}
+          action={{ label: t('indexing.pause'), run: () => pausing.run(() => indexing.pause()) }}
         >
           <ProgressBar label={progress} done={status.indexed} total={status.total} />
         </Banner>

@@ -5,11 +5,11 @@ import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
 import { BackHeader } from '../shell/back-header';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { useSlices } from '../shell/use-data';
-import { useRun } from '../shell/use-run';
 import { SelectableScreen, SelectButton } from '../shots/selectable-screen';
 import { ShotGrid } from '../shots/shot-grid';
 import { ShotRow } from '../shots/shot-row';
@@ -18,17 +18,17 @@ import { useSelection } from '../shots/use-selection';
 
 function Archive(): ReactElement {
   const { t } = useI18n();
-  const selection = useSelection();
   const shots = useSlices(['shelf', 'archived'], (app, slice) =>
     app.library.list('archived', {}, slice),
   );
+  const selection = useSelection(shots);
   const header = (
     <BackHeader title={t('shelf.archived')}>
       {!!shots.items?.length && <SelectButton selection={selection} />}
     </BackHeader>
   );
   return (
-    <SelectableScreen place="archive" selection={selection} loadAll={shots.loadAll} header={header}>
+    <SelectableScreen place="archive" selection={selection} header={header}>
       <ShotGrid
         slices={shots}
         selection={selection}
@@ -44,34 +44,44 @@ function Archive(): ReactElement {
   );
 }
 
-/** Screenshots that are not in the index, each with the button that puts it there. */
+function RemovedRow({ shot }: { shot: Shot }): ReactElement {
+  const { t } = useI18n();
+  const { run } = useCommand({ name: `bring back ${shot.id}` });
+  const { library } = useApp();
+  const bringBack = (): unknown =>
+    run(async ({ confirm }) => {
+      await library.bringBack([shot.id]);
+      confirm(t('command.broughtBack', { count: 1 }));
+    });
+  return (
+    <ShotRow shot={shot} onOpen={null}>
+      <Button compact kind="soft" label={t('command.bringBack')} onPress={bringBack} />
+    </ShotRow>
+  );
+}
+
+function FailedRow({ shot }: { shot: Shot }): ReactElement {
+  const { t } = useI18n();
+  const { run } = useCommand({ name: `read again ${shot.id}` });
+  const { indexing } = useApp();
+  return (
+    <ShotRow shot={shot} text={t(`failure.${shot.failure ?? 'crashed'}`)}>
+      <Button
+        compact
+        kind="soft"
+        label={t('common.retry')}
+        onPress={() => run(() => indexing.readAgain([shot.id]))}
+      />
+    </ShotRow>
+  );
+}
+
+/** Screenshots that were not read, each with the button that has it read. */
 function Unread({ shelf }: { shelf: 'removed' | 'failed' }): ReactElement {
   const { t } = useI18n();
-  const { run, confirm } = useRun();
-  const { library, indexing } = useApp();
   const shots = useSlices(['shelf', shelf], (app, slice) => app.library.list(shelf, {}, slice));
-  const bringBack = (id: string): unknown =>
-    run(() => library.bringBack([id]).then(() => confirm(t('command.broughtBack', { count: 1 }))));
   const render = (shot: Shot): ReactElement =>
-    shelf === 'removed' ? (
-      <ShotRow shot={shot} onOpen={null}>
-        <Button
-          compact
-          kind="soft"
-          label={t('command.bringBack')}
-          onPress={() => bringBack(shot.id)}
-        />
-      </ShotRow>
-    ) : (
-      <ShotRow shot={shot} text={t(`failure.${shot.failure ?? 'crashed'}`)}>
-        <Button
-          compact
-          kind="soft"
-          label={t('common.retry')}
-          onPress={() => run(() => indexing.readAgain([shot.id]))}
-        />
-      </ShotRow>
-    );
+    shelf === 'removed' ? <RemovedRow shot={shot} /> : <FailedRow shot={shot} />;
   return (
     <Screen>
       <BackHeader title={t(`shelf.${shelf}`)} />

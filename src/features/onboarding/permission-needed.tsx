@@ -4,12 +4,12 @@ import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Body } from '@/ui/screen';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
-import { useRun } from '../shell/use-run';
 
 export function PermissionNeeded({ canAsk }: { canAsk: boolean }): ReactElement {
   const { t } = useI18n();
-  const { run } = useRun();
+  const { run } = useCommand({ label: null });
   const { indexing, ports } = useApp();
   // A browser has no system settings: the folder's permission is in the app's own.
   const openSettings = async (): Promise<void> =>

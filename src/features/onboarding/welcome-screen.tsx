@@ -6,8 +6,8 @@ import { Inline, Stack, layout } from '@/ui/layout';
 import { Body, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { radius, space, themed } from '@/ui/theme';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
-import { useWork } from '../shell/use-work';
 import { Illustration } from './illustrations';
 
 const STEPS = [
@@ -21,7 +21,7 @@ export function WelcomeScreen(): ReactElement {
   const styles = useStyles();
   const { t } = useI18n();
   const { indexing, settings, ports } = useApp();
-  const work = useWork();
+  const { busy, run } = useCommand({ label: null });
   const [index, setIndex] = useState(0);
   const { name, icon } = STEPS[index] ?? STEPS[0];
   const { folderName } = ports.photos;
@@ -31,7 +31,7 @@ export function WelcomeScreen(): ReactElement {
       ? t('welcome.access.photos')
       : t('welcome.access.folder', { name: folderName });
   const finish = (ask: boolean): unknown =>
-    work.start(async () => {
+    run(async () => {
       if (ask) await indexing.requestAccess();
       await settings.update({ onboarded: true });
     });
@@ -60,11 +60,22 @@ export function WelcomeScreen(): ReactElement {
               <View key={step.name} style={[styles.dot, step.name === name && styles.current]} />
             ))}
           </Inline>
-          <Button
-            busy={work.busy}
-            label={t(asking ? 'access.allow' : 'welcome.next')}
-            onPress={() => (asking ? finish(true) : setIndex(index + 1))}
-          />
+          {/* Two buttons, so that the keyboard's focus does not pass from the one to the other. */}
+          {asking ? (
+            <Button
+              key="allow"
+              busy={busy}
+              label={t('access.allow')}
+              onPress={() => finish(true)}
+            />
+          ) : (
+            <Button
+              key="next"
+              repeatable={STEPS[index + 1]?.name !== 'access'}
+              label={t('welcome.next')}
+              onPress={() => setIndex(index + 1)}
+            />
+          )}
           <View style={styles.second}>
             {/* On a phone the system's own prompt is where the user says no. */}
             {asking && folderName !== null && (

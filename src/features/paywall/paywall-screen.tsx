@@ -9,9 +9,9 @@ import { Body, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { size } from '@/ui/theme';
 import { Viewfinder } from '@/ui/viewfinder';
+import { useCommand } from '../commands/use-command';
 import { useApp, useEntitlement } from '../shell/app-context';
 import { BackHeader } from '../shell/back-header';
-import { useRun } from '../shell/use-run';
 import { Plans } from './plans';
 
 const BENEFITS = [
@@ -24,7 +24,7 @@ const BENEFITS = [
 
 export function PaywallScreen(): ReactElement {
   const { t, format } = useI18n();
-  const { run } = useRun();
+  const { run } = useCommand({ label: null });
   const { premium, ports } = useApp();
   const { isPremium, expiresAt } = useEntitlement();
   const until =

@@ -6,18 +6,17 @@ import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
 import { Group, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
-import { goBack } from '../shell/back-header';
+import { useLeave } from '../shell/back-header';
 import { Awaiting } from '../shell/fault-state';
 import { useData } from '../shell/use-data';
-import { useRun } from '../shell/use-run';
-import { useWork } from '../shell/use-work';
 
 export function Plans(): ReactElement {
   const { t } = useI18n();
   const { premium, ports } = useApp();
-  const { confirm } = useRun();
-  const work = useWork();
+  const leave = useLeave();
+  const { busy, run } = useCommand({ name: 'store', label: null });
   const query = useData(['products'], [], () => premium.products());
   const [chosen, setChosen] = useState<Plan>('yearly');
   const [notice, setNotice] = useState<'offline' | 'pending' | 'failed' | 'nothing' | null>(null);
@@ -27,12 +26,12 @@ export function Plans(): ReactElement {
   const ask = (
     request: () => ReturnType<typeof premium.purchase | typeof premium.restore>,
   ): unknown =>
-    work.start(async () => {
+    run(async ({ confirm }) => {
       setNotice(null);
       const outcome = await request();
       if (outcome !== 'purchased' && outcome !== 'restored' && outcome !== 'cancelled')
         return setNotice(outcome);
-      goBack();
+      leave();
       if (outcome !== 'cancelled') confirm(t('premium.active'));
     });
 
@@ -69,14 +68,14 @@ export function Plans(): ReactElement {
       <Stack>
         {plan && (
           <Button
-            busy={work.busy}
+            busy={busy}
             label={t('premium.buy')}
             onPress={() => ask(() => premium.purchase(plan))}
           />
         )}
         <Button
           kind="plain"
-          disabled={work.busy}
+          disabled={busy}
           label={t('premium.restore')}
           onPress={() => ask(() => premium.restore())}
         />

@@ -1,14 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
 import { useI18n } from '@/i18n';
 import { Banner } from '@/ui/banner';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
 import { useData } from '../shell/use-data';
-import { useRun } from '../shell/use-run';
 
 /** Says so when the system would not deliver a reminder, or not on time. */
 export function DeliveryBanner(): ReactElement | null {
   const { t } = useI18n();
-  const { run } = useRun();
+  const { run } = useCommand({ label: null });
   const { reminders, ports } = useApp();
   const { data: delivery, refetch } = useData(['delivery'], ['reminders', 'settings'], () =>
     reminders.delivery(),

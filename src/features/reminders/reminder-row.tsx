@@ -4,8 +4,8 @@ import { useI18n } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { Group, Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
-import { useRun } from '../shell/use-run';
 import { ShotRow } from '../shots/shot-row';
 import { ReminderSheet } from './reminder-sheet';
 
@@ -14,7 +14,7 @@ const SNOOZES: readonly Snooze[] = ['hour', 'tomorrow'];
 export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement {
   const { t, format } = useI18n();
   const { reminders } = useApp();
-  const { undoable } = useRun();
+  const { undoable } = useCommand();
   const [sheet, setSheet] = useState<'snooze' | 'edit' | null>(null);
   const close = (): void => setSheet(null);
   const snooze = (until: Snooze): void => {

@@ -9,9 +9,8 @@ import { Field } from '@/ui/field';
 import { Inline, Stack } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
-import { useRun } from '../shell/use-run';
-import { useWork } from '../shell/use-work';
 
 interface Props {
   screenshotId: string;
@@ -25,13 +24,12 @@ interface Props {
 export function ReminderSheet({ screenshotId, details, reminder, onClose }: Props): ReactElement {
   const { t, format } = useI18n();
   const { reminders, ports } = useApp();
-  const { confirm, undoable } = useRun();
-  const work = useWork();
+  const { busy, run, undoable } = useCommand({ name: `reminder of ${screenshotId}` });
   const [fireAt, setFireAt] = useState(() => reminder?.fireAt ?? reminders.defaultTime(details));
   const [note, setNote] = useState(reminder?.note ?? '');
   const [refused, setRefused] = useState<number | null>(null);
   const save = (): unknown =>
-    work.start(async () => {
+    run(async ({ confirm }) => {
       const result = await reminders.save({ id: reminder?.id, screenshotId, fireAt, note });
       if (!result.ok) return setRefused(fireAt);
       onClose();
@@ -79,7 +77,7 @@ export function ReminderSheet({ screenshotId, details, reminder, onClose }: Prop
         </Text>
       )}
       <Stack gap="sm">
-        <Button busy={work.busy} label={t('common.save')} onPress={save} />
+        <Button busy={busy} label={t('common.save')} onPress={save} />
         {reminder?.overdue && (
           <Button
             kind="soft"

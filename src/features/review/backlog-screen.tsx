@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Shot } from '@/core/api';
 import { useI18n } from '@/i18n';
@@ -23,13 +23,24 @@ import { useShotCommands } from '../shots/use-shot-commands';
 /** The height that the header, the buttons, the caption and a toast need. */
 const CHROME = 400;
 
+/** Nobody judges a picture faster than this, so a key that comes sooner was meant for the last one. */
+const GLANCE_MS = 200;
+
+function useSeen(id: string): boolean {
+  const [seenId, setSeenId] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setSeenId(id), GLANCE_MS);
+    return () => clearTimeout(timer);
+  }, [id]);
+  return seenId === id;
+}
+
 function BacklogCard({ shot }: { shot: Shot }): ReactElement {
   const i18n = useI18n();
-  const commands = useShotCommands();
+  const { keep, archive } = useShotCommands([shot.id]);
   const width = Math.max(200, useWindowDimensions().height - CHROME) * PHONE_SHAPE;
-  const keep = (): unknown => commands.keep([shot.id]);
-  const archive = (): unknown => commands.archive([shot.id]);
-  useKeys(useIsFocused() ? { ArrowLeft: archive, ArrowRight: keep } : null);
+  const seen = useSeen(shot.id);
+  useKeys(useIsFocused() && seen ? { ArrowLeft: archive, ArrowRight: keep } : null);
   return (
     <Body>
       <Touchable testID="shot" label={labelOf(shot, i18n)} onPress={() => openShot(shot.id)}>

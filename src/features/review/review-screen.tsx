@@ -71,6 +71,7 @@ export function ReviewScreen(): ReactElement {
     <Screen>
       <BackHeader title={t('review.title')} subtitle={week && describePeriod(week.period, i18n)}>
         <IconButton
+          repeatable
           kind="neutral"
           icon="back"
           label={t('review.previous')}
@@ -78,6 +79,7 @@ export function ReviewScreen(): ReactElement {
           onPress={() => week && setTime(week.period.from - 1)}
         />
         <IconButton
+          repeatable
           kind="neutral"
           icon="forward"
           label={t('review.next')}

@@ -4,13 +4,13 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Stack, layout } from '@/ui/layout';
 import { Group, Row, Section } from '@/ui/row';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
 import { useData } from '../shell/use-data';
-import { useRun } from '../shell/use-run';
 
 export function RecentSearches({ onChoose }: { onChoose(query: string): void }): ReactElement {
   const { t } = useI18n();
-  const { run } = useRun();
+  const { run } = useCommand();
   const { search } = useApp();
   const recent = useData(['recent searches'], ['searches', 'screenshots'], () =>
     search.recent(),

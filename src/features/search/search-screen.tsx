@@ -8,9 +8,9 @@ import { Stack, layout } from '@/ui/layout';
 import { Header } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { NameForm } from '../collections/name-form';
+import { useCommand } from '../commands/use-command';
 import { useApp, useEntitlement } from '../shell/app-context';
 import { useSlices } from '../shell/use-data';
-import { useRun } from '../shell/use-run';
 import { openShot } from '../shots/open-shot';
 import { SelectableScreen, SelectButton } from '../shots/selectable-screen';
 import { useSelection } from '../shots/use-selection';
@@ -23,14 +23,9 @@ const NOTHING = { items: [], next: null };
 function SaveSearch({ search }: { search: SavedSearch }): ReactElement {
   const i18n = useI18n();
   const { t } = i18n;
-  const { confirm } = useRun();
   const { collections } = useApp();
   const { isPremium } = useEntitlement();
   const [naming, setNaming] = useState(false);
-  const saved = (): void => {
-    setNaming(false);
-    confirm(t('search.saved'));
-  };
   return (
     <>
       <IconButton
@@ -43,7 +38,8 @@ function SaveSearch({ search }: { search: SavedSearch }): ReactElement {
           <NameForm
             initial={search.query.trim() || describeFilter(search.filter, i18n)}
             save={(name) => collections.create(name, search)}
-            onSaved={saved}
+            confirmation={t('search.saved')}
+            onSaved={() => setNaming(false)}
           />
         </Sheet>
       )}
@@ -55,8 +51,7 @@ export function SearchScreen(): ReactElement {
   const i18n = useI18n();
   const { t } = i18n;
   const app = useApp();
-  const { run } = useRun();
-  const selection = useSelection();
+  const { run } = useCommand({ repeatable: true, label: null });
   const field = useRef<FieldHandle>(null);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>({});
@@ -68,6 +63,7 @@ export function SearchScreen(): ReactElement {
     async (_, slice) => (asked ? app.search.find(query, filter, slice) : NOTHING),
     { limit: 20 },
   );
+  const selection = useSelection(hits);
 
   // Coming back to results must not raise the keyboard over them.
   useFocusEffect(
@@ -91,11 +87,7 @@ export function SearchScreen(): ReactElement {
     </Header>
   );
   return (
-    <SelectableScreen
-      selection={selection}
-      loadAll={async () => (await hits.loadAll()).map((hit) => hit.shot)}
-      header={header}
-    >
+    <SelectableScreen selection={selection} header={header}>
       <Stack gap="xs" style={layout.column}>
         <Stack style={layout.gutter}>
           <SearchField

@@ -5,20 +5,22 @@ import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { useBoard } from '../commands/board-context';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
-import { useRun } from '../shell/use-run';
-import { useWork } from '../shell/use-work';
 
 export function EraseSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useI18n();
   const app = useApp();
-  const { confirm } = useRun();
-  const work = useWork();
+  const board = useBoard();
+  const { busy, run } = useCommand({ name: 'delete all' });
   const [typed, setTyped] = useState('');
   const word = t('erase.word');
   const erase = (): unknown =>
-    work.start(async () => {
-      await app.deleteAll();
+    run(async ({ confirm }) => {
+      // Also afterwards, for what was done while it ran.
+      board.beginNewEra();
+      await app.deleteAll().finally(board.beginNewEra);
       onClose();
       confirm(t('erase.done'));
     });
@@ -35,7 +37,7 @@ export function EraseSheet({ onClose }: { onClose(): void }): ReactElement {
       />
       <Button
         kind="danger"
-        busy={work.busy}
+        busy={busy}
         disabled={fold(typed.trim()) !== fold(word)}
         label={t('erase.confirm')}
         onPress={erase}

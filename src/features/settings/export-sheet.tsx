@@ -1,17 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useI18n } from '@/i18n';
-import { ProgressBar } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
-import { useWork } from '../shell/use-work';
 
 export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useI18n();
   const { backup } = useApp();
-  const work = useWork();
+  const { busy, run } = useCommand({ name: 'export', label: t('backup.exporting') });
   const [passphrase, setPassphrase] = useState('');
   const [repeated, setRepeated] = useState('');
   const [tried, setTried] = useState(false);
@@ -21,14 +20,14 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
     if (differ) return;
     // No word of success follows: whether the user saved the file is not known.
     if (
-      await work.start((onProgress) =>
+      await run(({ onProgress }) =>
         backup.export({ passphrase: passphrase || undefined, onProgress }),
       )
     )
       onClose();
   };
   return (
-    <Sheet title={t('backup.export')} dirty={passphrase !== '' || work.busy} onClose={onClose}>
+    <Sheet title={t('backup.export')} dirty={passphrase !== '' || busy} onClose={onClose}>
       <Text>{t('backup.exportHint')}</Text>
       <Field
         secureTextEntry
@@ -52,8 +51,7 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
       <Text variant="small" color="secondary">
         {t('backup.passphraseHint')}
       </Text>
-      {work.busy && <ProgressBar label={t('backup.export')} {...work.progress} />}
-      <Button busy={work.busy} label={t('backup.export')} onPress={submit} />
+      <Button busy={busy} label={t('backup.export')} onPress={submit} />
     </Sheet>
   );
 }

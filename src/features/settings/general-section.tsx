@@ -5,11 +5,11 @@ import { LANGUAGE_NAMES, useI18n } from '@/i18n';
 import { Group, Row, Section, SwitchRow } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { useCommand } from '../commands/use-command';
 import { DeliveryBanner } from '../reminders/delivery-banner';
 import { useApp, useSettings } from '../shell/app-context';
 import { Awaiting } from '../shell/fault-state';
 import { useData, useIndexStatus } from '../shell/use-data';
-import { useRun } from '../shell/use-run';
 import { useUpdateSettings } from './use-update-settings';
 
 function FolderChoices(): ReactElement {
@@ -44,7 +44,7 @@ function FolderChoices(): ReactElement {
 
 function AccessRow(): ReactElement {
   const { t } = useI18n();
-  const { run } = useRun();
+  const { run } = useCommand({ label: null });
   const { indexing, ports } = useApp();
   const access = useIndexStatus().data?.access;
   const granted = access === 'all' || access === 'limited';

@@ -5,16 +5,15 @@ import { Card } from '@/ui/layout';
 import { Group, Row, Section, SwitchRow } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { useToast } from '@/ui/toast';
+import { useCommand } from '../commands/use-command';
 import { useApp, useSettings } from '../shell/app-context';
 import { Awaiting } from '../shell/fault-state';
 import { useData } from '../shell/use-data';
-import { useRun } from '../shell/use-run';
 import { useUpdateSettings } from './use-update-settings';
 
 function Log(): ReactElement {
   const { t } = useI18n();
-  const { run } = useRun();
+  const { run } = useCommand();
   const { diagnostics } = useApp();
   const query = useData(['diagnostics'], [], () => diagnostics.read());
   if (query.data === undefined) return <Awaiting query={query} />;
@@ -38,18 +37,17 @@ function Log(): ReactElement {
 
 export function PrivacySection(): ReactElement {
   const { t } = useI18n();
-  const { run } = useRun();
-  const toast = useToast();
+  const { run } = useCommand({ label: null });
   const { lock } = useApp().ports.device;
   const settings = useSettings();
   const update = useUpdateSettings();
   const [reading, setReading] = useState(false);
   // Passing the lock once shows that the user can, and that it is the owner who turns it off.
   const setLock = (appLock: boolean): unknown =>
-    run(async () => {
+    run(async ({ tell }) => {
       const answer = await lock?.authenticate(t('settings.appLock'));
       if (answer === 'unavailable' && appLock)
-        toast({ fault: true, message: t('settings.lockUnavailable') });
+        tell({ kind: 'fault', message: t('settings.lockUnavailable') });
       else if (answer !== 'refused') await update({ appLock });
     });
   return (

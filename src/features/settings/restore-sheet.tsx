@@ -2,13 +2,13 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import type { Backup } from '@/core/api';
 import type { PickedFile } from '@/core/ports';
 import { useI18n } from '@/i18n';
-import { Banner, ProgressBar } from '@/ui/banner';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
-import { useWork } from '../shell/use-work';
 
 type Outcome = Awaited<ReturnType<Backup['restore']>>;
 
@@ -22,11 +22,11 @@ export function RestoreSheet({
 }): ReactElement {
   const { t } = useI18n();
   const { backup } = useApp();
-  const work = useWork();
+  const { busy, run } = useCommand({ name: 'restore', label: t('backup.restoring') });
   const [passphrase, setPassphrase] = useState('');
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const restore = (): unknown =>
-    work.start(async (onProgress) =>
+    run(async ({ onProgress }) =>
       setOutcome(await backup.restore(file, { passphrase: passphrase || undefined, onProgress })),
     );
   const begin = useEffectEvent(restore);
@@ -68,11 +68,10 @@ export function RestoreSheet({
           error={refusal === 'wrong_passphrase' ? t('backup.wrong_passphrase', { name }) : null}
         />
       )}
-      {work.busy && <ProgressBar label={t('backup.restore')} {...work.progress} />}
       {outcome && !sealed ? (
         <Button label={t('common.done')} onPress={onClose} />
       ) : (
-        <Button busy={work.busy} label={t('backup.restore')} onPress={restore} />
+        <Button busy={busy} label={t('backup.restore')} onPress={restore} />
       )}
     </Sheet>
   );

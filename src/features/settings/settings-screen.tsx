@@ -6,9 +6,9 @@ import { useI18n } from '@/i18n';
 import { Group, Row, Section } from '@/ui/row';
 import { Body, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { useCommand } from '../commands/use-command';
 import { useApp, useEntitlement } from '../shell/app-context';
 import { BackHeader } from '../shell/back-header';
-import { useRun } from '../shell/use-run';
 import { EraseSheet } from './erase-sheet';
 import { ExportSheet } from './export-sheet';
 import { GeneralSection } from './general-section';
@@ -21,11 +21,12 @@ function toPaywall(): void {
 
 function DataSection(): ReactElement {
   const { t } = useI18n();
-  const { run } = useRun();
+  const { run } = useCommand({ label: null });
   const { backup } = useApp();
   const { isPremium } = useEntitlement();
   const [sheet, setSheet] = useState<'export' | 'erase' | PickedFile | null>(null);
-  const close = (): void => setSheet(null);
+  // Long work may end after its sheet was closed, and must not close the one that is open by then.
+  const close = (): void => setSheet((open) => (open === sheet ? null : open));
   const lock = isPremium
     ? {}
     : ({ value: t('premium.name'), trailing: 'lock', onPress: toPaywall } as const);

@@ -1,9 +1,9 @@
 import type { Settings } from '@/core/api';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
-import { useRun } from '../shell/use-run';
 
 export function useUpdateSettings(): (change: Partial<Settings>) => Promise<boolean> {
   const { settings } = useApp();
-  const { run } = useRun();
+  const { run } = useCommand({ repeatable: true });
   return (change) => run(() => settings.update(change));
 }

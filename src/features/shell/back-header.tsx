@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router, useIsFocused, useNavigation } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useI18n } from '@/i18n';
 import { IconButton } from '@/ui/button';
@@ -9,6 +9,14 @@ import { useKeys } from '@/ui/use-keys';
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
+}
+
+/** Goes back when a command has ended, unless the user has left the screen in the meantime. */
+export function useLeave(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    if (navigation.isFocused()) goBack();
+  };
 }
 
 interface Props {

@@ -15,7 +15,11 @@ import { ChromeContext } from '@/ui/chrome';
 import { EmptyState } from '@/ui/empty-state';
 import { layout } from '@/ui/layout';
 import { Body, Screen } from '@/ui/screen';
-import { ToastHost, ToastProvider } from '@/ui/toast';
+import { TapShield } from '@/ui/tap-shield';
+import { BoardContext } from '../commands/board-context';
+import { createCommandBoard } from '../commands/command-board';
+import { CommandToasts } from '../commands/command-toasts';
+import { SheetStatus } from '../commands/sheet-status';
 import { AppContext } from './app-context';
 import { Navigator } from './navigator';
 import { createQueryClient, followChanges } from './query-client';
@@ -24,7 +28,10 @@ import { useAppLock } from './use-app-lock';
 function Lockable(): ReactElement {
   const { t } = useI18n();
   const { locked, unlock } = useAppLock();
-  const chrome = useMemo(() => ({ closeLabel: t('common.close'), covered: locked }), [t, locked]);
+  const chrome = useMemo(
+    () => ({ closeLabel: t('common.close'), covered: locked, sheetStatus: <SheetStatus /> }),
+    [t, locked],
+  );
   useEffect(() => {
     if (locked) Keyboard.dismiss();
   }, [locked]);
@@ -32,7 +39,8 @@ function Lockable(): ReactElement {
     <ChromeContext value={chrome}>
       <View aria-hidden={locked} style={layout.grow}>
         <Navigator />
-        <ToastHost />
+        <CommandToasts />
+        <TapShield />
       </View>
       {locked && (
         <View style={StyleSheet.absoluteFill}>
@@ -52,6 +60,7 @@ function Lockable(): ReactElement {
 /** All that the screens of an open app stand on. */
 export function Shell({ app }: { app: App }): ReactElement {
   const [client] = useState(createQueryClient);
+  const [board] = useState(createCommandBoard);
   useEffect(() => followChanges(app, client), [app, client]);
   const subscribe = useCallback((notify: () => void) => app.onChange(notify), [app]);
   const language = useSyncExternalStore(subscribe, () => app.settings.language());
@@ -59,9 +68,9 @@ export function Shell({ app }: { app: App }): ReactElement {
     <AppContext value={app}>
       <QueryClientProvider client={client}>
         <I18nProvider language={language} deviceLocales={app.ports.device.locales()}>
-          <ToastProvider>
+          <BoardContext value={board}>
             <Lockable />
-          </ToastProvider>
+          </BoardContext>
         </I18nProvider>
       </QueryClientProvider>
     </AppContext>

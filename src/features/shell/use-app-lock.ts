@@ -1,12 +1,12 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useI18n } from '@/i18n';
+import { useCommand } from '../commands/use-command';
 import { useApp, useSettings } from './app-context';
-import { useRun } from './use-run';
 
 /** Locks at the start and whenever the app leaves the foreground, if the user asked for that. */
 export function useAppLock(): { locked: boolean; unlock(): void } {
   const { t } = useI18n();
-  const { run } = useRun();
+  const { run } = useCommand({ repeatable: true, label: null });
   const { device } = useApp().ports;
   const { appLock, hideInSwitcher } = useSettings();
   const [locked, setLocked] = useState(appLock);

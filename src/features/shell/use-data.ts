@@ -1,4 +1,5 @@
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
@@ -8,24 +9,30 @@ import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import type { App, Cursor, IndexStatus, Slice, SliceRequest, Topic } from '@/core/api';
 import { useApp } from './app-context';
+import type { QueryTraits } from './query-client';
 
 /** Whatever can change a list of screenshots. */
 export const SHOT_TOPICS: readonly Topic[] = ['screenshots', 'indexed', 'reminders', 'entitlement'];
+
+interface DataOptions extends Partial<Pick<QueryTraits, 'heavy'>> {
+  keepPrevious?: boolean;
+  enabled?: boolean;
+}
 
 /** Reads from the core, and again after a change to one of the topics. A covered screen waits. */
 export function useData<Value>(
   queryKey: readonly unknown[],
   topics: readonly Topic[],
   read: (app: App) => Promise<Value>,
-  { keepPrevious = false }: { keepPrevious?: boolean } = {},
+  { keepPrevious = false, heavy = false, enabled = true }: DataOptions = {},
 ): UseQueryResult<Value> {
   const app = useApp();
   return useQuery({
     queryKey,
     queryFn: () => read(app),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
-    meta: { topics },
-    enabled: useIsFocused(),
+    meta: { topics, heavy } satisfies QueryTraits,
+    enabled: useIsFocused() && enabled,
   });
 }
 
@@ -36,10 +43,15 @@ export function useIndexStatus(): UseQueryResult<IndexStatus> {
 }
 
 export interface Slices<Item> {
+  /** Names the question that the list answers. */
+  subject: string;
+  topics: readonly Topic[];
   /** Undefined until the first slice arrives. */
   items: Item[] | undefined;
   /** The items still answer the previous key. */
   outdated: boolean;
+  /** The items are all that there is. */
+  complete: boolean;
   error: Error | null;
   refetch(): unknown;
   /** Absent at the list's end, and while its screen is covered. */
@@ -66,7 +78,7 @@ export function useSlices<Item>(
     initialPageParam: undefined as Cursor | undefined,
     getNextPageParam: (slice) => slice.next,
     placeholderData: keepPreviousData,
-    meta: { topics },
+    meta: { topics, heavy: false } satisfies QueryTraits,
     enabled: useIsFocused(),
   });
   const items = useMemo(() => query.data?.pages.flatMap((slice) => slice.items), [query.data]);
@@ -78,8 +90,11 @@ export function useSlices<Item>(
       await query.fetchNextPage({ cancelRefetch: false });
   }
   return {
+    subject: hashKey(queryKey),
+    topics,
     items,
     outdated: query.isPlaceholderData,
+    complete: query.data?.pages.at(-1)?.next === null,
     error: query.error,
     refetch: query.refetch,
     async loadAll() {

@@ -10,9 +10,9 @@ import { Icon, type IconName } from '@/ui/icon';
 import { Inline, Stack, layout } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { useCommand } from '../commands/use-command';
 import { ReminderSheet } from '../reminders/reminder-sheet';
 import { useApp } from '../shell/app-context';
-import { useRun } from '../shell/use-run';
 import { titleOf } from '../shots/describe';
 
 const KIND_ICONS: Record<DetailKind, IconName> = {
@@ -50,12 +50,12 @@ export function DetailRow({ shot, detail }: { shot: ShotDetail; detail: Detail }
   const i18n = useI18n();
   const { t } = i18n;
   const { actions } = useApp();
-  const { run, confirm } = useRun();
+  const { run } = useCommand();
   const [reminding, setReminding] = useState(false);
   const value = valueOf(detail, i18n);
   const act = (action: Action): unknown => {
     if (action === 'reminder') return setReminding(true);
-    return run(async () => {
+    return run(async ({ confirm }) => {
       // A sensitive screenshot's title stays out of the calendar, which others may see.
       await actions.run(action, detail, shot.sensitive ? t('shot.untitled') : titleOf(shot, i18n));
       if (action === 'copy') confirm(t('common.copied'));

@@ -8,8 +8,9 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/layout';
 import { Group, Row, Section } from '@/ui/row';
 import { HighlightedText, Text } from '@/ui/text';
+import { useCommand } from '../commands/use-command';
+import { useCopy } from '../commands/use-copy';
 import { useApp } from '../shell/app-context';
-import { useRun } from '../shell/use-run';
 import { DetailRow } from './detail-row';
 import type { OpenShot } from './use-open-shot';
 
@@ -71,7 +72,7 @@ export function Summary({ summary }: Pick<ShotDetail, 'summary'>): ReactElement 
 
 export function RecognizedText({ shot, matches }: OpenShot): ReactElement | null {
   const { t } = useI18n();
-  const { copy } = useRun();
+  const copy = useCopy();
   if (shot.indexState !== 'indexed' && shot.text === '') return null;
   const copyAll = shot.text !== '' && (
     <Button
@@ -98,7 +99,7 @@ export function RecognizedText({ shot, matches }: OpenShot): ReactElement | null
 /** Why a screenshot has no text yet, and the way on. */
 export function UnreadBanner({ shot }: { shot: ShotDetail }): ReactElement | null {
   const { t } = useI18n();
-  const { run } = useRun();
+  const { run } = useCommand();
   const { indexing } = useApp();
   const read = (): unknown => run(() => indexing.readAgain([shot.id]));
   if (shot.indexState === 'indexed') return null;

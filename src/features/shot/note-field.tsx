@@ -4,15 +4,15 @@ import { MAX_NOTE_LENGTH } from '@/core/limits';
 import { useI18n } from '@/i18n';
 import { Field } from '@/ui/field';
 import { Section } from '@/ui/row';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
-import { useRun } from '../shell/use-run';
 
 const PAUSE_MS = 600;
 
 /** Saves by itself: after a pause in typing, on leaving the field, and on leaving the screen. */
 export function NoteField({ shot }: { shot: ShotDetail }): ReactElement {
   const { t } = useI18n();
-  const { run } = useRun();
+  const { run } = useCommand({ repeatable: true, label: null });
   const { library } = useApp();
   const [draft, setDraft] = useState<string | null>(null);
   const save = (): void => {

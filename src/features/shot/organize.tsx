@@ -18,7 +18,7 @@ import { TotalSheet } from './total-sheet';
 export function Organize({ shot }: { shot: ShotDetail }): ReactElement {
   const { t, format } = useI18n();
   const { isPremium } = useEntitlement();
-  const { setCategory } = useShotCommands();
+  const { setCategory } = useShotCommands([shot.id]);
   const reminders = useReminders(shot.id).data ?? [];
   const [sheet, setSheet] = useState<
     'category' | 'collection' | 'total' | { reminder?: Reminder } | null
@@ -67,7 +67,7 @@ export function Organize({ shot }: { shot: ShotDetail }): ReactElement {
           <CategoryChoices
             none={{ title: t('category.automatic'), value: t(`category.${shot.autoCategory}`) }}
             chosen={shot.categoryManual ? shot.category : null}
-            onChoose={async (category) => (await setCategory([shot.id], category)) && close()}
+            onChoose={async (category) => (await setCategory(category)) && close()}
           />
         </Sheet>
       )}

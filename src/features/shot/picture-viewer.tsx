@@ -10,7 +10,7 @@ import { Card, Inline, Stack, layout } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { size, space, themed } from '@/ui/theme';
 import { useKeys } from '@/ui/use-keys';
-import { useRun } from '../shell/use-run';
+import { useCopy } from '../commands/use-copy';
 import { DetailRow } from './detail-row';
 import { lineAt, overlaps } from './frames';
 import { MarkedPicture, shapeOf } from './marked-picture';
@@ -31,7 +31,7 @@ function PickedLine({
   onClose(): void;
 }): ReactElement {
   const { t } = useI18n();
-  const { copy } = useRun();
+  const copy = useCopy();
   const styles = useStyles();
   const text = shot.text.slice(line.start, line.end);
   return (
@@ -89,7 +89,7 @@ export function PictureViewer({ shot, matches }: OpenShot): ReactElement {
     ArrowUp: () => panBy(0, PAN_STEP),
     ArrowDown: () => panBy(0, -PAN_STEP),
   };
-  useKeys(useIsFocused() ? keys : null);
+  useKeys(useIsFocused() ? keys : null, { repeatable: true });
 
   return (
     <View style={styles.viewer}>
@@ -117,11 +117,17 @@ export function PictureViewer({ shot, matches }: OpenShot): ReactElement {
           {shot.lines.length > 0 && t('shot.tapHint')}
         </Text>
         <IconButton
+          repeatable
           icon="zoomOut"
           label={t('shot.zoomOut')}
           onPress={() => zoomBy(1 / ZOOM_STEP)}
         />
-        <IconButton icon="zoomIn" label={t('shot.zoomIn')} onPress={() => zoomBy(ZOOM_STEP)} />
+        <IconButton
+          repeatable
+          icon="zoomIn"
+          label={t('shot.zoomIn')}
+          onPress={() => zoomBy(ZOOM_STEP)}
+        />
       </Inline>
       {picked && (
         <Stack style={[styles.floating, { bottom: bottom + space.sm }]}>

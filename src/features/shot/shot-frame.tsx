@@ -14,18 +14,16 @@ import { useOpenShot, type OpenShot } from './use-open-shot';
 export function ShotFrame({ children }: { children(open: OpenShot): ReactNode }): ReactElement {
   const i18n = useI18n();
   const { t, format } = i18n;
-  const { share } = useShotCommands();
   const query = useOpenShot();
   const shot = query.data?.shot;
+  const { share } = useShotCommands(shot ? [shot.id] : []);
   return (
     <Screen>
       <BackHeader
         title={shot ? titleOf(shot, i18n) : t('shot.untitled')}
         subtitle={shot && format.instant(shot.createdAt, 'dateTime')}
       >
-        {shot && (
-          <IconButton icon="share" label={t('command.share')} onPress={() => share([shot.id])} />
-        )}
+        {shot && <IconButton icon="share" label={t('command.share')} onPress={share} />}
       </BackHeader>
       {query.data === undefined && <Awaiting query={query} />}
       {query.data === null && (

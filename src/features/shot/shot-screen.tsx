@@ -6,9 +6,12 @@ import { layout } from '@/ui/layout';
 import { Group, Row } from '@/ui/row';
 import { Body } from '@/ui/screen';
 import { radius, size, space, useWide } from '@/ui/theme';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
-import { goBack } from '../shell/back-header';
-import { useRun } from '../shell/use-run';
+import { useLeave } from '../shell/back-header';
+import { ErasureRows } from '../shots/erasure-rows';
+import { ErasureSheet } from '../shots/erasure-warning';
+import { useErasure } from '../shots/use-erasure';
 import { useShotCommands } from '../shots/use-shot-commands';
 import { Details, RecognizedText, Summary, UnreadBanner } from './findings';
 import { NoteField } from './note-field';
@@ -20,48 +23,40 @@ import type { OpenShot } from './use-open-shot';
 
 function Commands({ shot }: { shot: ShotDetail }): ReactElement {
   const { t } = useI18n();
-  const { run } = useRun();
+  const { run } = useCommand();
   const { indexing } = useApp();
-  const { archive, unarchive, remove, deleteFromPhotos } = useShotCommands();
+  const leave = useLeave();
   const ids = [shot.id];
-  const leaveAfter = async (outcome: Promise<boolean>): Promise<void> => {
-    if (await outcome) goBack();
+  const { archive, unarchive } = useShotCommands(ids);
+  const erasure = useErasure(ids, { onDone: leave });
+  const archiveAndLeave = async (): Promise<void> => {
+    if (await archive()) leave();
   };
+  const readAgain = (): unknown =>
+    run(async ({ confirm }) => {
+      await indexing.readAgain(ids);
+      confirm(t('shot.readingAgain'));
+    });
   return (
-    <Group>
-      {shot.reviewState === 'archived' ? (
-        <Row
-          icon="undo"
-          title={t('command.bringBack')}
-          value={t('shot.isArchived')}
-          onPress={() => unarchive(ids)}
-        />
-      ) : (
-        <Row icon="archive" title={t('command.archive')} onPress={() => leaveAfter(archive(ids))} />
-      )}
-      {shot.indexState === 'indexed' && (
-        <Row
-          icon="refresh"
-          title={t('shot.readAgain')}
-          onPress={() => run(() => indexing.readAgain(ids))}
-        />
-      )}
-      <Row
-        danger
-        icon="remove"
-        title={t('command.remove')}
-        hint={t('command.removeHint')}
-        onPress={() => leaveAfter(remove(ids))}
-      />
-      {deleteFromPhotos && (
-        <Row
-          danger
-          icon="trash"
-          title={t('command.delete')}
-          onPress={() => leaveAfter(deleteFromPhotos(ids))}
-        />
-      )}
-    </Group>
+    <>
+      <Group>
+        {shot.reviewState === 'archived' ? (
+          <Row
+            icon="undo"
+            title={t('command.bringBack')}
+            value={t('shot.isArchived')}
+            onPress={unarchive}
+          />
+        ) : (
+          <Row icon="archive" title={t('command.archive')} onPress={archiveAndLeave} />
+        )}
+        {shot.indexState === 'indexed' && (
+          <Row icon="refresh" title={t('shot.readAgain')} onPress={readAgain} />
+        )}
+      </Group>
+      <ErasureRows erasure={erasure} count={1} />
+      <ErasureSheet question={erasure.question} />
+    </>
   );
 }
 

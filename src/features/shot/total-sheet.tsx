@@ -5,20 +5,20 @@ import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
-import { useWork } from '../shell/use-work';
 
 export function TotalSheet({ shot, onClose }: { shot: ShotDetail; onClose(): void }): ReactElement {
   const { t } = useI18n();
   const { spending } = useApp();
-  const work = useWork();
+  const { busy, run } = useCommand();
   const [amount, setAmount] = useState(
     shot.total ? (formatMoney(shot.total).split(' ')[0] ?? '') : '',
   );
   const [currency, setCurrency] = useState(shot.total?.currency ?? '');
   const [refusal, setRefusal] = useState<'bad_amount' | 'bad_currency' | null>(null);
   const save = (total: { amount: string; currency: string } | null): unknown =>
-    work.start(async () => {
+    run(async () => {
       const result = await spending.correctTotal(shot.id, total);
       if (result.ok) onClose();
       else setRefusal(result.error);
@@ -43,11 +43,7 @@ export function TotalSheet({ shot, onClose }: { shot: ShotDetail; onClose(): voi
         onChangeText={setCurrency}
         error={errorOf('bad_currency')}
       />
-      <Button
-        busy={work.busy}
-        label={t('common.save')}
-        onPress={() => save({ amount, currency })}
-      />
+      <Button busy={busy} label={t('common.save')} onPress={() => save({ amount, currency })} />
       {shot.totalManual && (
         <Button kind="plain" label={t('spending.useDetected')} onPress={() => save(null)} />
       )}

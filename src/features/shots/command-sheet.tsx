@@ -3,9 +3,12 @@ import { useI18n } from '@/i18n';
 import { Group, Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { CollectionChoices } from '../collections/collection-choices';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
-import { useRun } from '../shell/use-run';
 import { CategoryChoices } from './category-choices';
+import { ErasureRows } from './erasure-rows';
+import { ErasureWarning } from './erasure-warning';
+import { useErasure } from './use-erasure';
 import { useShotCommands } from './use-shot-commands';
 
 export type CommandStep = 'menu' | 'category' | 'collection';
@@ -23,8 +26,13 @@ interface Props {
 export function CommandSheet({ ids, first, within, onDone, onClose }: Props): ReactElement {
   const { t } = useI18n();
   const { collections } = useApp();
-  const { undoable } = useRun();
-  const { share, remove, deleteFromPhotos, setCategory } = useShotCommands();
+  const { undoable } = useCommand();
+  const { share, setCategory } = useShotCommands(ids);
+  // A removal may take long, so it frees the screen at once. A deletion can still be declined.
+  const erasure = useErasure(ids, {
+    onBegin: (kind) => kind === 'remove' && onDone(),
+    onDone: (kind) => kind === 'delete' && onDone(),
+  });
   const [step, setStep] = useState(first);
   const finish = async (outcome: Promise<boolean>): Promise<void> => {
     if (await outcome) onDone();
@@ -34,12 +42,19 @@ export function CommandSheet({ ids, first, within, onDone, onClose }: Props): Re
     category: t('category.title'),
     collection: t('command.addToCollection'),
   };
+  if (erasure.question) {
+    return (
+      <Sheet title={erasure.question.title} onClose={onClose}>
+        <ErasureWarning question={erasure.question} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={titles[step]} onClose={onClose}>
       {step === 'category' && (
         <CategoryChoices
           none={{ title: t('category.automatic') }}
-          onChoose={(category) => finish(setCategory(ids, category))}
+          onChoose={(category) => finish(setCategory(category))}
         />
       )}
       {step === 'collection' && <CollectionChoices ids={ids} onDone={onDone} />}
@@ -63,23 +78,10 @@ export function CommandSheet({ ids, first, within, onDone, onClose }: Props): Re
               }
             />
           )}
-          <Row icon="share" title={t('command.share')} onPress={() => finish(share(ids))} />
-          <Row
-            danger
-            icon="remove"
-            title={t('command.remove')}
-            onPress={() => finish(remove(ids))}
-          />
-          {deleteFromPhotos && (
-            <Row
-              danger
-              icon="trash"
-              title={t('command.delete')}
-              onPress={() => finish(deleteFromPhotos(ids))}
-            />
-          )}
+          <Row icon="share" title={t('command.share')} onPress={() => finish(share())} />
         </Group>
       )}
+      {step === 'menu' && <ErasureRows erasure={erasure} count={ids.length} />}
     </Sheet>
   );
 }

@@ -1,49 +1,33 @@
-import type { Category } from '@/core/model';
+import type { Category, ReviewState } from '@/core/model';
 import { useI18n } from '@/i18n';
+import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
-import { useRun } from '../shell/use-run';
 
 /** Each answers whether it went through. */
-type Command = (ids: readonly string[]) => Promise<boolean>;
-
 export interface ShotCommands {
-  keep: Command;
-  archive: Command;
-  unarchive: Command;
-  remove: Command;
-  share: Command;
-  /** Null where pictures are never deleted. */
-  deleteFromPhotos: Command | null;
-  setCategory(ids: readonly string[], category: Category | null): Promise<boolean>;
+  keep(): Promise<boolean>;
+  archive(): Promise<boolean>;
+  unarchive(): Promise<boolean>;
+  share(): Promise<boolean>;
+  setCategory(category: Category | null): Promise<boolean>;
 }
 
-/** What can be done to one screenshot or to many, each with its message and its undo. */
-export function useShotCommands(): ShotCommands {
+/** What can be done to these screenshots without loss. What erases is in `useErasure`. */
+export function useShotCommands(ids: readonly string[]): ShotCommands {
   const { t } = useI18n();
-  const { library, ports } = useApp();
-  const { run, confirm, undoable } = useRun();
-  const deleteFromPhotos: Command = async (ids) => {
-    let deleted = false;
-    await run(async () => (deleted = await library.deleteFromPhotos(ids)));
-    if (deleted) confirm(t('command.deleted', { count: ids.length }));
-    return deleted;
-  };
+  const { library } = useApp();
+  const count = ids.length;
+  // Named after the screenshots, so that the next row or card need not wait for this one.
+  const reviewing = useCommand({ name: `review ${count} from ${ids[0]}` });
+  const other = useCommand();
+  const review = (state: ReviewState, message: string): Promise<boolean> =>
+    reviewing.undoable(message, () => library.setReviewState(ids, state));
   return {
-    keep: (ids) =>
-      undoable(t('command.kept', { count: ids.length }), () => library.setReviewState(ids, 'kept')),
-    archive: (ids) =>
-      undoable(t('command.archived', { count: ids.length }), () =>
-        library.setReviewState(ids, 'archived'),
-      ),
-    unarchive: (ids) =>
-      undoable(t('command.broughtBack', { count: ids.length }), () =>
-        library.setReviewState(ids, 'kept'),
-      ),
-    remove: (ids) =>
-      undoable(t('command.removed', { count: ids.length }), () => library.remove(ids)),
-    share: (ids) => run(() => library.share(ids)),
-    deleteFromPhotos: ports.photos.deleteAssets ? deleteFromPhotos : null,
-    setCategory: (ids, category) =>
-      undoable(t('category.changed'), () => library.setCategory(ids, category)),
+    keep: () => review('kept', t('command.kept', { count })),
+    archive: () => review('archived', t('command.archived', { count })),
+    unarchive: () => review('kept', t('command.broughtBack', { count })),
+    share: () => other.run(() => library.share(ids)),
+    setCategory: (category) =>
+      other.undoable(t('category.changed'), () => library.setCategory(ids, category)),
   };
 }

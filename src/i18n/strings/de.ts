@@ -11,6 +11,7 @@ export const de: Strings = {
 
   'common.back': 'Zurück',
   'common.close': 'Schließen',
+  'common.dismiss': 'Ausblenden',
   'common.cancel': 'Abbrechen',
   'common.save': 'Speichern',
   'common.done': 'Fertig',
@@ -143,6 +144,7 @@ export const de: Strings = {
   'shot.sensitive': 'Bis zum Öffnen verborgen',
   'shot.pending': 'Noch nicht gelesen',
   'shot.readAgain': 'Erneut lesen',
+  'shot.readingAgain': 'Wird erneut gelesen',
   'shot.readNow': 'Jetzt lesen',
   'shot.enlarge': 'Bild groß anzeigen',
   'shot.zoomIn': 'Vergrößern',
@@ -184,6 +186,7 @@ export const de: Strings = {
   'command.share': 'Teilen',
   'command.remove': 'Aus dem Index entfernen',
   'command.removeHint': 'Löscht Text, Notiz und Erinnerungen. Das Bild bleibt.',
+  'command.removeManyHint': 'Löscht Text, Notizen und Erinnerungen. Die Bilder bleiben.',
   'command.delete': 'Aus Fotos löschen',
   'command.kept': '{{count}} Screenshots behalten',
   'command.kept_one': '{{count}} Screenshot behalten',
@@ -197,6 +200,27 @@ export const de: Strings = {
   'command.deleted_one': '{{count}} Screenshot gelöscht',
   'command.added': 'Zu „{{name}}“ hinzugefügt',
   'command.taken': 'Aus „{{name}}“ genommen',
+  'command.working': 'Einen Moment…',
+  'command.removing': '{{count}} Screenshots werden entfernt…',
+  'command.removing_one': '{{count}} Screenshot wird entfernt…',
+  'command.undoing': 'Wird rückgängig gemacht…',
+  'command.undone': 'Rückgängig gemacht',
+  'command.undoSteps': '{{count}} Schritte umkehrbar',
+
+  'erasure.remove': '{{count}} Screenshots aus dem Index entfernen?',
+  'erasure.remove_one': '{{count}} Screenshot aus dem Index entfernen?',
+  'erasure.remove.hint':
+    'Kein Bild wird gelöscht. Nur „Rückgängig“ direkt danach holt all das zurück.',
+  'erasure.delete': '{{count}} Screenshots löschen?',
+  'erasure.delete_one': '{{count}} Screenshot löschen?',
+  'erasure.delete.hint': 'Das lässt sich in der App nicht rückgängig machen.',
+  'erasure.intro': 'Das löscht den erkannten Text und was du hinzugefügt hast:',
+  'erasure.notes': '{{count}} Notizen',
+  'erasure.notes_one': '{{count}} Notiz',
+  'erasure.reminders': '{{count}} Erinnerungen',
+  'erasure.reminders_one': '{{count}} Erinnerung',
+  'erasure.organized': 'Gewählte Sammlungen, Kategorie oder Summe von {{count}} Screenshots',
+  'erasure.organized_one': 'Gewählte Sammlungen, Kategorie oder Summe von {{count}} Screenshot',
 
   'select.start': 'Auswählen',
   'select.all': 'Alle auswählen',
@@ -399,6 +423,7 @@ export const de: Strings = {
   'lock.unlock': 'Entsperren',
 
   'backup.export': 'Backup exportieren',
+  'backup.exporting': 'Backup wird erstellt…',
   'backup.exportHint':
     'Enthält Text, Kategorien, Notizen, Erinnerungen und Sammlungen, aber keine Bilder.',
   'backup.passphrase': 'Passphrase',
@@ -408,6 +433,7 @@ export const de: Strings = {
   'backup.passphraseHint':
     'Ohne sie kann jeder die Datei lesen, der sie hat. Eine verlorene Passphrase lässt sich nicht wiederherstellen.',
   'backup.restore': 'Backup wiederherstellen',
+  'backup.restoring': 'Backup wird wiederhergestellt…',
   'backup.restored': 'Wiederhergestellte Screenshots: {{matched}} von {{total}}',
   'backup.unmatched': 'Die übrigen sind nicht auf diesem Gerät.',
   'backup.not_a_backup': '„{{name}}“ ist kein Backup von Screenshot Search.',

@@ -9,6 +9,7 @@ export const en = {
 
   'common.back': 'Back',
   'common.close': 'Close',
+  'common.dismiss': 'Dismiss',
   'common.cancel': 'Cancel',
   'common.save': 'Save',
   'common.done': 'Done',
@@ -137,6 +138,7 @@ export const en = {
   'shot.sensitive': 'Hidden until opened',
   'shot.pending': 'Not read yet',
   'shot.readAgain': 'Read again',
+  'shot.readingAgain': 'It will be read again',
   'shot.readNow': 'Read now',
   'shot.enlarge': 'Enlarge picture',
   'shot.zoomIn': 'Zoom in',
@@ -178,6 +180,7 @@ export const en = {
   'command.share': 'Share',
   'command.remove': 'Remove from index',
   'command.removeHint': 'Deletes its text, note and reminders. The picture stays.',
+  'command.removeManyHint': 'Deletes their text, notes and reminders. The pictures stay.',
   'command.delete': 'Delete from Photos',
   'command.kept': '{{count}} screenshots kept',
   'command.kept_one': '{{count}} screenshot kept',
@@ -191,6 +194,27 @@ export const en = {
   'command.deleted_one': '{{count}} screenshot deleted',
   'command.added': 'Added to “{{name}}”',
   'command.taken': 'Taken out of “{{name}}”',
+  'command.working': 'Working…',
+  'command.removing': 'Removing {{count}} screenshots…',
+  'command.removing_one': 'Removing {{count}} screenshot…',
+  'command.undoing': 'Undoing…',
+  'command.undone': 'Undone',
+  'command.undoSteps': '{{count}} steps can be undone',
+
+  'erasure.remove': 'Remove {{count}} screenshots from the index?',
+  'erasure.remove_one': 'Remove {{count}} screenshot from the index?',
+  'erasure.remove.hint':
+    'No picture is deleted. Only Undo, right afterwards, brings all of this back.',
+  'erasure.delete': 'Delete {{count}} screenshots?',
+  'erasure.delete_one': 'Delete {{count}} screenshot?',
+  'erasure.delete.hint': 'This cannot be undone in the app.',
+  'erasure.intro': 'This erases the recognized text, and what you added:',
+  'erasure.notes': '{{count}} notes',
+  'erasure.notes_one': '{{count}} note',
+  'erasure.reminders': '{{count}} reminders',
+  'erasure.reminders_one': '{{count}} reminder',
+  'erasure.organized': 'The collections, category or total you set for {{count}} screenshots',
+  'erasure.organized_one': 'The collections, category or total you set for {{count}} screenshot',
 
   'select.start': 'Select',
   'select.all': 'Select all',
@@ -391,6 +415,7 @@ export const en = {
   'lock.unlock': 'Unlock',
 
   'backup.export': 'Export backup',
+  'backup.exporting': 'Writing the backup…',
   'backup.exportHint':
     'Holds the text, categories, notes, reminders and collections, but no pictures.',
   'backup.passphrase': 'Passphrase',
@@ -400,6 +425,7 @@ export const en = {
   'backup.passphraseHint':
     'Without one, anyone who has the file can read it. A lost passphrase cannot be recovered.',
   'backup.restore': 'Restore backup',
+  'backup.restoring': 'Restoring the backup…',
   'backup.restored': 'Screenshots restored: {{matched}} of {{total}}',
   'backup.unmatched': 'The others are not on this device.',
   'backup.not_a_backup': '“{{name}}” is not a Screenshot Search backup.',

@@ -11,6 +11,7 @@ export const es: Strings = {
 
   'common.back': 'Atrás',
   'common.close': 'Cerrar',
+  'common.dismiss': 'Descartar',
   'common.cancel': 'Cancelar',
   'common.save': 'Guardar',
   'common.done': 'Listo',
@@ -140,6 +141,7 @@ export const es: Strings = {
   'shot.sensitive': 'Oculta hasta abrirla',
   'shot.pending': 'Aún sin leer',
   'shot.readAgain': 'Leer de nuevo',
+  'shot.readingAgain': 'Se leerá de nuevo',
   'shot.readNow': 'Leer ahora',
   'shot.enlarge': 'Ampliar imagen',
   'shot.zoomIn': 'Acercar',
@@ -181,6 +183,7 @@ export const es: Strings = {
   'command.share': 'Compartir',
   'command.remove': 'Quitar del índice',
   'command.removeHint': 'Elimina su texto, nota y recordatorios. La imagen se queda.',
+  'command.removeManyHint': 'Elimina su texto, notas y recordatorios. Las imágenes se quedan.',
   'command.delete': 'Eliminar de Fotos',
   'command.kept': '{{count}} capturas conservadas',
   'command.kept_one': '{{count}} captura conservada',
@@ -194,6 +197,27 @@ export const es: Strings = {
   'command.deleted_one': '{{count}} captura eliminada',
   'command.added': 'Se añadió a «{{name}}»',
   'command.taken': 'Se quitó de «{{name}}»',
+  'command.working': 'Un momento…',
+  'command.removing': 'Quitando {{count}} capturas…',
+  'command.removing_one': 'Quitando {{count}} captura…',
+  'command.undoing': 'Deshaciendo…',
+  'command.undone': 'Acción deshecha',
+  'command.undoSteps': 'Puedes deshacer {{count}} pasos',
+
+  'erasure.remove': '¿Quitar {{count}} capturas del índice?',
+  'erasure.remove_one': '¿Quitar {{count}} captura del índice?',
+  'erasure.remove.hint':
+    'No se elimina ninguna imagen. Solo Deshacer, justo después, recupera todo esto.',
+  'erasure.delete': '¿Eliminar {{count}} capturas?',
+  'erasure.delete_one': '¿Eliminar {{count}} captura?',
+  'erasure.delete.hint': 'Esto no se puede deshacer en la app.',
+  'erasure.intro': 'Se borrará el texto reconocido y lo que añadiste:',
+  'erasure.notes': '{{count}} notas',
+  'erasure.notes_one': '{{count}} nota',
+  'erasure.reminders': '{{count}} recordatorios',
+  'erasure.reminders_one': '{{count}} recordatorio',
+  'erasure.organized': 'Las colecciones, categoría o total que elegiste para {{count}} capturas',
+  'erasure.organized_one': 'Las colecciones, categoría o total que elegiste para {{count}} captura',
 
   'select.start': 'Seleccionar',
   'select.all': 'Seleccionar todo',
@@ -394,6 +418,7 @@ export const es: Strings = {
   'lock.unlock': 'Desbloquear',
 
   'backup.export': 'Exportar copia de seguridad',
+  'backup.exporting': 'Creando la copia de seguridad…',
   'backup.exportHint':
     'Incluye texto, categorías, notas, recordatorios y colecciones, pero no imágenes.',
   'backup.passphrase': 'Contraseña',
@@ -403,6 +428,7 @@ export const es: Strings = {
   'backup.passphraseHint':
     'Sin ella, cualquiera que tenga el archivo podrá leerlo. Si la pierdes, no se puede recuperar.',
   'backup.restore': 'Restaurar copia de seguridad',
+  'backup.restoring': 'Restaurando la copia de seguridad…',
   'backup.restored': 'Capturas restauradas: {{matched}} de {{total}}',
   'backup.unmatched': 'Las demás no están en este dispositivo.',
   'backup.not_a_backup': '«{{name}}» no es una copia de Screenshot Search.',

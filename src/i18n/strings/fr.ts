@@ -11,6 +11,7 @@ export const fr: Strings = {
 
   'common.back': 'Retour',
   'common.close': 'Fermer',
+  'common.dismiss': 'Masquer',
   'common.cancel': 'Annuler',
   'common.save': 'Enregistrer',
   'common.done': 'Terminé',
@@ -144,6 +145,7 @@ export const fr: Strings = {
   'shot.sensitive': 'Masquée jusqu’à l’ouverture',
   'shot.pending': 'Pas encore lue',
   'shot.readAgain': 'Relire',
+  'shot.readingAgain': 'Elle va être relue',
   'shot.readNow': 'Lire maintenant',
   'shot.enlarge': 'Agrandir l’image',
   'shot.zoomIn': 'Zoom avant',
@@ -185,6 +187,8 @@ export const fr: Strings = {
   'command.share': 'Partager',
   'command.remove': 'Retirer de l’index',
   'command.removeHint': 'Supprime son texte, sa note et ses rappels. L’image reste.',
+  'command.removeManyHint':
+    'Supprime leur texte, leurs notes et leurs rappels. Les images restent.',
   'command.delete': 'Supprimer de Photos',
   'command.kept': '{{count}} captures gardées',
   'command.kept_one': '{{count}} capture gardée',
@@ -198,6 +202,28 @@ export const fr: Strings = {
   'command.deleted_one': '{{count}} capture supprimée',
   'command.added': 'Ajouté à « {{name}} »',
   'command.taken': 'Retiré de « {{name}} »',
+  'command.working': 'Un instant…',
+  'command.removing': 'Retrait de {{count}} captures…',
+  'command.removing_one': 'Retrait de {{count}} capture…',
+  'command.undoing': 'Annulation…',
+  'command.undone': 'Action annulée',
+  'command.undoSteps': '{{count}} actions annulables',
+
+  'erasure.remove': 'Retirer {{count}} captures de l’index ?',
+  'erasure.remove_one': 'Retirer {{count}} capture de l’index ?',
+  'erasure.remove.hint':
+    'Aucune image n’est supprimée. Seul « Annuler », juste après, rétablit tout cela.',
+  'erasure.delete': 'Supprimer {{count}} captures ?',
+  'erasure.delete_one': 'Supprimer {{count}} capture ?',
+  'erasure.delete.hint': 'Cette action ne peut pas être annulée dans l’app.',
+  'erasure.intro': 'Cela efface le texte reconnu et ce que vous avez ajouté :',
+  'erasure.notes': '{{count}} notes',
+  'erasure.notes_one': '{{count}} note',
+  'erasure.reminders': '{{count}} rappels',
+  'erasure.reminders_one': '{{count}} rappel',
+  'erasure.organized': 'Les collections, la catégorie ou le total choisis pour {{count}} captures',
+  'erasure.organized_one':
+    'Les collections, la catégorie ou le total choisis pour {{count}} capture',
 
   'select.start': 'Sélectionner',
   'select.all': 'Tout sélectionner',
@@ -401,6 +427,7 @@ export const fr: Strings = {
   'lock.unlock': 'Déverrouiller',
 
   'backup.export': 'Exporter une sauvegarde',
+  'backup.exporting': 'Création de la sauvegarde…',
   'backup.exportHint':
     'Contient texte, catégories, notes, rappels et collections, mais aucune image.',
   'backup.passphrase': 'Phrase secrète',
@@ -410,6 +437,7 @@ export const fr: Strings = {
   'backup.passphraseHint':
     'Sans elle, quiconque a le fichier peut le lire. Perdue, elle ne peut pas être récupérée.',
   'backup.restore': 'Restaurer une sauvegarde',
+  'backup.restoring': 'Restauration de la sauvegarde…',
   'backup.restored': 'Captures restaurées : {{matched}} sur {{total}}',
   'backup.unmatched': 'Les autres ne sont pas sur cet appareil.',
   'backup.not_a_backup': '« {{name}} » n’est pas une sauvegarde de Screenshot Search.',

@@ -11,6 +11,7 @@ export const it: Strings = {
 
   'common.back': 'Indietro',
   'common.close': 'Chiudi',
+  'common.dismiss': 'Nascondi',
   'common.cancel': 'Annulla',
   'common.save': 'Salva',
   'common.done': 'Fatto',
@@ -139,6 +140,7 @@ export const it: Strings = {
   'shot.sensitive': 'Nascosto fino all’apertura',
   'shot.pending': 'Non ancora letto',
   'shot.readAgain': 'Rileggi',
+  'shot.readingAgain': 'Verrà riletto',
   'shot.readNow': 'Leggi ora',
   'shot.enlarge': 'Ingrandisci immagine',
   'shot.zoomIn': 'Aumenta zoom',
@@ -180,6 +182,7 @@ export const it: Strings = {
   'command.share': 'Condividi',
   'command.remove': 'Rimuovi dall’indice',
   'command.removeHint': 'Elimina testo, nota e promemoria. L’immagine resta.',
+  'command.removeManyHint': 'Elimina testo, note e promemoria. Le immagini restano.',
   'command.delete': 'Elimina da Foto',
   'command.kept': '{{count}} screenshot tenuti',
   'command.kept_one': '{{count}} screenshot tenuto',
@@ -193,6 +196,27 @@ export const it: Strings = {
   'command.deleted_one': '{{count}} screenshot eliminato',
   'command.added': 'Aggiunto a “{{name}}”',
   'command.taken': 'Tolto da “{{name}}”',
+  'command.working': 'Un momento…',
+  'command.removing': 'Rimozione di {{count}} screenshot…',
+  'command.removing_one': 'Rimozione di {{count}} screenshot…',
+  'command.undoing': 'Annullamento…',
+  'command.undone': 'Azione annullata',
+  'command.undoSteps': '{{count}} azioni annullabili',
+
+  'erasure.remove': 'Rimuovere {{count}} screenshot dall’indice?',
+  'erasure.remove_one': 'Rimuovere {{count}} screenshot dall’indice?',
+  'erasure.remove.hint':
+    'Nessuna immagine viene eliminata. Solo Annulla, subito dopo, recupera tutto questo.',
+  'erasure.delete': 'Eliminare {{count}} screenshot?',
+  'erasure.delete_one': 'Eliminare {{count}} screenshot?',
+  'erasure.delete.hint': 'Non si può annullare nell’app.',
+  'erasure.intro': 'Verranno cancellati il testo riconosciuto e ciò che hai aggiunto:',
+  'erasure.notes': '{{count}} note',
+  'erasure.notes_one': '{{count}} nota',
+  'erasure.reminders': '{{count}} promemoria',
+  'erasure.reminders_one': '{{count}} promemoria',
+  'erasure.organized': 'Raccolte, categoria o totale scelti per {{count}} screenshot',
+  'erasure.organized_one': 'Raccolte, categoria o totale scelti per {{count}} screenshot',
 
   'select.start': 'Seleziona',
   'select.all': 'Seleziona tutto',
@@ -393,6 +417,7 @@ export const it: Strings = {
   'lock.unlock': 'Sblocca',
 
   'backup.export': 'Esporta backup',
+  'backup.exporting': 'Creazione del backup…',
   'backup.exportHint':
     'Contiene testo, categorie, note, promemoria e raccolte, ma non le immagini.',
   'backup.passphrase': 'Passphrase',
@@ -402,6 +427,7 @@ export const it: Strings = {
   'backup.passphraseHint':
     'Senza, chiunque abbia il file può leggerlo. Se la perdi, non si può recuperare.',
   'backup.restore': 'Ripristina backup',
+  'backup.restoring': 'Ripristino del backup…',
   'backup.restored': 'Screenshot ripristinati: {{matched}} di {{total}}',
   'backup.unmatched': 'Gli altri non sono su questo dispositivo.',
   'backup.not_a_backup': '“{{name}}” non è un backup di Screenshot Search.',

@@ -11,6 +11,7 @@ export const ja: StringsWithoutSingular = {
 
   'common.back': '戻る',
   'common.close': '閉じる',
+  'common.dismiss': '非表示にする',
   'common.cancel': 'キャンセル',
   'common.save': '保存',
   'common.done': '完了',
@@ -135,6 +136,7 @@ export const ja: StringsWithoutSingular = {
   'shot.sensitive': '開くまで非表示',
   'shot.pending': '未読み取り',
   'shot.readAgain': 'もう一度読み取る',
+  'shot.readingAgain': 'もう一度読み取ります',
   'shot.readNow': '今すぐ読み取る',
   'shot.enlarge': '画像を大きく表示',
   'shot.zoomIn': '拡大',
@@ -176,6 +178,7 @@ export const ja: StringsWithoutSingular = {
   'command.share': '共有',
   'command.remove': 'インデックスから外す',
   'command.removeHint': 'テキスト、メモ、リマインダーを削除します。画像は残ります。',
+  'command.removeManyHint': 'それぞれのテキスト、メモ、リマインダーを削除します。画像は残ります。',
   'command.delete': '写真から削除',
   'command.kept': '{{count}}枚を残しました',
   'command.archived': '{{count}}枚をアーカイブしました',
@@ -184,6 +187,21 @@ export const ja: StringsWithoutSingular = {
   'command.deleted': '{{count}}枚を削除しました',
   'command.added': '「{{name}}」に追加しました',
   'command.taken': '「{{name}}」から外しました',
+  'command.working': '処理中…',
+  'command.removing': '{{count}}枚をインデックスから外しています…',
+  'command.undoing': '元に戻しています…',
+  'command.undone': '元に戻しました',
+  'command.undoSteps': '{{count}}件の操作を戻せます',
+
+  'erasure.remove': '{{count}}枚をインデックスから外しますか？',
+  'erasure.remove.hint':
+    '画像は削除されません。これらを取り戻せるのは、直後の「元に戻す」だけです。',
+  'erasure.delete': '{{count}}枚を削除しますか？',
+  'erasure.delete.hint': 'このアプリでは元に戻せません。',
+  'erasure.intro': '認識したテキストと、追加した次の内容が消去されます。',
+  'erasure.notes': 'メモ{{count}}件',
+  'erasure.reminders': 'リマインダー{{count}}件',
+  'erasure.organized': '{{count}}枚に設定したコレクション、カテゴリ、合計',
 
   'select.start': '選択',
   'select.all': 'すべて選択',
@@ -378,6 +396,7 @@ export const ja: StringsWithoutSingular = {
   'lock.unlock': 'ロック解除',
 
   'backup.export': 'バックアップを書き出す',
+  'backup.exporting': 'バックアップを作成中…',
   'backup.exportHint':
     'テキスト、カテゴリ、メモ、リマインダー、コレクションを含みます。画像は含みません。',
   'backup.passphrase': 'パスフレーズ',
@@ -387,6 +406,7 @@ export const ja: StringsWithoutSingular = {
   'backup.passphraseHint':
     '設定しないと、ファイルを持つ人なら誰でも読めます。忘れると復元できません。',
   'backup.restore': 'バックアップを復元',
+  'backup.restoring': 'バックアップを復元中…',
   'backup.restored': '{{total}}枚中{{matched}}枚を復元しました',
   'backup.unmatched': '残りはこの端末にありません。',
   'backup.not_a_backup': '「{{name}}」はScreenshot Searchのバックアップではありません。',

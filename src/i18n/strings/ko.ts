@@ -11,6 +11,7 @@ export const ko: StringsWithoutSingular = {
 
   'common.back': '뒤로',
   'common.close': '닫기',
+  'common.dismiss': '숨기기',
   'common.cancel': '취소',
   'common.save': '저장',
   'common.done': '완료',
@@ -131,6 +132,7 @@ export const ko: StringsWithoutSingular = {
   'shot.sensitive': '열 때까지 숨김',
   'shot.pending': '아직 읽지 않음',
   'shot.readAgain': '다시 읽기',
+  'shot.readingAgain': '다시 읽습니다',
   'shot.readNow': '지금 읽기',
   'shot.enlarge': '크게 보기',
   'shot.zoomIn': '확대',
@@ -172,6 +174,7 @@ export const ko: StringsWithoutSingular = {
   'command.share': '공유',
   'command.remove': '색인에서 제거',
   'command.removeHint': '텍스트, 메모, 리마인더를 삭제합니다. 이미지는 남습니다.',
+  'command.removeManyHint': '각각의 텍스트, 메모, 리마인더를 삭제합니다. 이미지는 남습니다.',
   'command.delete': '사진에서 삭제',
   'command.kept': '{{count}}장을 유지했습니다',
   'command.archived': '{{count}}장을 아카이브했습니다',
@@ -180,6 +183,21 @@ export const ko: StringsWithoutSingular = {
   'command.deleted': '{{count}}장을 삭제했습니다',
   'command.added': '‘{{name}}’에 추가했습니다',
   'command.taken': '‘{{name}}’에서 뺐습니다',
+  'command.working': '처리 중…',
+  'command.removing': '{{count}}장을 제거하는 중…',
+  'command.undoing': '실행 취소 중…',
+  'command.undone': '실행을 취소했습니다',
+  'command.undoSteps': '{{count}}단계 실행 취소 가능',
+
+  'erasure.remove': '{{count}}장을 색인에서 제거할까요?',
+  'erasure.remove.hint':
+    '이미지는 삭제되지 않습니다. 직후에 실행 취소를 해야만 이 내용을 되돌릴 수 있습니다.',
+  'erasure.delete': '{{count}}장을 삭제할까요?',
+  'erasure.delete.hint': '앱에서는 되돌릴 수 없습니다.',
+  'erasure.intro': '인식된 텍스트와 직접 추가한 다음 내용이 지워집니다.',
+  'erasure.notes': '메모 {{count}}개',
+  'erasure.reminders': '리마인더 {{count}}개',
+  'erasure.organized': '{{count}}장에 설정한 컬렉션, 카테고리 또는 합계',
 
   'select.start': '선택',
   'select.all': '전체 선택',
@@ -373,6 +391,7 @@ export const ko: StringsWithoutSingular = {
   'lock.unlock': '잠금 해제',
 
   'backup.export': '백업 내보내기',
+  'backup.exporting': '백업을 만드는 중…',
   'backup.exportHint': '텍스트, 카테고리, 메모, 리마인더, 컬렉션을 담으며 이미지는 제외됩니다.',
   'backup.passphrase': '암호',
   'backup.optionalPassphrase': '암호 (선택)',
@@ -381,6 +400,7 @@ export const ko: StringsWithoutSingular = {
   'backup.passphraseHint':
     '암호가 없으면 파일을 가진 누구나 읽을 수 있습니다. 잊은 암호는 찾을 수 없습니다.',
   'backup.restore': '백업 복원',
+  'backup.restoring': '백업을 복원하는 중…',
   'backup.restored': '{{total}}장 중 {{matched}}장을 복원했습니다',
   'backup.unmatched': '나머지는 이 기기에 없습니다.',
   'backup.not_a_backup': '‘{{name}}’ 파일은 Screenshot Search 백업이 아닙니다.',

@@ -15,6 +15,7 @@ const light = {
   inverse: '#1B282E',
   onInverse: '#F3F6F7',
   inverseAccent: '#6FE0E3',
+  inverseLine: '#3A4A52',
   scrim: 'rgba(6, 12, 15, 0.55)',
   // What lies on a picture looks the same in both schemes, as the picture does.
   badge: 'rgba(12, 19, 22, 0.74)',
@@ -52,6 +53,7 @@ const dark: Colors = {
   inverse: '#EAF1F3',
   onInverse: '#101B20',
   inverseAccent: '#08656C',
+  inverseLine: '#C5D1D6',
   scrim: 'rgba(0, 0, 0, 0.68)',
   chart1: '#4FD1D5',
   chart2: '#84A2FF',
