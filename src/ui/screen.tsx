@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Inline, Stack, layout } from './layout';
 import { Text } from './text';
-import { space, themed } from './theme';
+import { size, space, themed } from './theme';
 
 /** Fills the window, clear of the status bar, the notch and the keyboard. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
@@ -63,7 +63,7 @@ export function Body({
   centered?: boolean;
 }): ReactElement {
   const styles = useStyles();
-  const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
+  const paddingBottom = useSafeAreaInsets().bottom + (centered ? space.xxl : size.toastRoom);
   return (
     <ScrollView
       testID="body"

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/ui/layout';
 import { LongList } from '@/ui/long-list';
 import type { LongListProps } from '@/ui/long-list-props';
-import { space } from '@/ui/theme';
+import { size, space } from '@/ui/theme';
 import { Awaiting } from '../shell/fault-state';
 import type { Slices } from '../shell/use-data';
 
@@ -33,7 +33,7 @@ export function SliceList<Item>(props: SliceListProps<Item>): ReactElement {
       header={<View style={[width, styles.header]}>{header}</View>}
       empty={items ? empty : <Awaiting query={slices} />}
       onNearEnd={slices.loadMore}
-      paddingBottom={useSafeAreaInsets().bottom + space.lg}
+      paddingBottom={useSafeAreaInsets().bottom + size.toastRoom}
     />
   );
 }

@@ -17,6 +17,8 @@ export const size = {
   wide: 840,
   column: 720,
   sheet: 460,
+  /** Left free at the end of whatever scrolls, so that its last row can be moved clear of a toast. */
+  toastRoom: 160,
 } as const;
 
 /** Width over height of a thumbnail. */
