@@ -158,7 +158,14 @@ export interface Detail extends Span {
 }
 
 export interface Secret extends Span {
-  kind: 'card' | 'password' | 'code';
+  /**
+   * - `code`: a one-time code for signing in or verifying, worthless within the hour, and nothing else.
+   * - `pin`: any other short code: of a card, a door or a locker, or one whose purpose is not said.
+   * - `card`: a payment card's number or CVV, or a gift card's code.
+   * - `recovery`: a recovery code or a seed phrase.
+   * - `key`: an API key, a token, or a private, setup or licence key.
+   */
+  kind: 'code' | 'pin' | 'password' | 'card' | 'recovery' | 'key';
 }
 
 /** An exact amount, in the currency's smallest unit. */

@@ -1,4 +1,4 @@
-import { maskSecrets } from '../analysis/secrets';
+import { maskNote, maskSecrets } from '../analysis/secrets';
 import type { Snippet } from '../api';
 import { bestOf } from '../lists';
 import type { Secret, Span } from '../model';
@@ -68,5 +68,6 @@ export function snippetOf(searched: Searched, found: readonly Span[][]): Snippet
     return { ...cut(maskSecrets(text, secrets), inText), source: 'text' };
   const shift = words.indexOf(NOTE_MARK) + 1;
   const inNote = spans.map(({ start, end }) => ({ start: start - shift, end: end - shift }));
-  return { ...cut(note, highlightsIn(note, words.slice(shift), inNote)), source: 'note' };
+  const highlights = highlightsIn(note, words.slice(shift), inNote);
+  return { ...cut(maskNote(note, searched), highlights), source: 'note' };
 }

@@ -1,3 +1,4 @@
+import { secrets } from './secrets/de';
 import type { Vocabulary } from './types';
 
 export const de: Vocabulary = {
@@ -40,10 +41,8 @@ export const de: Vocabulary = {
       'telefon, telefonnummer, rufnummer, handy, handynummer, mobil, ruf, rufen, anrufen, erreichbar, kontakt, meine nummer, festnetz',
     otherNumber:
       'konto, kontonummer, karte, sendung, sendungsnummer, rechnung, rechnungsnummer, referenz, kundennummer, seriennummer, steuernummer, blz, artikelnummer, vertragsnummer, zählernummer, beleg',
-    password: 'passwort, kennwort, wlan-schlüssel, netzwerkschlüssel, geheimzahl',
-    oneTimeCode:
-      'bestätigungscode, sicherheitscode, verifizierungscode, einmalcode, einmalpasswort, anmeldecode, dein code, ihr code, mtan, smstan',
   },
+  secrets,
   streets: {
     endOfName:
       'straße, str., str, weg, platz, allee, gasse, ring, damm, ufer, chaussee, markt, graben, steig, wall',

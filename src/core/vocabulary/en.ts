@@ -1,3 +1,4 @@
+import { secrets } from './secrets/en';
 import type { Vocabulary } from './types';
 
 export const en: Vocabulary = {
@@ -48,11 +49,8 @@ export const en: Vocabulary = {
       'phone, telephone, tel, ph, mobile, mob, cell, cellphone, call, calling, ring, dial, text, fax, whatsapp, hotline, helpline, contact, my number, new number, reach',
     otherNumber:
       'account, acct, card, tracking, track, invoice, receipt, reference, ref, id, serial, imei, isbn, iban, routing, code, pin, ssn, vat, tax, transaction, ticket, member, membership, policy, passport, license, licence, sku, upc, ean, barcode, order, zip, build, version, parcel, shipment, case, timestamp',
-    password:
-      'password, passcode, passphrase, pwd, pw, pin, cvv, cvc, api key, secret key, recovery key, access token, network key, wifi key',
-    oneTimeCode:
-      'verification code, security code, one-time code, one time code, one-time password, one-time passcode, login code, sign-in code, authentication code, access code, your code, otp, 2fa, recovery code, backup code, do not share this code',
   },
+  secrets,
   streets: {
     afterName:
       'street, st, avenue, ave, road, rd, boulevard, blvd, lane, ln, drive, dr, way, court, ct, place, pl, square, sq, terrace, parkway, pkwy, highway, hwy, circle, crescent, close, gardens, row, plaza, loop, alley, trail, mews, grove, quay, wharf, parade, broadway',

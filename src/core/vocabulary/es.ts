@@ -1,3 +1,4 @@
+import { secrets } from './secrets/es';
 import type { Vocabulary } from './types';
 
 export const es: Vocabulary = {
@@ -44,10 +45,8 @@ export const es: Vocabulary = {
       'teléfono, tfno, tlf, telf, móvil, celular, cel, llama, llamar, llámame, llámanos, llame, contacto, mi número',
     otherNumber:
       'cuenta, tarjeta, seguimiento, factura, referencia, código, dni, nif, cif, rfc, serie, operación, póliza, socio, envío, folio',
-    password: 'contraseña, clave',
-    oneTimeCode:
-      'código de verificación, código de seguridad, código de acceso, código de un solo uso, tu código, su código, clave temporal',
   },
+  secrets,
   streets: {
     beforeName:
       'calle, c/, c., avenida, avda, av, paseo, plaza, pza, carrera, carretera, camino, ronda, travesía, glorieta, gran vía, rambla, carrer, passeig, calzada, bulevar, pasaje',

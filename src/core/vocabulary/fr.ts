@@ -1,3 +1,4 @@
+import { secrets } from './secrets/fr';
 import type { Vocabulary } from './types';
 
 export const fr: Vocabulary = {
@@ -39,10 +40,8 @@ export const fr: Vocabulary = {
       'téléphone, tél, portable, appelle, appelez, appeler, joindre, joignable, contactez, mon numéro',
     otherNumber:
       'compte, carte, suivi, facture, référence, réf, code, siret, siren, colis, série, contrat, dossier',
-    password: 'mot de passe, mdp, code secret, clé wifi, clé de sécurité',
-    oneTimeCode:
-      'code de vérification, code de sécurité, code de connexion, code à usage unique, code de validation, votre code',
   },
+  secrets,
   streets: {
     afterNumber:
       'rue, avenue, av, boulevard, bd, place, quai, allée, impasse, chemin, route, cours, passage, esplanade, promenade, faubourg',

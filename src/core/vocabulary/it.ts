@@ -1,3 +1,4 @@
+import { secrets } from './secrets/it';
 import type { Vocabulary } from './types';
 
 export const it: Vocabulary = {
@@ -33,10 +34,8 @@ export const it: Vocabulary = {
       'telefono, cellulare, cell, chiama, chiamami, chiamare, chiamaci, contatto, contatti, mio numero',
     otherNumber:
       'conto, carta, spedizione, fattura, riferimento, codice, iva, matricola, pratica, tessera',
-    password: "parola d'ordine, chiave di rete",
-    oneTimeCode:
-      'codice di verifica, codice di sicurezza, codice di accesso, codice monouso, codice temporaneo, il tuo codice',
   },
+  secrets,
   streets: {
     beforeName:
       'via, viale, piazza, p.za, piazzale, corso, largo, vicolo, strada, lungomare, lungotevere, borgo',

@@ -1,3 +1,4 @@
+import { secrets } from './secrets/ja';
 import type { Vocabulary } from './types';
 
 export const ja: Vocabulary = {
@@ -38,9 +39,8 @@ export const ja: Vocabulary = {
     phone: '電話, 携帯, 連絡, 問い合わせ, 問合せ, フリーダイヤル',
     otherNumber:
       '口座, カード, 追跡, 伝票, 会員, 登録番号, コード, 問い合わせ番号, 問合せ番号, 取引, 郵便番号, 〒',
-    password: 'パスワード, 暗証番号, パスコード, 暗号化キー',
-    oneTimeCode: '認証コード, 確認コード, 認証番号, ワンタイム, セキュリティコード',
   },
+  secrets,
   streets: {},
   buttons:
     '戻る, キャンセル, 完了, 閉じる, 次へ, スキップ, 編集, 保存, 共有, 検索, メニュー, もっと見る, ホーム, 設定, 続ける, 削除, 開く, 追加, 送信, 返信, ログイン, すべて, カートに入れる, 今すぐ買う',

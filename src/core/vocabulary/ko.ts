@@ -1,3 +1,4 @@
+import { secrets } from './secrets/ko';
 import type { Vocabulary } from './types';
 
 export const ko: Vocabulary = {
@@ -28,9 +29,8 @@ export const ko: Vocabulary = {
     number: '번호, 는',
     phone: '전화, 휴대폰, 핸드폰, 연락, 문의, 고객센터, 팩스',
     otherNumber: '계좌, 은행, 카드, 송장, 승인, 사업자, 인증, 회원, 등록번호, 우편번호',
-    password: '비밀번호, 비번, 암호, 패스워드',
-    oneTimeCode: '인증번호, 인증 번호, 인증코드, 인증 코드, 확인 코드, 보안 코드',
   },
+  secrets,
   streets: {},
   buttons:
     '뒤로, 취소, 완료, 닫기, 다음, 건너뛰기, 편집, 저장, 공유, 검색, 메뉴, 더보기, 홈, 설정, 계속, 삭제, 열기, 추가, 보내기, 답장, 로그인, 전체, 확인, 장바구니 담기, 구매하기, 바로구매',

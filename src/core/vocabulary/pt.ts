@@ -1,3 +1,4 @@
+import { secrets } from './secrets/pt';
 import type { Vocabulary } from './types';
 
 export const pt: Vocabulary = {
@@ -34,10 +35,8 @@ export const pt: Vocabulary = {
       'telefone, fone, telemóvel, celular, ligue, ligar, liga, contato, contacto, zap, meu número',
     otherNumber:
       'conta, cartão, rastreio, rastreamento, fatura, referência, código, cpf, cnpj, cep, rg, agência, protocolo, boleto, autenticação',
-    password: 'senha, palavra-passe',
-    oneTimeCode:
-      'código de verificação, código de segurança, código de acesso, código de confirmação, seu código',
   },
+  secrets,
   streets: {
     beforeName:
       'rua, r., avenida, av, praça, travessa, alameda, estrada, rodovia, largo, calçada, beco',

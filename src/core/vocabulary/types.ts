@@ -1,4 +1,5 @@
 import type { Category } from '../model';
+import type { SecretWords } from './secrets/types';
 
 /**
  * Words and phrases parted by commas. Case and accents do not matter, and Chinese needs one script
@@ -66,9 +67,8 @@ export interface Vocabulary {
     phone: Words;
     /** Long numbers that are no phones. */
     otherNumber: Words;
-    password: Words;
-    oneTimeCode: Words;
   };
+  secrets: SecretWords;
   /** Kinds of street, by where they stand. */
   streets: { afterName?: Words; afterNumber?: Words; beforeName?: Words; endOfName?: Words };
   /** Labels of an app's controls, which make no title. */

@@ -1,3 +1,4 @@
+import { secrets } from './secrets/zh';
 import type { Vocabulary } from './types';
 
 export const zh: Vocabulary = {
@@ -42,9 +43,8 @@ export const zh: Vocabulary = {
     phone: '电话, 手机, 致电, 拨打, 联系, 热线, 客服, 传真',
     otherNumber:
       '账号, 帐号, 账户, 卡号, 单号, 运单, 发票, 编号, 验证码, 身份证, 流水, 邮编, qq, 会员',
-    password: '密码, 口令, 密钥',
-    oneTimeCode: '验证码, 校验码, 动态码, 动态密码, 认证码',
   },
+  secrets,
   streets: {},
   buttons:
     '返回, 取消, 完成, 关闭, 下一步, 跳过, 编辑, 保存, 分享, 搜索, 菜单, 更多, 首页, 设置, 继续, 删除, 打开, 添加, 发送, 回复, 关注, 登录, 全部, 确定, 我的, 加入购物车, 立即购买',

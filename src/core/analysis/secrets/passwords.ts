@@ -1,0 +1,136 @@
+import type { Secret, Span } from '@/core/model';
+import { lineAfter, lineBefore, matchAt } from '@/core/text/spans';
+import type { Role } from '@/core/vocabulary/secrets/types';
+import { isQuantity, labelledValues, type Candidate } from './candidates';
+import { detailAt, distanceTo, isCue, type Clues } from './clues';
+import { isOrdinaryWord } from './ordinary-words';
+import { asSecrets, isNoPassword, isYear } from './shapes';
+import {
+  endsItsClause,
+  isAboutThePassword,
+  isStatedWord,
+  passphraseAt,
+  SAME_FORM,
+} from './stated-words';
+import { isSure, openingOf } from './ties';
+
+const FORMS = [
+  // In quotation marks, a password may hold anything.
+  /(?<=(?:^|[^\w"'])["'“„「«`] ?)[^\s"'”“」»`:,][^\n"'”“」»`]{2,63}?(?= ?["'”“」»`])/,
+  // A word before a colon is a label, though no space follows it.
+  /[A-Za-zÀ-ÿ-]{2,20}(?=[:=])/,
+  // Brackets around it and a sentence's punctuation after it are not its own.
+  /(?:[\w!#$%&*+<@^~À-ÿ]|(?<=\s)\?)[!-&(-+\--:=-~À-ÿ£€]{1,126}[\w!#$%&*+=@^~À-ÿ£€]/,
+];
+const PASSWORD = new RegExp(FORMS.map((form) => form.source).join('|'), 'g');
+const WORDS_WITH_HYPHENS = /\b[a-z]{3,12}(?:-[a-z]{3,12}){2,5}\b/g;
+/** A generated password may hold punctuation, where a connection string goes on with ";Name=". */
+const AFTER_PUNCTUATION = /[,;<'](?![/,;)]|[\w ]{1,30}[=:])[!-~]{1,64}(?!\S)/y;
+/** More of a password after a space, as in "4F7A 92BC". */
+const NEXT_GROUP = / (?:[A-Z]{4}|[A-Za-z]{0,20}\d[\w!#$%&*@]{1,20})(?![^\s,.]|[.,]\d)/y;
+const MOST_GROUPS = 8;
+const SAME_NAME = 12;
+
+const isUnlikeAWord = (text: string): boolean =>
+  /[A-Za-zÀ-ÿ]/.test(text) && /[\d_@#$%&*+^~]|[a-z][A-Z]|!.|\w{3}-\w{3,12}-\w{3}/.test(text);
+
+function isQuoted({ plain }: Clues, { start, end }: Span): boolean {
+  return (
+    /["'“„「«`] ?$/.test(lineBefore(plain, start, 2)) &&
+    /^ ?["'”“」»`]/.test(lineAfter(plain, end, 2))
+  );
+}
+
+function isNumericPassword(clues: Clues, candidate: Candidate): boolean {
+  const { text, tie, start, label } = candidate;
+  if (text.length < 4 || isQuantity(clues, candidate)) return false;
+  if (isSure(tie))
+    return !isYear(text) || (tie === 'beside' && openingOf(clues, start).opening !== 'lead');
+  if (isYear(text) || start < label.start) return false;
+  return tie !== 'sentence' || (start - label.end <= 20 && !isAboutThePassword(clues, candidate));
+}
+
+function isMixedPassword(clues: Clues, candidate: Candidate): boolean {
+  const { text, tie, start, label } = candidate;
+  // "hashedPassword" names a variable, and "WiFi" no password.
+  if (/^[a-z_]*(?:Pass|_pass)[A-Za-z]*$/.test(text) || isCue(clues, candidate)) return false;
+  // Names such as "iCloud" are written like that too.
+  if (/^[A-Za-z]+$/.test(text))
+    return (
+      (isSure(tie) || tie === 'answer') && start > label.start && endsItsClause(clues, candidate)
+    );
+  if (isSure(tie)) return text.length >= 4;
+  if (text.length < 7 || text.includes('=')) return false;
+  if (start < label.start) return tie === 'sentence' && openingOf(clues, start).opening === 'lead';
+  if (tie !== 'sentence') return true;
+  // "The password for HomeNet5" says whose it is, and "password netflix Popcorn22" what it is.
+  const wordBefore = /([A-Za-zÀ-ÿ]+)\W{1,2}$/.exec(lineBefore(clues.plain, start, 20))?.[1] ?? '';
+  return start - label.end <= 20 && !isOrdinaryWord(wordBefore) && endsItsClause(clues, candidate);
+}
+
+function isPassword(clues: Clues, candidate: Candidate): boolean {
+  const { text, tie, label, start, end } = candidate;
+  if (tie === 'near' || isNoPassword(text)) return false;
+  // "passwordField" is a name in a program, while "Password4821x" has lost a space.
+  const joinsTheLabel = /^[A-Za-z][.(-]?$/.test(clues.plain.slice(label.end - 1, start));
+  if (end === label.start || (joinsTheLabel && !/^[A-Z\d].*\d/.test(text))) return false;
+  // Portuguese calls a place in a queue a "senha" too.
+  if (/^[A-Z]{1,2}-?\d{2,4}$/.test(text) && distanceTo(clues, label, 'queue') <= SAME_FORM)
+    return false;
+  if (isSure(tie) && start > label.start && isQuoted(clues, candidate))
+    return !isOrdinaryWord(text);
+  if (/^[\d#*-]+$/.test(text)) return isNumericPassword(clues, candidate);
+  return isUnlikeAWord(text) ? isMixedPassword(clues, candidate) : isStatedWord(clues, candidate);
+}
+
+function withItsGroups(clues: Clues, password: Candidate): Span {
+  let end = password.end + (matchAt(AFTER_PUNCTUATION, clues.plain, password.end)?.[0].length ?? 0);
+  for (let groups = 0; groups < MOST_GROUPS; groups++) {
+    const length = matchAt(NEXT_GROUP, clues.plain, end)?.[0].length;
+    if (!length) break;
+    const group = { start: end, end: end + length };
+    if (isQuantity(clues, group) || detailAt(clues, group)?.kind === 'date') break;
+    end = group.end;
+  }
+  return { start: password.start, end };
+}
+
+export function findPasswords(clues: Clues): Secret[] {
+  const labelledAs = (role: Role, meansPassword: (candidate: Candidate) => boolean): Span[] =>
+    labelledValues(
+      clues,
+      { role, shape: PASSWORD },
+      (candidate) => meansPassword(candidate) && isPassword(clues, candidate),
+    ).map((password) => passphraseAt(clues, password) ?? withItsGroups(clues, password));
+  const isOfANetwork = ({ label }: Candidate): boolean =>
+    distanceTo(clues, label, 'network') <= SAME_NAME &&
+    distanceTo(clues, label, 'otherCode') > SAME_NAME;
+  const isOnAForm = ({ label, tie }: Candidate, ...roles: Role[]): boolean =>
+    tie === 'beside' &&
+    distanceTo(clues, label, ...roles) <= SAME_FORM &&
+    distanceTo(clues, label, 'otherCode') > SAME_NAME;
+  const looksChosen = ({ tie, text }: Candidate): boolean =>
+    (isSure(tie) || tie === 'answer') && text.length >= 6 && /[a-z]/.test(text) && /\d/.test(text);
+
+  return asSecrets('password', [
+    ...labelledAs('password', () => true),
+    ...labelledAs(
+      'maybePassword',
+      (value) =>
+        isOfANetwork(value) || isOnAForm(value, 'network', 'account') || looksChosen(value),
+    ),
+    ...(clues.cues.has('network')
+      ? labelledAs(
+          'code',
+          (value) => isOfANetwork(value) || (isOnAForm(value, 'network') && looksChosen(value)),
+        )
+      : []),
+    ...labelledAs('pin', (value) => isOfANetwork(value) || looksChosen(value)),
+    // Some services send a few words where others send digits.
+    ...labelledValues(
+      clues,
+      { role: 'oneTimeCode', shape: WORDS_WITH_HYPHENS },
+      ({ tie }) => isSure(tie) || tie === 'row',
+    ),
+  ]);
+}

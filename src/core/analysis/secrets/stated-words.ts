@@ -1,0 +1,77 @@
+import { wordsFor } from '@/core/details/scan';
+import type { Span } from '@/core/model';
+import { lineAfter, lineBefore, skipOn } from '@/core/text/spans';
+import { isCjk } from '@/core/text/words';
+import type { Candidate } from './candidates';
+import { distanceTo, isCue, type Clues } from './clues';
+import { endsLikeADescription, isCommonWord, isOrdinaryWord } from './ordinary-words';
+import { endsItsRow, fillsItsRow, isSure, openingOf } from './ties';
+
+export const SAME_FORM = 80;
+
+const continuations = wordsFor((words) => words.secrets.afterValue);
+
+export function endsItsClause({ lower }: Clues, value: Span): boolean {
+  const next = skipOn(lower, value.end, ' ');
+  if (lower[next] === ':' || lower[value.end] === '(') return false;
+  return !/[a-z]/.test(lower.charAt(next)) || Boolean(continuations().at(lower, next));
+}
+
+/** A row of a few words after a colon, hardly any of which a sentence would need. */
+export function passphraseAt(clues: Clues, { start, tie }: Candidate): Span | undefined {
+  const { opening } = openingOf(clues, start);
+  const isSetApart =
+    opening === 'sign' ||
+    (opening === 'is' && /\n[A-Z]/.test(clues.plain.slice(start - 1, start + 1)));
+  if (tie !== 'beside' || !isSetApart) return undefined;
+  const row = lineAfter(clues.plain, start, 80);
+  if (!/^[A-Za-zÀ-ÿ]+(?: [\wÀ-ÿ!]+){1,6}$/.test(row)) return undefined;
+  const words = row.split(' ');
+  const ordinary = words.filter(isOrdinaryWord).length;
+  return ordinary <= words.length / 4 ? { start, end: start + row.length } : undefined;
+}
+
+/** "Password last changed: Monday" is about the password, and does not give it. */
+export function isAboutThePassword({ lower }: Clues, { label, start, tie }: Candidate): boolean {
+  const words = lower.slice(label.end, start).split(/[^a-z]+/);
+  return tie !== 'beside' && words.some((word) => isOrdinaryWord(word) && !isCommonWord(word));
+}
+
+/** With no colon and no verb, a word must be a whole reply, or the value of a form's field. */
+function isUnannouncedWord(clues: Clues, candidate: Candidate, isForNetwork: boolean): boolean {
+  const { text, tie, label, start, end } = candidate;
+  // The other labels and the buttons of a form start with a capital.
+  const isLowerCase = text === text.toLowerCase();
+  if (tie === 'answer') return text.length >= 6 && isLowerCase && fillsItsRow(clues, candidate);
+  // "sunflower 22" has gained a space.
+  const digits = /^ \d{1,6}/.exec(lineAfter(clues.plain, end, 8))?.[0] ?? '';
+  if (text.length < 5 || !endsItsRow(clues, { start, end: end + digits.length })) return false;
+  if (isForNetwork) return true;
+  const beforeLabel = lineBefore(clues.lower, label.start, 2);
+  const isOnAForm = !/[a-z]/.test(beforeLabel) && distanceTo(clues, label, 'account') <= SAME_FORM;
+  return isLowerCase && (isOnAForm || (beforeLabel === ', ' && text.length >= 8));
+}
+
+/** A plain word is a password only where the sentence leaves it no other part to play. */
+export function isStatedWord(clues: Clues, candidate: Candidate): boolean {
+  const { text, tie, label, start } = candidate;
+  if (start < label.start || (!isSure(tie) && tie !== 'answer')) return false;
+  if (passphraseAt(clues, candidate)) return true;
+  const word = text.replace(/!+$/, '');
+  if (!/^[A-Za-zÀ-ÿ.-]{4,}$/.test(word) || isOrdinaryWord(word) || isCue(clues, candidate))
+    return false;
+  if (!endsItsClause(clues, candidate)) return false;
+  if (tie === 'stated' && isAboutThePassword(clues, candidate)) return false;
+
+  const { opening } = openingOf(clues, start);
+  // In Chinese, Japanese and Korean, a Latin word stands out by itself.
+  if (opening === 'sign' || isCjk(clues.lower.charAt(label.start)))
+    return isSure(tie) || fillsItsRow(clues, candidate);
+  // People say much about passwords, but of a network's mostly what it is.
+  const isForNetwork = distanceTo(clues, label, 'network') <= SAME_FORM;
+  if (endsLikeADescription(word) && !isForNetwork) return false;
+  if (opening === 'is') return true;
+  // Verbs follow "to" as well, and are shorter.
+  if (opening === 'lead') return isForNetwork && word.length >= 10;
+  return isUnannouncedWord(clues, candidate, isForNetwork);
+}
