@@ -16,6 +16,10 @@ function kindsHiddenIn(marked: string): string[] {
   return [...new Set(secrets.map(({ kind }) => kind))];
 }
 
+export function testSecrets(table: string): void {
+  test.each(textsOf(table))('is hidden in %j', (marked) => void kindsHiddenIn(marked));
+}
+
 export function testOneTimeCodes(table: string): void {
   test.each(textsOf(table))('is hidden, and short-lived, in %j', (marked) => {
     expect(kindsHiddenIn(marked)).toEqual(['code']);

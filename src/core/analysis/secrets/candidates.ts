@@ -3,7 +3,8 @@ import type { Span } from '@/core/model';
 import { matchAt, skipOn } from '@/core/text/spans';
 import type { Role } from '@/core/vocabulary/secrets/types';
 import { cueAfter, cueBefore, cuesOf, detailAt, distanceTo, type Clues } from './clues';
-import { isLabelledAs, isNumbered, isSure, tieOf, type Tie } from './ties';
+import { isLabelledAs, isNumbered } from './place';
+import { isOneSentence, isSure, tieOf, type Tie } from './ties';
 
 export interface Written extends Span {
   text: string;
@@ -39,9 +40,14 @@ export function hasAnotherMeaning(clues: Clues, value: Span): boolean {
 function isSomethingElse(clues: Clues, candidate: Candidate): boolean {
   const { tie, label, start } = candidate;
   if (tie === 'beside') return false;
+  // The rest of a phone's number, which the screen wrapped.
+  if (/ \d{3,5}\n\d{3}/.test(clues.plain.slice(Math.max(0, start - 7), start + 3))) return true;
   // In "the PIN for your account is 4821", the account only says which PIN.
-  const isInOneClause = !/[,;\n]./.test(clues.plain.slice(label.end, start).trim());
-  if (!(isSure(tie) || tie === 'row') || !isInOneClause) return hasAnotherMeaning(clues, candidate);
+  const between = { start: label.end, end: start - 1 };
+  const isInOneClause =
+    isOneSentence(clues, between) && !/[,;] /.test(clues.plain.slice(label.end, start));
+  const isClaimed = isSure(tie) || tie === 'row' || isLabelledAs(clues, candidate, 'network');
+  if (!isClaimed || !isInOneClause) return hasAnotherMeaning(clues, candidate);
   const kind = detailAt(clues, candidate)?.kind;
   return kind === 'price' || kind === 'link' || isLabelledAs(clues, candidate, 'lastDigits');
 }
@@ -108,7 +114,8 @@ export function labelledValues(
     ]
       .map((value): Candidate => ({ ...value, label, tie: tieOf(clues, label, value) }))
       .filter((candidate) => fits(candidate) && !isSomethingElse(clues, candidate));
-    const sure = values.filter(({ tie }) => isSure(tie));
-    return sure.length > 0 ? sure : values;
+    // Under a row of headings, the value right after the label is the first column's.
+    const hasItsValue = values.some(({ tie }) => isSure(tie));
+    return values.filter(({ tie }) => !hasItsValue || isSure(tie) || tie === 'column');
   });
 }

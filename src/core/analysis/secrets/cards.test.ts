@@ -37,5 +37,20 @@ describe('a payment card or a gift card', () => {
     Tarjeta regalo El Faro⏎Número ⟦6280 5518 7302 4410⟧⏎PIN ⟦209⟧
     카드번호 ⟦5365-1055-1873-0244⟧⏎유효기간 08/29 CVC ⟦209⟧
     Amazonギフト券番号：⟦AQ7X-KD92LM-4PZTW⟧
+    Card details⏎Cardholder ELENA ROSSI⏎Number ⟦5105 1051 0510 5100⟧⏎Expires 02/30⏎CVC ⟦619⟧⏎Billing postcode N1 7GR
+    ⟦4012 8888 8888 1881⟧⏎EXP 02/30 C VV ⟦508⟧
+    Lumen Store e-gift card⏎Balance $75.00⏎Card number ⟦7001 5083 3177 2748⟧⏎Access code ⟦6195⟧
+    Thanks for your purchase! Here's your Xbox Game Pass code:⏎⟦7TRK2-B9WQM-4XJ6D-PF3HC-V8YGZ⟧
+    Geschenkkarte 25 €⏎Kartennummer ⟦6364 5083 3177 2748 119⟧⏎PIN ⟦6195⟧
+    Wallet⏎Card Number⏎⟦4929 1234 5678 9015⟧⏎Expiration Date⏎06/29⏎Security Code⏎⟦472⟧
+    AMEX ⟦3714 496353 98431⟧ exp 10/28 CID ⟦1947⟧
+    Your eGift card is here!⏎$30.00⏎Code ⟦K7VQ-2XM9-PLR4⟧⏎PIN ⟦830561⟧
+    Numéro de carte ⟦4970 1012 3456 7893⟧⏎Expire fin 06/29⏎CW : ⟦660⟧
+    ⟦4485 2960 7154 3864⟧⏎VALID THRU 09/28⏎CVV: ⟦905⟧⏎THOMAS HUGHES
+    Steam Gift Card $20⏎Code: ⟦MVT4R-8HX7P-LM2QD⟧
+    Carta di credito⏎⟦5425 2334 3010 9903⟧⏎Scadenza 04/28 CVV ⟦296⟧
+    ⟦4532 0151 1283 0366⟧⏎09/30 CW ⟦640⟧
+    Cinema gift voucher⏎Voucher number ⟦7509 1836 4508 2750⟧⏎PIN ⟦9183⟧
+    Card verification code: ⟦482⟧
   `);
 });

@@ -2,8 +2,9 @@ import type { Secret, Span } from '@/core/model';
 import { lineBefore } from '@/core/text/spans';
 import { isQuantity, labelledValues, matchesIn, type Written } from './candidates';
 import { detailAt, distanceTo, type Clues } from './clues';
+import { endsItsRow, isLabelledAs } from './place';
 import { asSecrets, isYear } from './shapes';
-import { endsItsRow, isLabelledAs, isSure } from './ties';
+import { isSure } from './ties';
 
 /** Digits in groups, which a card's picture may spread over rows. An expiry date is no group. */
 const DIGIT_RUN = /(?<![\w.,/+])\d{3}(?:[ \n.-]{0,2}[\dOIl]){10,40}(?![\d/])/g;

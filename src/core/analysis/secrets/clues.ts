@@ -1,9 +1,8 @@
 import type { Scan } from '@/core/details/scan';
 import { groupBy } from '@/core/lists';
-import { LANGUAGES, type Detail, type Span } from '@/core/model';
-import { entriesOf, lazy, VOCABULARIES } from '@/core/vocabulary';
+import type { Detail, Span } from '@/core/model';
 import type { Role } from '@/core/vocabulary/secrets/types';
-import { phraseFinder, type Phrase } from './phrase-finder';
+import { findCues } from './cues';
 
 /** A text, with all that speaks for or against a secret in it. Each list is in the text's order. */
 export interface Clues extends Pick<Scan, 'plain' | 'lower'> {
@@ -11,44 +10,8 @@ export interface Clues extends Pick<Scan, 'plain' | 'lower'> {
   details: readonly Detail[];
 }
 
-/** A label of these roles and this length is unmistakable, even with no space around it. */
-const SURE_LABELS: readonly Role[] = [
-  'password',
-  'oneTimeCode',
-  'maybeOneTimeCode',
-  'pin',
-  'cardNumber',
-  'cardCheck',
-  'recoveryCode',
-];
-const UNMISTAKABLE_LENGTH = 8;
-const WITH_PLURALS: readonly Role[] = ['lock', 'lasting', 'signIn', 'otherCode'];
-
-function phrasesOf(role: Role, entry: string): Phrase<Role>[] {
-  const text = entry.replace(/^\*/, '');
-  const openEnd = SURE_LABELS.includes(role) && text.length >= UNMISTAKABLE_LENGTH;
-  const phrase = { text, meaning: role, openStart: openEnd || text !== entry, openEnd };
-  const spellings = new Set([text]);
-  // Half-width kana, which text messages use, keep their voicing marks apart when folded.
-  if (/[ァ-ヺ]/.test(text)) spellings.add(text.normalize('NFD'));
-  // "Pasword" and "Passvvord"
-  if (openEnd) spellings.add(text.replace(/(.)\1/, '$1')).add(text.replace('w', 'vv'));
-  // Text messages shorten "code de sécurité" to "code sécurité".
-  if (openEnd) spellings.add(text.replace(/ d[ei] | d'/, ' '));
-  if (WITH_PLURALS.includes(role) && /^[a-z]{4,}$/.test(text)) spellings.add(`${text}s`);
-  return [...spellings].map((spelling) => ({ ...phrase, text: spelling }));
-}
-
-const cueFinder = lazy(() =>
-  phraseFinder(
-    LANGUAGES.flatMap((language) => Object.entries(VOCABULARIES[language].secrets.cues)).flatMap(
-      ([role, words]) => entriesOf(words).flatMap((entry) => phrasesOf(role as Role, entry)),
-    ),
-  ),
-);
-
 export function cluesOf({ plain, lower }: Scan, details: readonly Detail[]): Clues {
-  return { plain, lower, details, cues: groupBy(cueFinder()(lower), (cue) => cue.value) };
+  return { plain, lower, details, cues: groupBy(findCues(lower), (cue) => cue.value) };
 }
 
 export function cuesOf({ cues }: Clues, role: Role): Span[] {

@@ -3,8 +3,8 @@ import type { Secret } from '@/core/model';
 import type { Role } from '@/core/vocabulary/secrets/types';
 import { matchesIn, type Written } from './candidates';
 import { detailAt, distanceTo, type Clues } from './clues';
+import { isLabelledAs } from './place';
 import { asSecrets, isYear } from './shapes';
-import { isLabelledAs } from './ties';
 
 /** A row of digits in small groups counts as one word. */
 const WORD = /^\d{3}(?: \d{2,3}){1,3}$|(?<![\w@/])[A-Za-z\d][A-Za-z\d-]{2,60}(?![\w@/])/gm;

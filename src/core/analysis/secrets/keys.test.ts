@@ -5,6 +5,7 @@ describe('a recovery code, a setup key or a seed phrase', () => {
     Save your backup codes⏎⟦4821 9930⟧ ⟦1177 2054⟧⏎⟦6638 0192⟧ ⟦5510 7743⟧⏎⟦9021 3388⟧ ⟦7406 1259⟧⏎You can only use each backup code once.
     Recovery codes⏎Keep these somewhere safe. If you lose your device they are the only way into your account.⏎⟦a1b2c-3d4e5⟧⏎⟦f6a7b-8c9d0⟧⏎⟦abcde-fabcd⟧⏎⟦11223-34455⟧⏎Download Print Copy
     Your Recovery Key⏎⟦RX4K-77PL-QM41-ZZ09-AB3D-K2LM-90TT⟧
+    Keep your recovery key where you will find it again.⏎⟦A4TQ-1ZLM-X3RB-9USD⟧
     BitLocker recovery key⏎⟦123456-234567-345678-456789-567890-678901-789012-890123⟧
     Can't scan the QR code? Enter this key manually:⏎⟦JBSW Y3DP EHPK 3PXP⟧
     Setup key: ⟦jbsw y3dp ehpk 3pxp mzxw 6ytb⟧
@@ -40,6 +41,22 @@ describe('a recovery code, a setup key or a seed phrase', () => {
     Set up authenticator⏎1. Install an app⏎2. Scan, or type the secret⏎⟦KRSX G5CT MVRX EZLU⟧⏎3. Enter the 6-digit code
     Vos codes de récupération⏎⟦QKZVH-WMTRP⟧⏎⟦LXDNB-CFGJS⟧⏎Télécharger
     リカバリーキー⏎⟦7KQ2-MXX4-1BPL-09DA-⟧⏎⟦B3DK-RT55-NQW8⟧
+    Backup codes⏎Keep these backup codes somewhere safe but accessible.⏎1. ⟦5083 1627⟧ 6. ⟦2748 6195⟧⏎2. ⟦3177 5204⟧ 7. ⟦0932 4402⟧⏎(elena@example.com)⏎Generated 5 Jan 2027
+    Phantom⏎Secret Recovery Phrase⏎This is the only way to recover your account.⏎⟦1. glove 2. napkin⟧⏎⟦3. arctic 4. fossil⟧⏎⟦5. umbrella 6. kitten⟧⏎⟦7. december 8. oyster⟧⏎⟦9. volcano 10. jeans⟧⏎⟦11. rhythm 12. cinnamon⟧
+    Enable 2FA⏎Scan the QR code with your authenticator app⏎Or use this secret: ⟦ONSWG4TFOQQGK6DBNVYGYZI⟧
+    복구 구문을 적어 두세요⏎⟦glove napkin arctic fossil umbrella kitten⟧⏎⟦december oyster volcano jeans rhythm cinnamon⟧
+    Save your recovery codes⏎If you lose your device you can use these to sign in.⏎⟦k7vq2-xm9pl⟧ ⟦r4tz8-wb3nd⟧⏎⟦h5cy6-gf1js⟧ ⟦q9uae-2kd7m⟧⏎Copy Download
+    Two-factor setup⏎Account: dev@example.com⏎Key: ⟦NBSW Y3DP O5XX E3DE⟧⏎Time based: Yes
+    Your seed phrase⏎⟦1 ladder 2 coconut 3 visit⟧⏎⟦4 ranch 5 symbol 6 turtle⟧⏎⟦7 embark 8 honey 9 wrist⟧⏎⟦10 olympic 11 bamboo 12 dune⟧
+    Codici di recupero⏎⟦1947-2655-8305⟧⏎⟦4720-1966-0381⟧
+    恢复密钥：⟦K7VQ-2XM9-PLR4-TZ8W-B3ND⟧
+    Your backup codes⏎Use each code only once⏎⟦296053⟧ ⟦715482⟧ ⟦386490⟧⏎⟦905174⟧ ⟦120958⟧ ⟦647731⟧
+    Wallet backup⏎Write these 12 words down⏎⟦pencil galaxy mixed⟧⏎⟦ostrich fabric dawn⟧⏎⟦relief tomato wisdom⟧⏎⟦inner sketch canoe⟧
+    Impossible de scanner ? Saisissez cette clé :⏎⟦OBQX G43X N5ZG IMJS⟧
+    Wiederherstellungscodes⏎⟦mvt4-r8hx⟧⏎⟦7plm-2qd9⟧
+    Emergency scratch codes are:⏎⟦64027509⟧⏎⟦18364508⟧⏎⟦27509183⟧
+    Mnemonic: ⟦saddle frog ivory merit plastic upgrade cabin dolphin lottery near theme youth⟧
+    Clave de configuración⏎⟦mfrg gzdf mztw q2lk⟧
   `);
 });
 
@@ -92,5 +109,22 @@ describe('a key or a token, all of them made up', () => {
     Client ID 7302158841⏎Client secret⏎⟦Ex4~mple.0a1B2c3D_4e5F6a7B8c⟧
     Lizenzschlüssel ⟦7302-1588-4410-9930⟧
     -----BEGIN RSA PRIVATE KEY-----⏎⟦bWFkZSB1cCBmb3IgYSB0 ZXN0IGFuZCBubyBrZXkg⟧⏎⟦YXQgYWxsIGV4YW1wbGUgZXhhbXBsZSBleGFtcGxl⟧
+    config.yml⏎database:⏎host: db.internal⏎username: shop⏎password: ⟦made_up_42⟧⏎pool: 5
+    export TWILIO_AUTH_TOKEN=⟦00112233aabbccdd00112233aabbccdd⟧
+    Marco⏎use this one for now ⟦sk-ant-api03-Ex4mple0Ex4mple1Ex4mple2⟧⏎will rotate tmrw
+    amqps://worker:⟦Ex4mplePw⟧@mq.example.com/prod
+    https://files.example.com/report.pdf?X-Amz-Expires=900&X-Amz-Signature=⟦00112233aabbccdd0a1b2c3d⟧
+    Bot User OAuth Token⏎⟦xoxb-0000000000-1111111111-Ex4mpleEx4mple⟧⏎Reinstall to Workspace
+    SENDGRID_API_KEY=⟦SG.Ex4mple0a1B2c.Ex4mple3D4e5F6a7B8c⟧⏎MAIL_FROM=hello@example.com
+    Personal access token⏎⟦glpat-Ex4mple0a1B2c3D4e5F⟧⏎Make sure you save it
+    headers = {"Authorization": "Token ⟦00112233aabbccdd0a1b2c3d⟧"}
+    mysql://root:⟦notreal⟧@127.0.0.1:3306/shop
+    Join my family vault: https://vault.example.com/accept?invite=12&key=⟦Ex4mple0a1B2c3D4e⟧
+    ANTHROPIC_API_KEY=⟦sk-ant-Ex4mple-0a1B2c3D4e5F⟧
+    spring.datasource.password=⟦made0up⟧
+    Your API token⏎⟦00112233445566778899aabbccddeeff0a1b2c3d⟧⏎Regenerate Revoke
+    https://example.com/magic?token=⟦Ex4mple0a1B2c3D4e5F⟧
+    AWS_SESSION_TOKEN=⟦Ex4mple0a1B2c3D//////4e5F6a7B==⟧
+    token: ⟦hf_Ex4mpleEx4mpleEx4mple00⟧
   `);
 });

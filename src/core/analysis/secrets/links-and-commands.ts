@@ -2,8 +2,8 @@ import type { Secret, Span } from '@/core/model';
 import type { Role } from '@/core/vocabulary/secrets/types';
 import { matchesIn } from './candidates';
 import { cueBefore, type Clues } from './clues';
+import { fillsItsRow } from './place';
 import { asSecrets, isStandIn, looksRandom, withItsRest } from './shapes';
-import { fillsItsRow } from './ties';
 
 /** The first group is the secret, and ends the match. A pattern runs only where the text has its sign. */
 const PLACES: readonly { sign: string; pattern: RegExp }[] = [

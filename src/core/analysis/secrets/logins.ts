@@ -3,8 +3,8 @@ import { lineBefore, skipBack } from '@/core/text/spans';
 import type { Role } from '@/core/vocabulary/secrets/types';
 import { hasAnotherMeaning, matchesNear, type Written } from './candidates';
 import { distanceTo, type Clues } from './clues';
+import { endsItsRow } from './place';
 import { asSecrets, isNoPassword } from './shapes';
-import { endsItsRow } from './ties';
 
 /** A word of letters and something else. Brackets and slashes would make it code or a path. */
 const MIXED_WORD =
@@ -24,7 +24,7 @@ function followsAName(clues: Clues, word: Span): boolean {
   if (/\w@[\w-]+\.[a-z.]+$/.test(name)) return true;
   const row = { start: nameEnd - name.length, end: nameEnd };
   return (
-    / [/|] $/.test(plain.slice(nameEnd, word.start)) &&
+    / [/|]\s$/.test(plain.slice(nameEnd, word.start)) &&
     distanceTo(clues, row, 'account', 'network') === 0
   );
 }
@@ -40,6 +40,12 @@ export function findLogins(clues: Clues): Secret[] {
   );
   const sure = words.filter((word) => meetsPasswordRules(word) || followsAName(clues, word));
   // Beside one password, the others of a list need not be as plain to see.
-  const listed = sure.length > 0 ? words.filter((word) => endsItsRow(clues, word)) : [];
-  return asSecrets('password', [...sure, ...listed]);
+  const listed = words.filter((word) => endsItsRow(clues, word));
+  // "Mail - tulip22" and "Bank - rose77", under a heading such as "Passwords".
+  const entries = listed.filter(
+    (word) =>
+      lineBefore(clues.plain, word.start, 3) === ' - ' &&
+      distanceTo(clues, word, 'password') <= REACH,
+  );
+  return sure.length > 0 || entries.length >= 2 ? asSecrets('password', [...sure, ...listed]) : [];
 }

@@ -160,6 +160,7 @@ describe('what only looks like a secret', () => {
     邀请码 K7Q2MX 注册立得20元
     비밀번호 5회 오류 시 이용이 제한됩니다 문의 15881234
     Reset password⏎Enter the email you signed up with and we'll send you a link.⏎Need help? 0808 157 0192⏎v4.12.0 (7302)
+    Fraud alert: never tell anyone your PIN or one-time passcode. Forward scam texts to 7726.
     Your order 730215 is confirmed⏎Sign in to track it
     Enter verification code⏎Sent to n***@example.com⏎Expires in 09:58⏎1 2 3⏎4 5 6⏎7 8 9
     Members get early access. Presale code: ENCORE
@@ -188,5 +189,106 @@ describe('what only looks like a secret', () => {
     暗証番号は他人に教えないでください お問い合わせ 0120-730-215
     验证码错误，请重新输入（错误码 7302）
     우편번호 06209 상품코드 730215
+    Log in⏎Username⏎Password⏎Remember me⏎Trouble logging in?⏎Copyright 2027 Tidewell
+    Choose a password⏎Use 12 or more characters with a mix of letters, numbers & symbols⏎Strength: Excellent
+    Your password was reset successfully. If this wasn't you, contact support on 020 7946 0932.
+    Check your phone⏎We've sent a 4-digit code to 07700 900932⏎Resend in 27s
+    FLASH SALE⏎Extra 25% off everything⏎Code: FLASH25⏎Ends midnight
+    Here is your personal code for a free dessert: SWEET5083
+    Order confirmed⏎Confirmation number 50831627⏎Arrives Thu, Jan 7
+    Booking.com⏎Hotel Juniper⏎Reservation code 3177520⏎Check-in from 15:00
+    Add new address⏎House no. 42, 3rd Cross⏎PIN Code⏎560034⏎City Bengaluru
+    Something went wrong⏎Sign-in failed (code 50126)⏎Correlation ID 0a1b2c3d-4e5f-6a7b-8c9d-0e1f2a3b4c5d
+    Merge pull request #508 from acme/fix-token-refresh⏎a1b2c3d 2 hours ago
+    Scan the QR code to pay⏎Table 12⏎Bill no. 5083
+    BIC/SWIFT code NWBKGB2L⏎IBAN GB29 NWBK 6016 1331 9268 19
+    Most people still use weak passwords, study of 150000 accounts finds
+    Pinned message⏎Meet at gate 4, 1830 sharp
+    Secret Garden Cafe⏎Open 0800-1600
+    Key features⏎5000mAh battery⏎Wi-Fi 6E⏎Model SM-A556B
+    do you remember the door code?⏎no sorry, call Sam on 555-0132
+    OPENAI_API_KEY=<your key>⏎DATABASE_URL=postgres://localhost:5432/dev
+    Serial number C02XK1ZZJG5H⏎Activation Lock Enabled
+    Código postal 06600⏎Clave lada 55
+    Introduce el código que te hemos enviado al 612 345 678
+    Profitez de -20 % avec le code HIVER27
+    Mot de passe⏎Confirmer le mot de passe⏎Créer mon compte
+    Sendungsnummer 00340434161094042557⏎Zustellung an der Haustür
+    Bitte geben Sie Ihre PIN ein⏎Noch 2 Versuche
+    Codice articolo 508316⏎Serratura per porta blindata
+    Sua senha expira em 30 dias⏎Protocolo 50831627
+    ログイン⏎メールアドレス⏎パスワード⏎Googleでログイン
+    请输入6位支付密码⏎¥128.00
+    아이디 비밀번호 로그인⏎Apple로 계속하기
+    Sign in to your account⏎Email address⏎dev.patel@example.com⏎Password⏎Forgotten it?⏎New here? Register
+    Change password⏎Current password⏎New password⏎Must include 1 capital and 1 number
+    Your verification code has expired. Request a new one.⏎Error 4013
+    Password Checkup⏎Checked passwords for 128 sites⏎3 compromised⏎14 reused
+    Get 500 bonus points with code FLY500. Book by 31 January.
+    Voucher code⏎NEWYEAR2027⏎Applied: -£5.00
+    Your reservation is confirmed⏎Confirmation code⏎HMK7VQ2XM9⏎Door instructions arrive 48 hours before check-in
+    Ticket 472019: customer can't log in after password reset
+    Anjali Rao⏎Plot 14, Jubilee Hills⏎Hyderabad, Telangana⏎Pin: 500033
+    The boiler is showing fault code E119
+    Deployed commit 1947c2e to production⏎Build 8305 passed
+    Your parcel 3381092647 will be delivered today between 1300 and 1500
+    Security⏎PIN⏎On⏎Fingerprint⏎2 added
+    The key is under the mat, house number 1947
+    Token price $0.0472⏎Supply 830561000
+    Postcode lottery winners: code 3381 area
+    Billing code 660381 for the Henderson project
+    I can never remember my password lol
+    Ingresa tu clave⏎¿Olvidaste tu clave?⏎Línea de ayuda 600 338 1092
+    Código de barras 8412345678905
+    Code-barres illisible, code article 472019
+    Votre mot de passe a bien été modifié.
+    Gutscheincode: NEU10 ab 50 € Bestellwert
+    Passwort muss mindestens 10 Zeichen enthalten
+    Inserisci il codice a 6 cifre inviato al numero 338 109 2647
+    CEP 01310-100⏎Código do cliente 830561
+    確認コードが届かない場合は再送信してください
+    设置密码⏎8-20位，需包含字母和数字
+    비밀번호가 변경되었습니다⏎2027.01.05 14:32
+    Enter your password⏎tom.h@example.com⏎Show password⏎Try another way
+    We'll never ask for your PIN, password or a one-time code. Call 159 if unsure.
+    Two-factor authentication⏎Authenticator app On⏎Text message ending in 3864
+    Spend $50, save $10. Use code TAKE10 in the app.
+    Your invite code is TOMH2960. Share it with friends!
+    Order no. 715482⏎Payment: Visa ending 3864⏎Authorisation code 905174
+    PNR MVT4R8⏎Gate opens 0640⏎Seq 052
+    Office address: Tower B, Cyber City, Gurugram, PIN 122002
+    Installation failed with error code 1603
+    git checkout 7154a2d⏎HEAD is now at 7154a2d Add login token
+    Country code +351⏎Dial 2960 for reception
+    Tax code 1257L⏎Payroll no. 386490
+    Wrong passcode. Try again in 5 minutes
+    Usa el cupón ENVIO0 en tu primer pedido
+    Restablecer contraseña⏎Te enviaremos un enlace
+    Code promo RENTREE27 valable jusqu'au 31/01
+    Postleitzahl 80331⏎Ländercode DE
+    Password dimenticata? Reimpostala qui
+    Código de erro 2960. Tente novamente.
+    郵便番号 150-0001⏎招待コード MVT4R8
+    取件通知：您的订单 715482386 已发货
+    인증이 완료되었습니다⏎접수번호 905174
+    Password help⏎If you've forgotten your password, call the helpdesk on ext. 6402
+    Code of the week: decode 7509 to win
+    Unlock your phone to continue⏎1836 steps today
+    Use promo SUMMER at the gate for 2-for-1 entry
+    Your pickup order 6402 is ready at the front door
+    Sign in with a passkey⏎Last used 04/01/2027
+    Login failed for user 'sa'. Error: 18456
+    Your security code is the 3 digits on the back of your card
+    Visitor pass 750918⏎Building 4 reception
+    NRI enquiry: my village pin code is 641001 near Coimbatore
+    Wi-Fi calling is available. Call 611 for help
+    Die PIN wurde dreimal falsch eingegeben. Karte 6402 gesperrt
+    Le code de la route : 1836 questions
+    El código del vuelo es IB6402
+    Codice tributo 1836
+    Seu código de rastreamento é 7509183645
+    パスワード再設定のメールを送信しました
+    活动代码 7509 满199减30
+    행사 코드 1836 입력 시 10% 할인
   `);
 });

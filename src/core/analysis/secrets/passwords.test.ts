@@ -86,6 +86,7 @@ describe('a password', () => {
     my password used to be fluffy but now it's ⟦Fluffy2!⟧
     Router login 192.168.1.1⏎admin password ⟦HG7Y2KQP⟧
     PASSWORD:⏎⏎⟦sunsetblvd⟧
+    Wifi password is⏎⟦Mountain view 12⟧
     Datos de acceso⏎Correo: ana@example.com⏎Contraseña temporal ⟦Az7#pq21⟧
     te paso la clave del wifi: ⟦gatonegro⟧
     wifi de la casa⏎nombre: Vodafone-A1B2⏎contraseña → ⟦7JQK29PLXM⟧
@@ -124,5 +125,78 @@ describe('a password', () => {
     パスワードを⟦hanabi2027⟧に変更しました
     Wi-Fi パス：⟦ramen365⟧
     공유기 암호 : ⟦iptime0412⟧
+    Dad⏎iMessage⏎Forgot the Disney login again⏎It's your email and the pw is⏎⟦Rufus2011!⟧⏎Read 7:42 PM
+    Juniper House⏎Guest information⏎Wi-Fi network Juniper_Guest⏎Wi-Fi password ⟦staywithus⟧⏎Breakfast 7:30-10:00⏎Reception dial 0
+    Wireless settings⏎Network name (SSID)⏎Orbit-9F20⏎Security⏎WPA2-Personal⏎Pre-shared key⏎⟦mossy7gravel⟧⏎Channel⏎Auto
+    Your library account is ready.⏎Card no. 20931150 / password ⟦readmore⟧
+    Google Meet isn't working, use Zoom⏎ID 811 4402 7735⏎pw ⟦508316⟧
+    Portal: parents.example.org⏎Login: mreyes⏎Password:⟦Tiger#Lily⟧
+    btw I changed the wifi password, it's now ⟦pancakesunday⟧
+    Wl-Fi Passvvord: ⟦Cedar!5083⟧
+    Sorry for the delay! The password to open the file is ⟦harbor2027⟧. Let me know if it works
+    Abuela⏎¿Cuál es la clave del wifi, hijo?⏎Es ⟦LaCasita1960⟧⏎Gracias
+    Reunión de Zoom⏎ID de reunión: 811 4402 7735⏎Código de acceso: ⟦7tRk2B⟧
+    Gîte des Lilas⏎Réseau : Lilas-Invites⏎Clé WiFi : ⟦LILAS 2027 ETE⟧
+    Salut, le mdp de la box c ⟦tartiflette⟧
+    Ihre Zugangsdaten⏎Kundennummer 20931150⏎Initialkennwort ⟦p7Tq-k2Rw⟧
+    Passwort ist wie immer ⟦Schnitzel!1⟧
+    Benvenuti!⏎Rete: CasaOlivo⏎Password: ⟦olivo e vite⟧
+    Gente, mudei a senha do wi-fi pra ⟦brigadeiro22⟧
+    ネットワーク名 Tsubaki-G⏎パスワード ⟦tsubaki 0423⟧
+    Zoomのパスは⟦317752⟧です
+    房间WiFi：Hotel_8F⏎WiFi密码：⟦hotel8888⟧
+    邮箱密碼已重設為 ⟦Tw!50831⟧
+    사무실 와이파이 비번은 ⟦office2027!⟧입니다
+    Lily⏎we're here! what's the wifi⏎Network: Barn Owl⏎password's ⟦hootenanny⟧⏎it worked thank you
+    Welcome to the co-working space⏎Members wifi Desk-Members⏎Key: ⟦flat-white-88⟧⏎Printer is on floor 2
+    From: IT Service Desk⏎Your password has been reset. Your new password is:⏎⟦Otter-Canal-59⟧⏎You'll be asked to change it when you log in.
+    Saved password⏎shop.example.com⏎User Name dev.patel@example.com⏎Password ⟦zyxFer-8nubki-qiwzam⟧⏎Last modified 12/3/26
+    the laptop password is ⟦Marmite1987⟧ and the wifi is ⟦toastsoldiers⟧
+    Webinar ID 812 3381 0926⏎Webinar passcode ⟦472019⟧⏎One tap mobile +16465550100,,81233810926#,,,,*⟦472019⟧#
+    FTP host: ftp.example.com user: web12 pass: ⟦r4inDrop⟧
+    Door password (don't tell the kids): ⟦pineapple⟧
+    Aquí tienes el acceso a Netflix⏎correo: fam.ruiz@example.com⏎contra: ⟦Ruiz2027*⟧
+    La contraseña del WiFi del apartamento es: ⟦solymar14⟧.
+    Coucou ! Le mot de passe de l'ordi, c'est ⟦Caramel2019⟧
+    Nom du réseau SFR_3381⏎Clé WPA ⟦k7vq2xm9plr4tz8w⟧
+    Hier das WLAN-Passwort: ⟦Apfelstrudel 24⟧⏎Viel Spaß!
+    Meeting-ID: 812 3381 0926⏎Kenncode: ⟦830561⟧
+    Ti mando la password della posta: ⟦Gelato!Limone⟧
+    Anota aí a senha do wifi ⟦maracuja2027⟧
+    ゲストWi-Fiのパスワードは「⟦momiji-1126⟧」になります
+    WiFi名称：茶语时光⏎密码 ⟦chayu666⟧
+    노트북 비밀번호 ⟦minji0926⟧ 이야
+    Airbnb⏎Wifi⏎Network: Fig Tree Loft⏎Password: ⟦figsandhoney⟧⏎Copy password
+    Today's wifi password is ⟦CROISSANT⟧. Enjoy your coffee!
+    VPN access⏎Server vpn.example.com⏎User t.hughes⏎Passphrase ⟦Rainy-Tuesday-Kettle⟧
+    I've set up your account. Username is gran1948 and the password is ⟦Roses&Tea48⟧, write it down somewhere
+    Topic: Weekly sync⏎Meeting ID 715 4823 8649⏎Passcode⏎⟦sync27⟧
+    pwd=⟦Hx7!plm2⟧
+    Wi-Fi del hotel⏎Usuario: hab214⏎Clave: ⟦marazul⟧
+    mi contraseña de Spotify es ⟦rockandroll88⟧ por si la necesitas
+    Mot de passe Wi-Fi⏎⟦LesTilleuls2027⟧
+    Das neue Kennwort für den Drucker lautet ⟦Toner#386⟧.
+    La password del router è ⟦Vesuvio79!⟧ con la V maiuscola
+    Senha do e-mail: ⟦Saudade.2960⟧
+    共有フォルダのパスワード：⟦Fuji3776!⟧
+    会议号：715 482 386⏎入会密码：⟦9051⟧
+    와이파이 이름 Haneul_5G⏎비밀번호 ⟦haneul2960⟧
+    chalkboard⏎Soup: leek & potato⏎WiFi: TheCrown / ⟦pint0fbitter⟧
+    Nan's tablet⏎email joan@example.com⏎password ⟦budgie⟧⏎dont change it
+    Zoe: pw for the wedding photos gallery is ⟦zoeandraj⟧ x
+    The guest password this week is ⟦Tangerine⟧, ask reception if it fails
+    Access details⏎URL crm.example.com⏎User name Password⏎r.singh ⟦Qw8!zt#4⟧
+    new wifi pass is ⟦hedgehog⟧ btw
+    Kids tablet password = ⟦unicorns⟧
+    Password⏎⟦m4ple syrup⟧⏎Strength good
+    contraseña wifi ⟦pisoNuevo3⟧
+    c'est quoi le mdp du wifi déjà ?⏎⟦raclette73⟧
+    password wifi ⟦benvenuti⟧
+    ログインID tanaka / パスワード ⟦Sakura_88⟧
+    奶茶店的wifi密码是⟦naicha520⟧哦
+    비번 ⟦tlqkf1234⟧ 로 바꿨어
+    Passwords⏎Mail - ⟦ilovepizza99⟧⏎Films - ⟦Wifi4You⟧
+    Clé de sécurité⏎⟦CHDH RGLG RV6V 4AR7 WM3W C4⟧
+    The password to open the file⏎is ⟦harbor2027⟧. Let me⏎know if it works
   `);
 });

@@ -1,18 +1,20 @@
 import type { Secret, Span } from '@/core/model';
 import { lineAfter, lineBefore, matchAt } from '@/core/text/spans';
 import type { Role } from '@/core/vocabulary/secrets/types';
-import { isQuantity, labelledValues, type Candidate } from './candidates';
-import { detailAt, distanceTo, isCue, type Clues } from './clues';
-import { isOrdinaryWord } from './ordinary-words';
+import { isQuantity, labelledValues, namesAnotherCode, type Candidate } from './candidates';
+import { cueBefore, detailAt, distanceTo, isCue, type Clues } from './clues';
+import { isCommonWord, isOrdinaryWord } from './ordinary-words';
+import { openingOf, restOfRow } from './place';
 import { asSecrets, isNoPassword, isYear } from './shapes';
 import {
   endsItsClause,
   isAboutThePassword,
   isStatedWord,
-  passphraseAt,
+  phraseAt,
   SAME_FORM,
+  SAME_NAME,
 } from './stated-words';
-import { isSure, openingOf } from './ties';
+import { isSure } from './ties';
 
 const FORMS = [
   // In quotation marks, a password may hold anything.
@@ -27,9 +29,11 @@ const WORDS_WITH_HYPHENS = /\b[a-z]{3,12}(?:-[a-z]{3,12}){2,5}\b/g;
 /** A generated password may hold punctuation, where a connection string goes on with ";Name=". */
 const AFTER_PUNCTUATION = /[,;<'](?![/,;)]|[\w ]{1,30}[=:])[!-~]{1,64}(?!\S)/y;
 /** More of a password after a space, as in "4F7A 92BC". */
-const NEXT_GROUP = / (?:[A-Z]{4}|[A-Za-z]{0,20}\d[\w!#$%&*@]{1,20})(?![^\s,.]|[.,]\d)/y;
+const NEXT_GROUP = / (?:[A-Z]{2,4}|[A-Za-z]{0,20}\d[\w!#$%&*@]{1,20})(?![^\s,.]|[.,]\d)/y;
 const MOST_GROUPS = 8;
-const SAME_NAME = 12;
+/** Small letters with a digit, as people choose passwords and as no code is printed. */
+const CHOSEN = /^(?=.*[a-z])(?=.*\d)[^=(]{6,}$/;
+const LABELS: readonly Role[] = ['password', 'maybePassword', 'pin', 'code'];
 
 const isUnlikeAWord = (text: string): boolean =>
   /[A-Za-zÀ-ÿ]/.test(text) && /[\d_@#$%&*+^~]|[a-z][A-Z]|!.|\w{3}-\w{3,12}-\w{3}/.test(text);
@@ -41,13 +45,20 @@ function isQuoted({ plain }: Clues, { start, end }: Span): boolean {
   );
 }
 
+/** "Password netflix Popcorn22" says what it is, and "the password for HomeNet5" only whose. */
+function followsItsOwner(clues: Clues, candidate: Candidate): boolean {
+  const { start, label } = candidate;
+  const wordBefore = /([A-Za-zÀ-ÿ]+)\W{1,2}$/.exec(clues.plain.slice(label.end, start))?.[1] ?? '';
+  return start - label.end <= 20 && !isCommonWord(wordBefore) && endsItsClause(clues, candidate);
+}
+
 function isNumericPassword(clues: Clues, candidate: Candidate): boolean {
   const { text, tie, start, label } = candidate;
   if (text.length < 4 || isQuantity(clues, candidate)) return false;
   if (isSure(tie))
     return !isYear(text) || (tie === 'beside' && openingOf(clues, start).opening !== 'lead');
   if (isYear(text) || start < label.start) return false;
-  return tie !== 'sentence' || (start - label.end <= 20 && !isAboutThePassword(clues, candidate));
+  return tie === 'sentence' ? followsItsOwner(clues, candidate) : endsItsClause(clues, candidate);
 }
 
 function isMixedPassword(clues: Clues, candidate: Candidate): boolean {
@@ -62,10 +73,8 @@ function isMixedPassword(clues: Clues, candidate: Candidate): boolean {
   if (isSure(tie)) return text.length >= 4;
   if (text.length < 7 || text.includes('=')) return false;
   if (start < label.start) return tie === 'sentence' && openingOf(clues, start).opening === 'lead';
-  if (tie !== 'sentence') return true;
-  // "The password for HomeNet5" says whose it is, and "password netflix Popcorn22" what it is.
-  const wordBefore = /([A-Za-zÀ-ÿ]+)\W{1,2}$/.exec(lineBefore(clues.plain, start, 20))?.[1] ?? '';
-  return start - label.end <= 20 && !isOrdinaryWord(wordBefore) && endsItsClause(clues, candidate);
+  const isInTheSentence = tie === 'sentence' || (tie === 'row' && isQuoted(clues, candidate));
+  return !isInTheSentence || followsItsOwner(clues, candidate);
 }
 
 function isPassword(clues: Clues, candidate: Candidate): boolean {
@@ -92,45 +101,45 @@ function withItsGroups(clues: Clues, password: Candidate): Span {
     if (isQuantity(clues, group) || detailAt(clues, group)?.kind === 'date') break;
     end = group.end;
   }
-  return { start: password.start, end };
+  // In a field of its own, one more word is a part of it that gained a space.
+  const lastWord = /^ [a-z]{2,20}$/.exec(restOfRow(clues, end))?.[0] ?? '';
+  const isInAField = password.tie === 'beside' && clues.plain[password.start - 1] === '\n';
+  return { start: password.start, end: isInAField ? end + lastWord.length : end };
+}
+
+/** Whether a vague label, such as "pass", "key" or "code", stands for a password here. */
+function meansAPassword(clues: Clues, candidate: Candidate, role: Role): boolean {
+  const { label, tie, text, start } = candidate;
+  if (namesAnotherCode(clues, candidate)) return false;
+  if (distanceTo(clues, label, 'network') <= SAME_NAME) return true;
+  const comesAfter = (other: Role): boolean =>
+    tie === 'beside' &&
+    label.start - (cueBefore(clues, other, label.start)?.end ?? -Infinity) <= SAME_FORM;
+  const looksChosen = (isSure(tie) || tie === 'answer') && CHOSEN.test(text);
+  if (role === 'code') return looksChosen && comesAfter('network');
+  if (role === 'pin') return looksChosen;
+  const isStatedNumber =
+    tie === 'beside' && /^\d{5,12}$/.test(text) && openingOf(clues, start).opening === 'is';
+  return looksChosen || isStatedNumber || comesAfter('network') || comesAfter('account');
 }
 
 export function findPasswords(clues: Clues): Secret[] {
-  const labelledAs = (role: Role, meansPassword: (candidate: Candidate) => boolean): Span[] =>
-    labelledValues(
-      clues,
-      { role, shape: PASSWORD },
-      (candidate) => meansPassword(candidate) && isPassword(clues, candidate),
-    ).map((password) => passphraseAt(clues, password) ?? withItsGroups(clues, password));
-  const isOfANetwork = ({ label }: Candidate): boolean =>
-    distanceTo(clues, label, 'network') <= SAME_NAME &&
-    distanceTo(clues, label, 'otherCode') > SAME_NAME;
-  const isOnAForm = ({ label, tie }: Candidate, ...roles: Role[]): boolean =>
-    tie === 'beside' &&
-    distanceTo(clues, label, ...roles) <= SAME_FORM &&
-    distanceTo(clues, label, 'otherCode') > SAME_NAME;
-  const looksChosen = ({ tie, text }: Candidate): boolean =>
-    (isSure(tie) || tie === 'answer') && text.length >= 6 && /[a-z]/.test(text) && /\d/.test(text);
-
-  return asSecrets('password', [
-    ...labelledAs('password', () => true),
-    ...labelledAs(
-      'maybePassword',
-      (value) =>
-        isOfANetwork(value) || isOnAForm(value, 'network', 'account') || looksChosen(value),
-    ),
-    ...(clues.cues.has('network')
-      ? labelledAs(
-          'code',
-          (value) => isOfANetwork(value) || (isOnAForm(value, 'network') && looksChosen(value)),
-        )
-      : []),
-    ...labelledAs('pin', (value) => isOfANetwork(value) || looksChosen(value)),
-    // Some services send a few words where others send digits.
-    ...labelledValues(
-      clues,
-      { role: 'oneTimeCode', shape: WORDS_WITH_HYPHENS },
-      ({ tie }) => isSure(tie) || tie === 'row',
-    ),
-  ]);
+  const roles = LABELS.filter((role) => role !== 'code' || clues.cues.has('network'));
+  const passwords = roles
+    .flatMap((role) =>
+      labelledValues(
+        clues,
+        { role, shape: PASSWORD },
+        (value) =>
+          isPassword(clues, value) && (role === 'password' || meansAPassword(clues, value, role)),
+      ),
+    )
+    .map((password) => phraseAt(clues, password) ?? withItsGroups(clues, password));
+  // Some services send a few words where others send digits.
+  const sentWords = labelledValues(
+    clues,
+    { role: 'oneTimeCode', shape: WORDS_WITH_HYPHENS },
+    ({ tie }) => isSure(tie) || tie === 'row',
+  );
+  return asSecrets('password', [...passwords, ...sentWords]);
 }

@@ -95,5 +95,64 @@ describe('a PIN, or the code of a door or a locker', () => {
     ロッカー番号 12⏎暗証番号 ⟦7302⟧
     【兔喜】请凭 ⟦A-4410⟧ 到南门超市领取包裹
     공동현관 ⟦1204#7302⟧ 누르고 들어와
+    Trips⏎Getting inside⏎The keypad is on the right of the red door.⏎Your code is ⟦5083⟧. Press the lock symbol⏎after entering it.⏎Wifi⏎Ask your host
+    Neighbour Jo⏎can you feed the cat sat? spare key's in the⏎lockbox by the bins, code's ⟦2748⟧⏎of course x
+    Your order #20931150 is waiting in locker Birch at 14 High St. Unlock it with code ⟦317752⟧ by Friday.
+    Pool gate combination this summer will be ⟦6195⟧. Please don't give it to non-residents.
+    New PIN for card ending 0932: ⟦2748⟧
+    Office alarm⏎Arm: ⟦5083⟧ + Away⏎Disarm: ⟦5083⟧ + Off
+    Room 412⏎Door PIN ⟦619504⟧⏎Valid 8-10 Jan
+    El código de la alarma es ⟦2748⟧, acuérdate de ponerla
+    Pour entrer dans l'immeuble : ⟦5083B⟧⏎Ensuite 4e étage, porte de gauche
+    Ihr Paket liegt in der Abholstation. Ihr Code zum Öffnen des Fachs: ⟦317 752⟧
+    Il codice per la cassetta delle chiavi è ⟦2748⟧
+    Seu pedido chegou ao armário 12. Código para retirar: ⟦508316⟧
+    お部屋のドアは ⟦5083⟧ を押すと開きます
+    您的快递已存入东门智能柜，取件码 ⟦31775204⟧，24小时内免费
+    현관 도어락 번호 ⟦274861*⟧ 이에요
+    Self check-in⏎Use the code ⟦3381⟧ to open the key safe, which is behind the plant pot. Flat is no. 27.
+    Garage keypad is ⟦0926⟧ then ENTER
+    InPost⏎Ready to collect⏎Locker LDN0338⏎Collection code⏎⟦472 019⟧⏎Collect by 9 Jan, 18:00
+    the code to get into the building is ⟦#1947⟧
+    El portón se abre marcando ⟦1947⟧ y almohadilla
+    Tu PIN de la SIM es ⟦3381⟧
+    Le code de la boîte à clés est le ⟦0926⟧.
+    Den Schlüssel findest du in der Box, der Code ist ⟦4720⟧
+    Per entrare: codice portone ⟦8305E⟧
+    O código do portão é ⟦1947⟧ e o do apartamento é ⟦660381⟧
+    エントランスのオートロックは「⟦3381⟧」で開きます
+    您的包裹已到菜鸟驿站，请凭⟦12-3-0926⟧取件
+    택배함 비번 ⟦8305⟧
+    Hi Tom, welcome! The front door code is ⟦2960⟧ and your flat (3B) is ⟦715482⟧. Checkout is at 11.
+    Key lockbox: ⟦3864⟧⏎It's on the gas meter
+    Your package has been delivered to the mailroom lockers. Access code ⟦905174⟧. Pick up within 3 days.
+    PIN reminder⏎The PIN for your debit card is⏎⟦2 9 6 0⟧
+    gate's ⟦7154⟧, park anywhere
+    Para abrir la puerta de abajo el código es ⟦3864A⟧
+    Code de l'alarme ⟦9051⟧, code du garage ⟦2960⟧
+    Zugangscode Tiefgarage: ⟦715482⟧
+    Il codice della cassaforte è ⟦3864⟧
+    O PIN do telemóvel é ⟦9051⟧
+    自転車の鍵の番号は⟦2960⟧だよ
+    单元门密码 ⟦#7154⟧
+    집 비밀번호 ⟦386490*⟧
+    Notes for Saturday⏎- back gate padlock ⟦7509⟧⏎- feed fish⏎- bins out
+    You're all set! Use ⟦183645⟧ at the main entrance and again at unit 9.
+    whats the code for the bike shed⏎⟦6402⟧
+    Restroom code ⟦2750*⟧⏎Thank you for your purchase
+    ATM pin ⟦9183⟧
+    Puerta del garaje: ⟦3645⟧
+    Pour récupérer votre colis, composez le ⟦509183⟧ sur l'écran de la consigne
+    Senha da portaria ⟦1836⟧
+    金庫の暗証番号：⟦450827⟧
+    快递柜取件码：⟦5091 8364⟧
+    사물함 비밀번호는 ⟦0275⟧
+    Use code ⟦4821⟧ to log in to the members' area
+    Your two-step verification PIN is ⟦482913⟧
+    Hotel Wi-Fi login code: ⟦482913⟧
+    Your login code is ⟦4821⟧. You will need it every time you visit.
+    Código de verificación ⟦482913⟧. Dáselo al repartidor
+    Ihr Einmalcode für das Schließfach: ⟦482913⟧
+    您的快递已到，验证码⟦482913⟧
   `);
 });

@@ -2,8 +2,8 @@ import type { Secret, Span } from '@/core/model';
 import { inAllLanguages, lazy } from '@/core/vocabulary';
 import { matchesIn, type Written } from './candidates';
 import { cuesOf, distanceTo, type Clues } from './clues';
+import { fillsItsRow } from './place';
 import { asSecrets } from './shapes';
-import { fillsItsRow } from './ties';
 
 /** Wallets draw on lists of short, plain words. One may hold a misread letter. */
 const SEED_WORD = '(?:[A-Za-zà-ÿ][a-zà-ÿ01I]{1,7}[a-zà-ÿ]|[ぁ-ゖ]{3,7})(?![A-Za-zà-ÿぁ-ゖ])';

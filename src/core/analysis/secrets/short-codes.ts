@@ -6,18 +6,19 @@ import {
   labelledValues,
   matchesIn,
   matchesNear,
+  namesAnotherCode,
   type Candidate,
   type Written,
 } from './candidates';
 import { distanceTo, type Clues } from './clues';
 import {
   ENOUGH_POINTS,
-  hasSixDigits,
   pointsWithLabel,
   pointsWithoutLabel,
   SAME_MESSAGE,
   type CodeLabel,
 } from './code-points';
+import { hasSixDigits } from './code-shapes';
 import { asSecrets, bare, isYear } from './shapes';
 
 /** Not the tail of an amount, a time, a path or a number that is partly hidden. */
@@ -27,6 +28,8 @@ const ENDS_FREE = String.raw`(?![\w%@€]|\*\*\*|[.:/-]\d|,\d(?!\d?[\u3041-\ud7a
 const FORMS = [
   // 482 913, or a box for each digit
   String.raw`(?<![A-Za-z])(?:\d(?: \d){3,7}|\d{1,5}(?: \d{2,5}| ?- ?\d{1,6}){1,5})`,
+  // K4F 9TD
+  String.raw`(?<![A-Za-z])(?=[A-Z]{0,3}\d)(?=\d{0,3}[A-Z])[A-Z\d]{3,4} (?=[A-Z]{0,3}\d)[A-Z\d]{3,4}`,
   // G-482913, 48A21, #1204#7731
   String.raw`(?<![A-Za-z])[#*]?[A-Z\d]{1,20}(?:[#*-][A-Z\d]{1,8}){0,4}`,
   // Kq7x9P
@@ -47,6 +50,7 @@ const LABELS: readonly CodeLabel[] = [
 ];
 /** With none of these nearby, a number without a label cannot have enough points. */
 const PURPOSES: readonly Role[] = ['signIn', 'secrecy', 'authenticator', 'lock', 'enter'];
+const LASTING: readonly Role[] = ['lock', 'lasting', 'giftCard', 'recoveryCode', 'network'];
 const SAME_SCREEN = 400;
 const NEXT_CODE = 32;
 
@@ -63,13 +67,17 @@ function isPostcode(clues: Clues, { label, text }: Candidate): boolean {
 function kindOf(clues: Clues, code: Written, label?: CodeLabel): Secret['kind'] {
   const has = (...roles: Role[]): boolean => distanceTo(clues, code, ...roles) <= SAME_MESSAGE;
   if (label === 'recoveryCode') return 'recovery';
-  if (distanceTo(clues, code, 'lock', 'lasting', 'giftCard', 'recoveryCode') <= SAME_SCREEN)
-    return 'pin';
+  if (distanceTo(clues, code, ...LASTING) <= SAME_SCREEN) return 'pin';
   if (label === 'oneTimeCode') return 'code';
   if (label === 'pin' || (!label && has('pin', 'password'))) return 'pin';
-  const readsLikeATextMessage =
-    has('secrecy', 'shortLived') && (label === 'maybeOneTimeCode' || hasSixDigits(code.text));
-  return readsLikeATextMessage || has('signIn', 'oneTimeCode', 'authenticator') ? 'code' : 'pin';
+  // A club's "code 4821 to log in" may be good for years, so one sign is not enough.
+  const inWords = [
+    has('signIn', 'oneTimeCode', 'authenticator'),
+    has('shortLived'),
+    has('secrecy'),
+  ];
+  const inForm = label === 'maybeOneTimeCode' || hasSixDigits(code.text);
+  return [...inWords, inForm].filter(Boolean).length >= 2 ? 'code' : 'pin';
 }
 
 function labelledCodes(clues: Clues, role: CodeLabel): Candidate[] {
@@ -78,7 +86,12 @@ function labelledCodes(clues: Clues, role: CodeLabel): Candidate[] {
     if (length < 3 || length > (candidate.tie === 'beside' ? 24 : 9)) return false;
     if (isQuantity(clues, candidate) || (role === 'pin' && isPostcode(clues, candidate)))
       return false;
-    return pointsWithLabel(clues, candidate, role) >= ENOUGH_POINTS;
+    // A "door code" or a "code de la porte" is as plain a label as a PIN.
+    const namesALock =
+      role === 'code' &&
+      distanceTo(clues, candidate.label, 'lock') <= ' de la '.length &&
+      !namesAnotherCode(clues, candidate);
+    return pointsWithLabel(clues, candidate, namesALock ? 'pin' : role) >= ENOUGH_POINTS;
   });
 }
 

@@ -1,12 +1,15 @@
 import { wordsFor } from '@/core/details/scan';
 import type { Span } from '@/core/model';
-import { lineAfter, lineBefore, skipOn } from '@/core/text/spans';
+import { lineBefore, skipOn } from '@/core/text/spans';
 import { isCjk } from '@/core/text/words';
-import type { Candidate } from './candidates';
+import type { Candidate, Written } from './candidates';
 import { distanceTo, isCue, type Clues } from './clues';
 import { endsLikeADescription, isCommonWord, isOrdinaryWord } from './ordinary-words';
-import { endsItsRow, fillsItsRow, isSure, openingOf } from './ties';
+import { endsItsRow, fillsItsRow, openingOf, restOfRow } from './place';
+import { isSure } from './ties';
 
+/** In characters: "code du wifi" is one name, and a network's name and password are on one form. */
+export const SAME_NAME = 12;
 export const SAME_FORM = 80;
 
 const continuations = wordsFor((words) => words.secrets.afterValue);
@@ -17,18 +20,25 @@ export function endsItsClause({ lower }: Clues, value: Span): boolean {
   return !/[a-z]/.test(lower.charAt(next)) || Boolean(continuations().at(lower, next));
 }
 
-/** A row of a few words after a colon, hardly any of which a sentence would need. */
-export function passphraseAt(clues: Clues, { start, tie }: Candidate): Span | undefined {
+/** The few words that fill the rest of a row after a colon, or a row of their own after "is". */
+export function phraseAt(clues: Clues, { start, tie }: Candidate): Written | undefined {
   const { opening } = openingOf(clues, start);
   const isSetApart =
     opening === 'sign' ||
     (opening === 'is' && /\n[A-Z]/.test(clues.plain.slice(start - 1, start + 1)));
-  if (tie !== 'beside' || !isSetApart) return undefined;
-  const row = lineAfter(clues.plain, start, 80);
-  if (!/^[A-Za-zÀ-ÿ]+(?: [\wÀ-ÿ!]+){1,6}$/.test(row)) return undefined;
-  const words = row.split(' ');
-  const ordinary = words.filter(isOrdinaryWord).length;
-  return ordinary <= words.length / 4 ? { start, end: start + row.length } : undefined;
+  const text = restOfRow(clues, start);
+  const isPhrase = isSure(tie) && isSetApart && /^[A-Za-zÀ-ÿ]+(?: [\wÀ-ÿ!]+){1,6}$/.test(text);
+  return isPhrase ? { start, end: start + text.length, text } : undefined;
+}
+
+/** Hardly any of a passphrase's words are those that a sentence would need. */
+function startsAPassphrase(clues: Clues, candidate: Candidate): boolean {
+  const words = phraseAt(clues, candidate)?.text.split(' ');
+  const wordsForEachOrdinary = isOrdinaryWord(candidate.text) ? 4 : 3;
+  return (
+    words !== undefined &&
+    words.filter(isOrdinaryWord).length * wordsForEachOrdinary <= words.length
+  );
 }
 
 /** "Password last changed: Monday" is about the password, and does not give it. */
@@ -44,7 +54,7 @@ function isUnannouncedWord(clues: Clues, candidate: Candidate, isForNetwork: boo
   const isLowerCase = text === text.toLowerCase();
   if (tie === 'answer') return text.length >= 6 && isLowerCase && fillsItsRow(clues, candidate);
   // "sunflower 22" has gained a space.
-  const digits = /^ \d{1,6}/.exec(lineAfter(clues.plain, end, 8))?.[0] ?? '';
+  const digits = /^ \d{1,6}/.exec(restOfRow(clues, end))?.[0] ?? '';
   if (text.length < 5 || !endsItsRow(clues, { start, end: end + digits.length })) return false;
   if (isForNetwork) return true;
   const beforeLabel = lineBefore(clues.lower, label.start, 2);
@@ -56,16 +66,20 @@ function isUnannouncedWord(clues: Clues, candidate: Candidate, isForNetwork: boo
 export function isStatedWord(clues: Clues, candidate: Candidate): boolean {
   const { text, tie, label, start } = candidate;
   if (start < label.start || (!isSure(tie) && tie !== 'answer')) return false;
-  if (passphraseAt(clues, candidate)) return true;
+  if (tie === 'stated' && isAboutThePassword(clues, candidate)) return false;
+  if (start - label.end <= SAME_NAME && startsAPassphrase(clues, candidate)) return true;
   const word = text.replace(/!+$/, '');
   if (!/^[A-Za-zÀ-ÿ.-]{4,}$/.test(word) || isOrdinaryWord(word) || isCue(clues, candidate))
     return false;
   if (!endsItsClause(clues, candidate)) return false;
-  if (tie === 'stated' && isAboutThePassword(clues, candidate)) return false;
 
   const { opening } = openingOf(clues, start);
   // In Chinese, Japanese and Korean, a Latin word stands out by itself.
-  if (opening === 'sign' || isCjk(clues.lower.charAt(label.start)))
+  if (
+    opening === 'sign' ||
+    (isCjk(clues.lower.charAt(label.start)) &&
+      (clues.plain[start - 1] !== '\n' || endsItsRow(clues, candidate)))
+  )
     return isSure(tie) || fillsItsRow(clues, candidate);
   // People say much about passwords, but of a network's mostly what it is.
   const isForNetwork = distanceTo(clues, label, 'network') <= SAME_FORM;

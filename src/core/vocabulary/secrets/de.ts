@@ -21,7 +21,8 @@ export const secrets: SecretWords = {
     key: 'api-schlüssel, geheimer schlüssel, privater schlüssel, einrichtungsschlüssel, produktschlüssel, lizenzschlüssel, zugriffsschlüssel, zugriffstoken, diesen schlüssel, manuell',
     maybeKey: 'schlüssel, geheimnis',
     authenticator: 'zwei-faktor, zweistufige, authentifizierungs-app',
-    enter: 'gib, geben sie, verwende, verwenden sie, nutze, tippe, eingeben, eintippen',
+    enter:
+      'gib, geben sie, verwende, verwenden sie, nutze, tippe, eingeben, eintippen, nutzen sie, benutze, tippen sie',
     shortLived: 'minuten, gültig für',
     network: 'netzwerk, netzwerkname, gastnetz, gastzugang',
     account: 'benutzer, benutzername, nutzername, konto',
@@ -32,8 +33,10 @@ export const secrets: SecretWords = {
     secrecy:
       'nicht weiter, niemals weiter, nicht weitergeben, niemandem, niemanden, nicht teilen, vertraulich, keinem, nie weiter, sicheren ort, sicher auf',
     wallet: 'krypto',
+    otherTopic:
+      'rabatt, gutschein, angebot, fehler, buchung, reservierung, flug, rechnung, bordkarte, störung, versandkostenfrei',
     otherCode:
-      'rabatt, rabattcode, gutschein, aktionscode, angebot, empfehlungscode, einladungscode, fehler, fehlercode, statuscode, buchung, buchungscode, reservierung, reservierungscode, flug, bestellung, sendungscode, artikel, artikelcode, produktcode, farbcode, ländercode, quellcode, strichcode, rechnung, bordkarte, störung, versandkostenfrei',
+      'rabattcode, aktionscode, empfehlungscode, einladungscode, fehlercode, statuscode, buchungscode, reservierungscode, bestellung, sendungscode, artikel, artikelcode, produktcode, farbcode, ländercode, quellcode, strichcode',
     otherValue:
       'zimmer, wohnung, telefon, hotline, betrag, kontostand, plz, kundennummer, bestellnummer, sendungsnummer, seriennummer, auftragsnummer, notruf, kundenkarte, bahncard, schließfach, spind, packstation, fach, vorgang',
     lastDigits: 'endet auf, endend auf, endziffern, endung',
@@ -41,7 +44,8 @@ export const secrets: SecretWords = {
     unrelated:
       'passwort vergessen, kennwort vergessen, passwort-manager, passwortstärke, passwortgeschützt, pin vergessen, falsches passwort',
   },
-  is: 'ist, lautet, heißt, war, ist jetzt, lautet jetzt, bleibt',
+  is: 'ist, lautet, heißt, war, bleibt',
+  adverbs: 'jetzt, nun, übrigens, immer noch, wie immer, einfach',
   leads: 'auf, zu, als, probier, nimm, mit',
   your: 'dein, deine, deinen, ihr, ihre, ihren, euer, mein, meine',
   asks: 'wie, schick mir',

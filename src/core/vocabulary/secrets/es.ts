@@ -6,9 +6,9 @@ export const secrets: SecretWords = {
       'contraseña, clave de acceso, clave de red, clave de seguridad, clave secreta, clave personal, clave provisional, nueva clave, la contra de, la contra del, la contra es',
     maybePassword: 'clave, contra',
     oneTimeCode:
-      'código de verificación, código de validación, código de autenticación, código de un solo uso, clave de un solo uso, contraseña de un solo uso, código de inicio de sesión, código sms, clave sms, clave dinámica',
+      'código de verificación, código de validación, código de autenticación, código de un solo uso, clave de un solo uso, contraseña de un solo uso, código de inicio de sesión, código sms, clave sms, clave dinámica, clave de verificación, clave de validación',
     maybeOneTimeCode:
-      'código de seguridad, código de confirmación, código temporal, clave temporal',
+      'código de seguridad, código de confirmación, código temporal, clave temporal, clave de confirmación',
     pin: 'código pin, nip, número secreto, código secreto, código de acceso, código de entrada, código de apertura, código de desbloqueo, código de recogida, código de retiro, código de entrega, código de activación, clave de firma, caja de llaves, cajetín, candado, se abre con',
     code: 'código, códigos, clave, combinación',
     cardNumber: 'tarjeta, número de tarjeta, número de la tarjeta',
@@ -23,7 +23,7 @@ export const secrets: SecretWords = {
     authenticator:
       'autenticador, dos pasos, dos factores, aplicación de autenticación, app de autenticación',
     enter:
-      'usa, use, introduce, introduzca, ingresa, ingrese, marca, teclea, escribe, dígitos, pon, digita, utiliza',
+      'usa, use, introduce, introduzca, ingresa, ingrese, marca, teclea, escribe, dígitos, pon, digita, utiliza, utilice, teclee, escriba, marque, pulsa, marcando, tecleando, introduciendo',
     shortLived: 'minutos, caduca en, vence en, expira en, válido por, válido durante',
     network: 'red, nombre de red',
     account: 'usuario, correo, cuenta',
@@ -34,8 +34,10 @@ export const secrets: SecretWords = {
     secrecy:
       'no lo compartas, no la compartas, no compartas, no lo comparta, no la comparta, no comparta, nunca compartas, con nadie, a nadie, nunca te pediremos, no lo des, no se lo des, nunca facilites, no facilites, lugar seguro, no la facilite, no lo facilite, no la reveles, no lo reveles',
     wallet: 'billetera, cartera, monedero',
+    otherTopic:
+      'promocional, promoción, descuento, cupón, oferta, referido, reserva, vuelo, localizador, factura, embarque, envío gratis, seguimiento',
     otherCode:
-      'promocional, promoción, descuento, cupón, oferta, invitación, referido, amigo, reserva, vuelo, localizador, pedido, seguimiento, rastreo, producto, artículo, barras, cliente, factura, referencia, país, curso, asignatura, embarque, envío gratis, autorización, área',
+      'invitación, amigo, pedido, rastreo, producto, artículo, barras, cliente, referencia, país, curso, asignatura, autorización, área',
     otherValue:
       'habitación, piso, teléfono, llama al, llame al, saldo, importe, nombre, dirección, versión, tarjeta de fidelidad, tarjeta sanitaria, taquilla, casillero, edificio, expediente, socio, folio',
     lastDigits: 'terminada en, terminado en, acabada en, acabado en, termina en',
@@ -43,7 +45,8 @@ export const secrets: SecretWords = {
     unrelated:
       'palabra clave, palabras clave, gestor de contraseñas, clave de sol, clave de elector, clave de rastreo, clave interbancaria, olvidado tu contraseña, olvidaste tu contraseña, olvidó su contraseña, contraseña incorrecta',
   },
-  is: 'es, era, será, sigue siendo, ahora es, es el, es la',
+  is: 'es, era, será, sigue siendo',
+  adverbs: 'ahora, el, la, siempre',
   leads: 'a, por, como, prueba, usa, introduce, ingresa, pon, marca',
   your: 'tu, su, mi',
   asks: 'cuál, pásame, me pasas, dime',

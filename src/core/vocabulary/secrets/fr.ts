@@ -22,7 +22,7 @@ export const secrets: SecretWords = {
     authenticator:
       "authentificateur, deux facteurs, deux étapes, double authentification, application d'authentification",
     enter:
-      'saisissez, saisis, entrez, utilisez, tapez, tape, composez, compose, fais le, saisir, taper, composer, renseignez',
+      'saisissez, saisis, entrez, utilisez, tapez, tape, composez, compose, fais le, saisir, taper, composer, renseignez, utilise, entre, faites le, tapant, composant',
     shortLived: 'valable, expire dans',
     network: 'réseau, nom du réseau, livebox, freebox, bbox',
     account: 'identifiant, utilisateur, compte',
@@ -33,16 +33,19 @@ export const secrets: SecretWords = {
     secrecy:
       'ne le communiquez, ne communiquez, ne le partagez, ne partagez, ne le partage, ne le transmettez, ne le donne, à personne, confidentiel, ne vous demandera, ne le divulguez, ne jamais le, ne pas le, lieu sûr, endroit sûr',
     wallet: 'portefeuille',
+    otherTopic:
+      'promotionnel, réduction, remise, offre, parrainage, erreur, réservation, facture, embarquement, livraison gratuite, livraison offerte',
     otherCode:
-      'promotionnel, réduction, remise, offre, avantage, parrainage, parrain, erreur, réservation, dossier, commande, suivi, produit, article, barres, client, facture, référence, banque, guichet, pays, ape, naf, insee, embarquement, livraison gratuite, livraison offerte, autorisation',
+      'avantage, parrain, dossier, commande, suivi, produit, article, barres, client, référence, banque, guichet, pays, ape, naf, insee, autorisation',
     otherValue:
-      'chambre, appartement, étage, téléphone, appelez le, stop au, solde, montant, nom, adresse, carte de fidélité, carte vitale, casier, immeuble, bâtiment, hall',
+      'chambre, appartement, étage, téléphone, appelez le, stop au, solde, montant, nom, adresse, carte de fidélité, carte vitale, casier, bâtiment, hall',
     lastDigits: 'se terminant par, finissant par, terminant par',
     wordList: 'liste, courses, ingrédients, vocabulaire',
     unrelated:
       'mot de passe oublié, mot clé, code de la route, code civil, code du travail, code pénal, clé usb, mot de passe incorrect',
   },
-  is: "est, c'est, cest, était, sera, est le, c'est le, reste",
+  is: "est, c'est, cest, était, sera, reste, c",
+  adverbs: 'le, toujours, maintenant, désormais',
   leads: 'en, par, comme, essaie, tape, tapez, saisissez, composez, entrez',
   your: 'votre, ton, mon',
   asks: 'quoi, quel, envoie-moi, donne-moi',

@@ -18,7 +18,8 @@ export const secrets: SecretWords = {
     key: 'chiave api, chiave segreta, chiave privata, chiave di configurazione, chiave di licenza, codice di licenza, token di accesso, questa chiave',
     maybeKey: 'chiave, segreto',
     authenticator: 'autenticatore, due fattori, due passaggi, app di autenticazione',
-    enter: 'usa, inserisci, digita, utilizza, inserire, digitare',
+    enter:
+      'usa, inserisci, digita, utilizza, inserire, digitare, utilizzi, inserisca, digiti, premi, digitando, inserendo',
     shortLived: 'minuti, scade tra, valido per',
     network: 'rete, nome rete',
     account: 'utente, nome utente',
@@ -29,15 +30,18 @@ export const secrets: SecretWords = {
     secrecy:
       'non condividerlo, non condividere, non comunicarlo, non comunicare, con nessuno, a nessuno, non divulgarlo, non ti chiederemo, luogo sicuro, posto sicuro',
     wallet: 'portafoglio',
+    otherTopic:
+      'sconto, promozionale, offerta, errore, prenotazione, volo, fattura, imbarco, spedizione gratuita',
     otherCode:
-      'sconto, promozionale, offerta, invito, amico, errore, prenotazione, volo, ordine, spedizione, tracciamento, prodotto, articolo, fiscale, postale, avviamento, fattura, destinatario, univoco, tributo, ateco, imbarco, autorizzazione, spedizione gratuita',
+      'invito, amico, ordine, spedizione, tracciamento, prodotto, articolo, fiscale, postale, avviamento, destinatario, univoco, tributo, ateco, autorizzazione',
     otherValue:
       'camera, interno, piano, telefono, chiama, importo, nome, indirizzo, cap, carta fedeltà, armadietto, pratica',
     lastDigits: 'che termina con, terminante con, che finisce con',
     wordList: 'spesa, ingredienti, vocaboli',
     unrelated: 'password dimenticata, parola chiave, password errata',
   },
-  is: "è, e', sarà, è il, è sempre, resta",
+  is: "è, e', sarà, resta",
+  adverbs: 'il, sempre, ancora, adesso',
   leads: 'in, come, prova, inserisci, digita',
   your: 'tuo, suo, vostro, mio',
   asks: 'qual, mandami, mi dai',

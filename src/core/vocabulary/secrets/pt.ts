@@ -19,7 +19,7 @@ export const secrets: SecretWords = {
     key: 'chave api, chave de api, chave da api, chave secreta, chave privada, chave de configuração, chave do produto, chave de licença, token de acesso, esta chave',
     maybeKey: 'chave, segredo',
     authenticator: 'dois fatores, duas etapas, aplicativo de autenticação',
-    enter: 'use, digite, digita, insira, informe, introduza, digitar',
+    enter: 'use, digite, digita, insira, informe, introduza, digitar, utilize, tecle, digitando',
     shortLived: 'expira em',
     queue: 'guichê, balcão, atendimento, aguarde, fila, painel',
     network: 'rede, nome da rede, roteador',
@@ -31,8 +31,8 @@ export const secrets: SecretWords = {
     secrecy:
       'não compartilhe, não o compartilhe, nunca compartilhe, não partilhe, não informe, com ninguém, a ninguém, para ninguém, nunca passe, não passe, nunca informe, outra pessoa, nunca pedimos, local seguro',
     wallet: 'carteira',
-    otherCode:
-      'cupom, cupão, desconto, promoção, convite, indicação, erro, voo, rastreio, rastreamento, produto, boleto, pix, nota fiscal, do banco, autorização, frete grátis',
+    otherTopic: 'cupom, cupão, desconto, promoção, indicação, erro, voo, nota fiscal, frete grátis',
+    otherCode: 'convite, rastreio, rastreamento, produto, boleto, pix, do banco, autorização',
     otherValue:
       'quarto, apto, andar, telefone, ligue, valor, endereço, cep, cpf, cnpj, protocolo, agência, guichê, armário, prédio, bloco',
     lastDigits: 'final, com final, terminado em',
@@ -40,7 +40,8 @@ export const secrets: SecretWords = {
     unrelated:
       'esqueci minha senha, esqueci a senha, esqueceu a senha, senha de atendimento, chave pix, chave de acesso, palavra-chave, senha incorreta',
   },
-  is: 'é, eh, agora é, é o, é a, continua',
+  is: 'é, eh, continua',
+  adverbs: 'o, a, agora, sendo',
   leads: 'para, pra, tenta, digite, digita, informe, insira',
   your: 'seu, sua, teu, tua, meu, minha',
   asks: 'qual, me passa, manda',

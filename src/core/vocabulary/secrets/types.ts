@@ -43,7 +43,9 @@ interface Evidence {
 
 /** Words that speak against one. */
 interface CounterEvidence {
-  /** Things whose codes are no secrets. */
+  /** Subjects that speak against any vague code nearby: offers, errors and bookings. */
+  otherTopic: string;
+  /** Other things whose codes are no secrets. They count only as part of the name: "area code". */
   otherCode: string;
   /** Labels of other values, which say nothing of a code nearby. */
   otherValue: string;
@@ -70,6 +72,8 @@ export interface SecretWords {
   cues: Labels & Evidence & CounterEvidence;
   /** These state a value: "the password is". */
   is: string;
+  /** Small words between a verb and its value: "is now", "est le". */
+  adverbs: string;
   /** These may lead to a value, or to anything else: "changed it to". */
   leads: string;
   your: string;
