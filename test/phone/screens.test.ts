@@ -7,6 +7,9 @@ import { expectInbox, onboard, remind, startWith } from '../../acceptance/steps'
 import { IOS, phone, takePicture } from '../../tools/fake-phone/state';
 import { driver as app, newSpot, tapAt } from './driver';
 
+const moveApp = (state) =>
+  act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+
 test.each(Object.keys(SCENARIOS))('%s', (name) => SCENARIOS[name](app));
 
 test.each([
@@ -38,9 +41,7 @@ test('a return to the foreground catches up', async () => {
   await startWith(app, 'First');
   phone.libraryChanges.send = () => {};
   takePicture('Taken while the app slept');
-  await act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
-  );
+  await moveApp('active');
   await expectInbox(app, 2);
 });
 

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import type { ShotDetail } from '@/core/api';
 import { MAX_NOTE_LENGTH } from '@/core/limits';
 import { useI18n } from '@/i18n';
@@ -6,24 +6,43 @@ import { Field } from '@/ui/field';
 import { Section } from '@/ui/row';
 import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
+import { holdPageUntil } from './hold-page';
 
 const PAUSE_MS = 600;
 
-/** Saves by itself: after a pause in typing, on leaving the field, and on leaving the screen. */
+/**
+ * Each keystroke is stored as a draft, which outlives a closed tab or a killed app. The full save,
+ * which search sees, follows a pause in typing, or leaving the field, the screen or the foreground.
+ */
 export function NoteField({ shot }: { shot: ShotDetail }): ReactElement {
   const { t } = useI18n();
   const { run } = useCommand({ repeatable: true, label: null });
-  const { library } = useApp();
-  const [draft, setDraft] = useState<string | null>(null);
-  const save = (): void => {
-    if (draft !== null && draft !== shot.note) void run(() => library.setNote(shot.id, draft));
-  };
-  const saveLatest = useEffectEvent(save);
+  const { library, ports } = useApp();
+  const [typed, setTyped] = useState<string | null>(null);
+  const unsaved = useRef<string | null>(null);
+
+  function type(text: string): void {
+    setTyped(text);
+    unsaved.current = text;
+    void run(() => holdPageUntil(library.draftNote(shot.id, text)));
+  }
+
+  async function save(): Promise<void> {
+    const text = unsaved.current;
+    if (text === null) return;
+    const saved = await run(() => library.setNote(shot.id, text));
+    // What failed, or was typed in the meantime, waits for the next occasion.
+    if (saved && unsaved.current === text) unsaved.current = null;
+  }
+
+  const saveNow = useEffectEvent(() => void save());
   useEffect(() => {
-    const timer = setTimeout(() => saveLatest(), PAUSE_MS);
+    const timer = setTimeout(() => saveNow(), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [draft]);
-  useEffect(() => () => saveLatest(), []);
+  }, [typed]);
+  useEffect(() => ports.device.onForegroundChange(() => saveNow()), [ports]);
+  useEffect(() => () => saveNow(), []);
+
   return (
     <Section title={t('shot.note')}>
       <Field
@@ -31,9 +50,10 @@ export function NoteField({ shot }: { shot: ShotDetail }): ReactElement {
         hideLabel
         label={t('shot.note')}
         placeholder={t('shot.notePlaceholder')}
-        maxLength={MAX_NOTE_LENGTH}
-        value={draft ?? shot.note}
-        onChangeText={setDraft}
+        // A note that was joined from several may be longer than one can type.
+        maxLength={Math.max(MAX_NOTE_LENGTH, shot.note.length)}
+        value={typed ?? shot.note}
+        onChangeText={type}
         onBlur={save}
       />
     </Section>
