@@ -1,1 +1,1 @@
-export { ErrorBoundary, RootLayout as default } from '@/root/root-layout';
+export { RootLayout as default } from '@/root/root-layout';

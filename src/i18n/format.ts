@@ -12,6 +12,7 @@ const DATE_STYLES = {
   weekday: { weekday: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** None of these throws: what they are given comes from pictures, files and backups. */
 export interface Formats {
   locale: string;
   number(value: number): string;
@@ -19,9 +20,20 @@ export interface Formats {
   instant(time: Instant, style: keyof typeof DATE_STYLES): string;
 }
 
+const CURRENCY_CODE = /^[a-z]{3}$/i;
+
+function isWellFormed(locale: string): boolean {
+  try {
+    return Intl.getCanonicalLocales(locale).length > 0;
+  } catch {
+    return false;
+  }
+}
+
 /** The device's own locale where it speaks the language, so that en-GB keeps its day before its month. */
 function localeFor(language: Language, deviceLocales: readonly string[]): string {
-  return deviceLocales.find((locale) => locale.split('-')[0] === language) ?? language;
+  const own = deviceLocales.find((locale) => locale.split('-')[0] === language);
+  return own && isWellFormed(own) ? own : language;
 }
 
 /** Formatters are slow to make on a phone, so each is made once. */
@@ -38,10 +50,14 @@ export function createFormats(language: Language, deviceLocales: readonly string
   const locale = localeFor(language, deviceLocales);
   const numbers = remembering<Intl.NumberFormat>();
   const dates = remembering<Intl.DateTimeFormat>();
+  const number = (value: number): string =>
+    numbers('plain', () => new Intl.NumberFormat(locale)).format(value);
   return {
     locale,
-    number: (value) => numbers('plain', () => new Intl.NumberFormat(locale)).format(value),
+    number,
     money({ minor, currency }, options) {
+      const units = minor / 10 ** minorDigits(currency);
+      if (!CURRENCY_CODE.test(currency)) return `${number(units)} ${currency}`;
       const digits = options?.rounded ? 0 : minorDigits(currency);
       const style = {
         style: 'currency',
@@ -50,11 +66,13 @@ export function createFormats(language: Language, deviceLocales: readonly string
         maximumFractionDigits: digits,
       } as const;
       const format = numbers(`${currency} ${digits}`, () => new Intl.NumberFormat(locale, style));
-      return format.format(minor / 10 ** minorDigits(currency));
+      return format.format(units);
     },
     instant(time, style) {
+      const zoneOffset = new Date(time).getTimezoneOffset();
+      if (Number.isNaN(zoneOffset)) return '';
       // A formatter keeps the zone that it was made in, and a traveller's phone changes zone.
-      const key = `${style} ${new Date(time).getTimezoneOffset()}`;
+      const key = `${style} ${zoneOffset}`;
       return dates(key, () => new Intl.DateTimeFormat(locale, DATE_STYLES[style])).format(time);
     },
   };

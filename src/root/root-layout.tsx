@@ -8,15 +8,17 @@ import { FaultState } from '@/features/shell/fault-state';
 import { Shell } from '@/features/shell/shell';
 import { I18nProvider } from '@/i18n';
 import { commonDevice } from '@/platform/device/common';
+import { Boundary } from '@/ui/boundary';
 import { layout } from '@/ui/layout';
 import { Body, Screen } from '@/ui/screen';
+import { TapShield } from '@/ui/tap-shield';
 import { SchemeProvider } from '@/ui/theme';
 import { useOpenApp } from './use-open-app';
 
 void preventAutoHideAsync();
 
-/** For an app that did not open, or a screen that broke. The user's settings may be out of reach. */
-export function ErrorBoundary({ error, retry }: { error: unknown; retry(): void }): ReactElement {
+/** For an app that did not open, or broke as a whole. The user's settings may be out of reach. */
+function BrokenApp({ error, retry }: { error: unknown; retry(): void }): ReactElement {
   const locales = commonDevice.locales();
   return (
     <I18nProvider language={preferredLanguage(locales)} deviceLocales={locales}>
@@ -44,12 +46,16 @@ export function RootLayout(): ReactElement {
           {!outcome && <Screen>{null}</Screen>}
           {outcome &&
             ('app' in outcome ? (
-              <Shell app={outcome.app} />
+              // Inside the layout, so that the open app and its hold on the database outlive a crash.
+              <Boundary fallback={(error, retry) => <BrokenApp error={error} retry={retry} />}>
+                <Shell app={outcome.app} />
+              </Boundary>
             ) : (
-              <ErrorBoundary error={outcome.error} retry={open} />
+              <BrokenApp error={outcome.error} retry={open} />
             ))}
         </StartAfreshContext>
       </SchemeProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

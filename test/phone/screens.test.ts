@@ -84,3 +84,9 @@ test('Delete from Photos asks first where it would erase a reminder', async () =
   await app.seeText('1 screenshot deleted');
   await app.expectPhotos(0);
 });
+
+test('an address that is none can be copied', async () => {
+  await startWith(app, 'Router setup\nhttp://192.168.x.1');
+  await app.press('Router setup');
+  await app.seeControl('Copy');
+});

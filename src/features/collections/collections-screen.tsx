@@ -5,6 +5,7 @@ import { Group, Row, Section } from '@/ui/row';
 import { Body, Header, Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { useApp } from '../shell/app-context';
+import { Part } from '../shell/boundaries';
 import { Awaiting } from '../shell/fault-state';
 import { CollectionCard } from './collection-card';
 import { NameForm } from './name-form';
@@ -18,7 +19,11 @@ export function CollectionsScreen(): ReactElement {
   const cards = (smart: boolean): ReactElement[] =>
     (query.data ?? [])
       .filter(({ kind }) => (kind === 'smart') === smart)
-      .map((collection) => <CollectionCard key={collection.id} collection={collection} />);
+      .map((collection) => (
+        <Part key={collection.id} subject={collection}>
+          <CollectionCard collection={collection} />
+        </Part>
+      ));
   const own = cards(false);
   return (
     <Screen>

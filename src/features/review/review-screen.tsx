@@ -14,6 +14,7 @@ import { useInboxCount } from '../inbox/use-inbox-count';
 import { ReminderRow } from '../reminders/reminder-row';
 import { describePeriod } from '../search/describe-filter';
 import { BackHeader } from '../shell/back-header';
+import { Part } from '../shell/boundaries';
 import { Awaiting } from '../shell/fault-state';
 import { SHOT_TOPICS, useData } from '../shell/use-data';
 import { ShotStrip } from '../shots/shot-strip';
@@ -39,14 +40,18 @@ function Glance({ week }: { week: Week }): ReactElement {
           </Card>
         ))}
       </Inline>
-      <WeekChart week={week} />
+      <Part subject={week}>
+        <WeekChart week={week} />
+      </Part>
       {!!backlog && (
         <Button icon="inbox" label={t('review.clear')} onPress={() => router.push('/backlog')} />
       )}
       {week.reminders.length > 0 && (
         <Section title={t('review.due')}>
           {week.reminders.map((reminder) => (
-            <ReminderRow key={reminder.id} reminder={reminder} />
+            <Part key={reminder.id} subject={reminder}>
+              <ReminderRow reminder={reminder} />
+            </Part>
           ))}
         </Section>
       )}

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useColors } from '@/ui/theme';
 import { openShot } from '../shots/open-shot';
 import { useApp, useSettings } from './app-context';
+import { BrokenScreen } from './boundaries';
 
 export function Navigator(): ReactElement {
   const app = useApp();
@@ -19,7 +20,7 @@ export function Navigator(): ReactElement {
     <ThemeProvider
       value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } }}
     >
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack unstable_screenErrorBoundary={BrokenScreen} screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={onboarded} redirectTo="/welcome">
           <Stack.Screen name="(tabs)" />
         </Stack.Protected>

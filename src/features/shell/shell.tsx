@@ -15,7 +15,6 @@ import { ChromeContext } from '@/ui/chrome';
 import { EmptyState } from '@/ui/empty-state';
 import { layout } from '@/ui/layout';
 import { Body, Screen } from '@/ui/screen';
-import { TapShield } from '@/ui/tap-shield';
 import { BoardContext } from '../commands/board-context';
 import { createCommandBoard } from '../commands/command-board';
 import { CommandToasts } from '../commands/command-toasts';
@@ -40,7 +39,6 @@ function Lockable(): ReactElement {
       <View aria-hidden={locked} style={layout.grow}>
         <Navigator />
         <CommandToasts />
-        <TapShield />
       </View>
       {locked && (
         <View style={StyleSheet.absoluteFill}>

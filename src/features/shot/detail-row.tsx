@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { DateTime } from 'luxon';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Action, ShotDetail } from '@/core/api';
 import type { Detail, DetailKind } from '@/core/model';
-import { useI18n, type I18n } from '@/i18n';
+import { useI18n } from '@/i18n';
 import { Chip } from '@/ui/chip';
 import { Icon, type IconName } from '@/ui/icon';
 import { Inline, Stack, layout } from '@/ui/layout';
@@ -14,6 +13,7 @@ import { useCommand } from '../commands/use-command';
 import { ReminderSheet } from '../reminders/reminder-sheet';
 import { useApp } from '../shell/app-context';
 import { titleOf } from '../shots/describe';
+import { hostOf, valueOf } from './describe-detail';
 
 const KIND_ICONS: Record<DetailKind, IconName> = {
   price: 'price',
@@ -35,24 +35,16 @@ const ACTION_ICONS: Record<Action, IconName> = {
   maps: 'address',
 };
 
-function valueOf({ kind, normalized, raw }: Detail, { format }: I18n): string {
-  if (kind === 'date')
-    return format.instant(
-      DateTime.fromISO(normalized).toMillis(),
-      normalized.includes('T') ? 'dateTime' : 'fullDate',
-    );
-  // The host is where a tap leads, whatever the rest of the address claims.
-  if (kind === 'link') return new URL(normalized).host;
-  return kind === 'phone' ? raw : normalized;
-}
-
 export function DetailRow({ shot, detail }: { shot: ShotDetail; detail: Detail }): ReactElement {
   const i18n = useI18n();
   const { t } = i18n;
   const { actions } = useApp();
   const { run } = useCommand();
   const [reminding, setReminding] = useState(false);
-  const value = valueOf(detail, i18n);
+  const value = valueOf(detail, i18n.format);
+  const offered = actions
+    .of(detail)
+    .filter(({ action }) => action !== 'open' || hostOf(detail.normalized) !== null);
   const act = (action: Action): unknown => {
     if (action === 'reminder') return setReminding(true);
     return run(async ({ confirm }) => {
@@ -77,7 +69,7 @@ export function DetailRow({ shot, detail }: { shot: ShotDetail; detail: Detail }
         </Stack>
       </Inline>
       <Inline wrap style={styles.actions}>
-        {actions.of(detail).map(({ action, locked }) => {
+        {offered.map(({ action, locked }) => {
           const text = t(`action.${action}`);
           return (
             <Chip

@@ -11,6 +11,7 @@ import { HighlightedText, Text } from '@/ui/text';
 import { useCommand } from '../commands/use-command';
 import { useCopy } from '../commands/use-copy';
 import { useApp } from '../shell/app-context';
+import { Part } from '../shell/boundaries';
 import { DetailRow } from './detail-row';
 import type { OpenShot } from './use-open-shot';
 
@@ -31,7 +32,9 @@ export function Details({ shot }: { shot: ShotDetail }): ReactElement | null {
     <Section title={t('shot.details')}>
       <Group>
         {(folded ? ranked.slice(0, FIRST_DETAILS) : ranked).map((detail) => (
-          <DetailRow key={`${detail.kind} ${detail.start}`} shot={shot} detail={detail} />
+          <Part key={`${detail.kind} ${detail.start}`} subject={detail}>
+            <DetailRow shot={shot} detail={detail} />
+          </Part>
         ))}
         {folded && (
           <Row

@@ -11,6 +11,7 @@ import { Text } from '@/ui/text';
 import { size, space, themed } from '@/ui/theme';
 import { useKeys } from '@/ui/use-keys';
 import { useCopy } from '../commands/use-copy';
+import { Part } from '../shell/boundaries';
 import { DetailRow } from './detail-row';
 import { lineAt, overlaps } from './frames';
 import { MarkedPicture, shapeOf } from './marked-picture';
@@ -53,7 +54,9 @@ function PickedLine({
         .filter((detail) => overlaps(detail, line))
         .slice(0, 2)
         .map((detail) => (
-          <DetailRow key={detail.start} shot={shot} detail={detail} />
+          <Part key={detail.start} subject={detail}>
+            <DetailRow shot={shot} detail={detail} />
+          </Part>
         ))}
     </Card>
   );

@@ -9,6 +9,7 @@ import { radius, size, space, useWide } from '@/ui/theme';
 import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
 import { useLeave } from '../shell/back-header';
+import { Part } from '../shell/boundaries';
 import { ErasureRows } from '../shots/erasure-rows';
 import { ErasureSheet } from '../shots/erasure-warning';
 import { useErasure } from '../shots/use-erasure';
@@ -63,23 +64,32 @@ function Commands({ shot }: { shot: ShotDetail }): ReactElement {
 function ShotPanes(open: OpenShot): ReactElement {
   const { shot } = open;
   const wide = useWide();
+  const sections = {
+    picture: !wide && <PicturePreview {...open} />,
+    unread: <UnreadBanner shot={shot} />,
+    details: <Details shot={shot} />,
+    summary: <Summary summary={shot.summary} />,
+    organize: <Organize shot={shot} />,
+    note: <NoteField shot={shot} />,
+    text: <RecognizedText {...open} />,
+    commands: <Commands shot={shot} />,
+  };
   return (
     <View style={[layout.grow, wide && styles.panes]}>
       {wide && (
         <View style={[layout.grow, styles.picture]}>
-          <PictureViewer {...open} />
+          <Part subject={shot}>
+            <PictureViewer {...open} />
+          </Part>
         </View>
       )}
       <View style={wide ? styles.side : layout.grow}>
         <Body>
-          {!wide && <PicturePreview {...open} />}
-          <UnreadBanner shot={shot} />
-          <Details shot={shot} />
-          <Summary summary={shot.summary} />
-          <Organize shot={shot} />
-          <NoteField shot={shot} />
-          <RecognizedText {...open} />
-          <Commands shot={shot} />
+          {Object.entries(sections).map(([name, section]) => (
+            <Part key={name} subject={shot}>
+              {section}
+            </Part>
+          ))}
         </Body>
       </View>
     </View>

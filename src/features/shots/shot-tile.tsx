@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Shot } from '@/core/api';
 import type { IndexState } from '@/core/model';
 import { useI18n } from '@/i18n';
+import { Boundary } from '@/ui/boundary';
+import { IconButton } from '@/ui/button';
 import type { IconName } from '@/ui/icon';
-import { layout } from '@/ui/layout';
-import { radius, space } from '@/ui/theme';
+import { Card, layout } from '@/ui/layout';
+import { PHONE_SHAPE, radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { CATEGORY_LOOKS } from './categories';
 import { labelOf } from './describe';
@@ -25,7 +27,7 @@ interface Props {
   selection?: Selection;
 }
 
-export const ShotTile = memo(function ShotTile({ shot, width, selection }: Props): ReactElement {
+function Tile({ shot, width, selection }: Props): ReactElement {
   const icon =
     STATE_ICONS[shot.indexState] ??
     (shot.category !== 'other' && CATEGORY_LOOKS[shot.category].icon);
@@ -49,10 +51,35 @@ export const ShotTile = memo(function ShotTile({ shot, width, selection }: Props
       </Thumbnail>
     </Touchable>
   );
+}
+
+function BrokenTile({ width, onRetry }: { width?: number; onRetry(): void }): ReactElement {
+  const { t } = useI18n();
+  return (
+    <Card style={[styles.broken, layout.centered, width ? { width } : layout.grow]}>
+      <IconButton
+        icon="alert"
+        label={`${t('fault.part')}, ${t('common.retry')}`}
+        onPress={onRetry}
+      />
+    </Card>
+  );
+}
+
+export const ShotTile = memo(function ShotTile(props: Props): ReactElement {
+  return (
+    <Boundary
+      subject={props.shot}
+      fallback={(_, retry) => <BrokenTile width={props.width} onRetry={retry} />}
+    >
+      <Tile {...props} />
+    </Boundary>
+  );
 });
 
 const styles = StyleSheet.create({
   tile: { borderRadius: radius.picture },
+  broken: { aspectRatio: PHONE_SHAPE, borderRadius: radius.picture },
   badges: { position: 'absolute', left: 6, bottom: 6, flexDirection: 'row', gap: space.xs },
   tick: { position: 'absolute', top: 6, right: 6 },
 });

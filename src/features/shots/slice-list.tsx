@@ -5,6 +5,7 @@ import { layout } from '@/ui/layout';
 import { LongList } from '@/ui/long-list';
 import type { LongListProps } from '@/ui/long-list-props';
 import { size, space } from '@/ui/theme';
+import { Part } from '../shell/boundaries';
 import { Awaiting } from '../shell/fault-state';
 import type { Slices } from '../shell/use-data';
 
@@ -20,6 +21,11 @@ export interface SliceListProps<Item> extends Pick<
 
 const NOTHING: never[] = [];
 
+/** Calls `draw` as a component, which is where a boundary can catch what it throws. */
+function Drawn({ draw }: { draw(): ReactNode }): ReactNode {
+  return draw();
+}
+
 /** Every long list: more on scrolling, and its empty, loading and failed states. */
 export function SliceList<Item>(props: SliceListProps<Item>): ReactElement {
   const { slices, render, fullWidth, header, empty, ...list } = props;
@@ -29,8 +35,18 @@ export function SliceList<Item>(props: SliceListProps<Item>): ReactElement {
     <LongList
       {...list}
       items={items ?? NOTHING}
-      render={(item, index) => <View style={[width, styles.cell]}>{render(item, index)}</View>}
-      header={<View style={[width, styles.header]}>{header}</View>}
+      render={(item, index) => (
+        <View style={[width, styles.cell]}>
+          <Part subject={item}>
+            <Drawn draw={() => render(item, index)} />
+          </Part>
+        </View>
+      )}
+      header={
+        <View style={[width, styles.header]}>
+          <Part>{header}</Part>
+        </View>
+      }
       empty={items ? empty : <Awaiting query={slices} />}
       onNearEnd={slices.loadMore}
       paddingBottom={useSafeAreaInsets().bottom + size.toastRoom}

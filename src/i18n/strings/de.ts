@@ -137,6 +137,7 @@ export const de: Strings = {
   'fault.not_found.hint': 'Es wurde gelöscht oder aus dem Index entfernt.',
   'fault.unexpected': 'Etwas ist schiefgelaufen',
   'fault.unexpected.hint': 'Versuche es erneut. Passiert es wieder, starte die App neu.',
+  'fault.part': 'Dieser Teil lässt sich nicht anzeigen',
   'fault.newIndex': 'Neuen Index anlegen',
 
   'shot.untitled': 'Screenshot',

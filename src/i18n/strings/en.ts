@@ -131,6 +131,7 @@ export const en = {
   'fault.not_found.hint': 'It was deleted, or removed from the index.',
   'fault.unexpected': 'Something went wrong',
   'fault.unexpected.hint': 'Try again. If it keeps happening, restart the app.',
+  'fault.part': 'This part cannot be shown',
   'fault.newIndex': 'Start a new index',
 
   'shot.untitled': 'Screenshot',

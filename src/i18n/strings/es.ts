@@ -134,6 +134,7 @@ export const es: Strings = {
   'fault.not_found.hint': 'Se eliminó o se quitó del índice.',
   'fault.unexpected': 'Algo salió mal',
   'fault.unexpected.hint': 'Reinténtalo. Si sigue ocurriendo, reinicia la app.',
+  'fault.part': 'Esta parte no se puede mostrar',
   'fault.newIndex': 'Crear un índice nuevo',
 
   'shot.untitled': 'Captura',

@@ -138,6 +138,7 @@ export const fr: Strings = {
   'fault.not_found.hint': 'Il a été supprimé ou retiré de l’index.',
   'fault.unexpected': 'Un problème est survenu',
   'fault.unexpected.hint': 'Réessayez. Si cela persiste, redémarrez l’app.',
+  'fault.part': 'Impossible d’afficher cette partie',
   'fault.newIndex': 'Créer un nouvel index',
 
   'shot.untitled': 'Capture',

@@ -133,6 +133,7 @@ export const it: Strings = {
   'fault.not_found.hint': 'È stato eliminato o rimosso dall’indice.',
   'fault.unexpected': 'Qualcosa è andato storto',
   'fault.unexpected.hint': 'Riprova. Se succede ancora, riavvia l’app.',
+  'fault.part': 'Impossibile mostrare questa parte',
   'fault.newIndex': 'Crea un nuovo indice',
 
   'shot.untitled': 'Screenshot',

@@ -129,6 +129,7 @@ export const ja: StringsWithoutSingular = {
   'fault.not_found.hint': '削除されたか、インデックスから外されました。',
   'fault.unexpected': '問題が発生しました',
   'fault.unexpected.hint': '再試行してください。続く場合はアプリを再起動してください。',
+  'fault.part': 'この部分は表示できません',
   'fault.newIndex': 'インデックスを作り直す',
 
   'shot.untitled': 'スクリーンショット',

@@ -125,6 +125,7 @@ export const ko: StringsWithoutSingular = {
   'fault.not_found.hint': '삭제되었거나 색인에서 제거되었습니다.',
   'fault.unexpected': '문제가 발생했습니다',
   'fault.unexpected.hint': '다시 시도하세요. 계속되면 앱을 재시작하세요.',
+  'fault.part': '이 부분을 표시할 수 없습니다',
   'fault.newIndex': '새 색인 만들기',
 
   'shot.untitled': '스크린샷',

@@ -133,6 +133,7 @@ export const pt: Strings = {
   'fault.not_found.hint': 'Foi apagado ou removido do índice.',
   'fault.unexpected': 'Algo deu errado',
   'fault.unexpected.hint': 'Tente de novo. Se continuar, reinicie o app.',
+  'fault.part': 'Não é possível mostrar esta parte',
   'fault.newIndex': 'Criar um novo índice',
 
   'shot.untitled': 'Captura',

@@ -119,6 +119,7 @@ export const zh: StringsWithoutSingular = {
   'fault.not_found.hint': '它已被删除或移出索引。',
   'fault.unexpected': '出了点问题',
   'fault.unexpected.hint': '请重试。如果仍然出错，请重启应用。',
+  'fault.part': '无法显示此部分',
   'fault.newIndex': '新建索引',
 
   'shot.untitled': '截图',
