@@ -58,7 +58,7 @@ export const SCENARIOS: Record<string, (app: Driver) => Promise<void>> = {
 
   async '5. Free cap'(app) {
     await exceedFreeLimit(app, RECEIPT);
-    await findNothing(app, 'bakery');
+    await findNothing(app, 'bakery', '“bakery” is not in the screenshots that were searched.');
   },
 
   async '6. Upgrade'(app) {
@@ -100,7 +100,7 @@ export const SCENARIOS: Record<string, (app: Driver) => Promise<void>> = {
     await deleteAll(app);
     await app.press('Back');
     await app.wait(3);
-    await findNothing(app, 'cake');
+    await findNothing(app, 'cake', 'Indexing is stopped');
     await app.expectNotifications([]);
     await app.expectPhotos(10);
   },

@@ -31,9 +31,10 @@ export async function search(app: Driver, query: string): Promise<void> {
   await app.type('Search your screenshots', query);
 }
 
-export async function findNothing(app: Driver, query: string): Promise<void> {
+/** `because` is what the screen gives as the reason, where that is not the lack of a match. */
+export async function findNothing(app: Driver, query: string, because?: string): Promise<void> {
   await search(app, query);
-  await app.seeText(`No screenshots contain '${query}'.`);
+  await app.seeText(because ?? `No screenshots contain '${query}'.`);
 }
 
 export async function remind(app: Driver, title: string, note: string): Promise<void> {

@@ -83,6 +83,5 @@ test('Try again brings back an app that broke as a whole', async ({ app, page })
   await app.press('Deutsch', 'radio');
   await app.seeText('Something went wrong');
   await app.press('Try again');
-  await app.press('Zurück');
   await app.seeControl('Plum cake recipe');
 });

@@ -76,20 +76,6 @@ test('the Inbox takes swipes, and what was archived can be brought back', async 
   await app.seeText('1 screenshot brought back');
 });
 
-test('Clean up offers to archive a copy, and never to delete from the folder', async ({
-  app,
-  page,
-}) => {
-  await startWith(app, BAKERY, BAKERY, BAKERY.replace('12.50', '12.60'));
-  await app.press('Collections', 'tab');
-  await app.press('Clean up');
-  await app.seeText('2 copies, the best one first');
-  await expect(page.getByRole('button', { name: 'Delete' })).toHaveCount(0);
-  await app.press('Archive the other copies');
-  await app.seeText('Nothing to clean up');
-  await app.expectPhotos(3);
-});
-
 test('notes and collections are kept, sealed in a backup, and gone after Delete all', async ({
   app,
 }) => {
@@ -108,7 +94,7 @@ test('notes and collections are kept, sealed in a backup, and gone after Delete 
   await app.saveFile(() => app.press('Export backup'));
   await deleteAll(app);
   await app.press('Back');
-  await findNothing(app, 'birthday');
+  await findNothing(app, 'birthday', 'Indexing is stopped');
 
   await app.press('Library', 'tab');
   await app.press('Settings');

@@ -4,4 +4,5 @@ export interface CellPictureProps {
   /** `cover` keeps the picture's top. */
   fit: 'cover' | 'contain';
   blur: number;
+  onError(): void;
 }

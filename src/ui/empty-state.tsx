@@ -6,14 +6,14 @@ import { Text } from './text';
 import { space, useColors } from './theme';
 import { Viewfinder } from './viewfinder';
 
-interface Props {
+export interface EmptyStateProps {
   icon: IconName;
   title: string;
   hint?: string;
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, hint, children }: Props): ReactElement {
+export function EmptyState({ icon, title, hint, children }: EmptyStateProps): ReactElement {
   return (
     <Stack gap="xl" style={[layout.centered, styles.state]}>
       <Viewfinder side={96}>

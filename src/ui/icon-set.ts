@@ -26,6 +26,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Gem from 'lucide-react-native/icons/gem';
 import Image from 'lucide-react-native/icons/image';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Languages from 'lucide-react-native/icons/languages';
@@ -95,6 +96,7 @@ export const ICONS = {
   link: Link,
   lock: Lock,
   more: Ellipsis,
+  noPicture: ImageOff,
   open: ExternalLink,
   order: Package,
   other: Image,

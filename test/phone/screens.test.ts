@@ -1,11 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { AppState } from 'react-native';
+import { openApp } from '@/core/app';
 import { SCENARIOS } from '../../acceptance/scenarios';
-import { expectInbox, onboard, remind, startWith } from '../../acceptance/steps';
+import { expectInbox, findNothing, onboard, remind, startWith } from '../../acceptance/steps';
 import { IOS, phone, takePicture } from '../../tools/fake-phone/state';
 import { driver as app, newSpot, tapAt } from './driver';
+
+jest.mock('@/core/app', () => ({ openApp: jest.fn(jest.requireActual('@/core/app').openApp) }));
 
 const moveApp = (state) =>
   act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
@@ -89,4 +92,47 @@ test('an address that is none can be copied', async () => {
   await startWith(app, 'Router setup\nhttp://192.168.x.1');
   await app.press('Router setup');
   await app.seeControl('Copy');
+});
+
+test('with limited access, an empty list says so and offers more', async () => {
+  phone.access = 'limited';
+  takePicture('Left out');
+  await onboard(app);
+  await findNothing(app, 'left', 'None of the pictures you selected is a screenshot.');
+  await app.press('Choose more');
+  await app.seeHighlight('Left');
+});
+
+test('Clean up deletes the copies that were not chosen, once the system’s question is answered', async () => {
+  await startWith(app, ...Array(3).fill('Corner Bakery\nTotal $12.50'));
+  await app.press('Collections', 'tab');
+  await app.press('Clean up');
+  await app.seeText('3 copies. Choose the one to keep.');
+  const [name] = screen
+    .getAllByRole('radio', { checked: false })
+    .at(-1)
+    .props.accessibilityLabel.split(',');
+  await app.press(name, 'radio');
+  phone.agrees = false;
+  await app.press('Delete the other copies');
+  await app.wait(0.1);
+  await app.expectPhotos(3);
+  phone.agrees = true;
+  await app.press('Delete the other copies');
+  await app.seeText('Nothing to clean up');
+  expect([...phone.pictures.values()]).toMatchObject([{ filename: name }]);
+});
+
+test('a note is saved when the app goes to the background, where timers stop', async () => {
+  await startWith(app, 'Plum cake recipe');
+  await app.press('Plum cake recipe');
+  await app.seeControl('Add reminder');
+  const { library } = await openApp.mock.results.at(-1).value;
+  const [{ id }] = (await library.list('library', {}, { limit: 1 })).items;
+  const stoppedTimers = jest.spyOn(globalThis, 'setTimeout').mockReturnValue(0);
+  await fireEvent.changeText(screen.getByLabelText('Note'), 'For Sunday');
+  stoppedTimers.mockRestore();
+  await moveApp('background');
+  await app.wait(0.1);
+  expect(await library.get(id)).toMatchObject({ note: 'For Sunday' });
 });

@@ -8,6 +8,7 @@ import { Group, Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { useCommand } from '../commands/use-command';
+import { EmptyList } from '../index-state/empty-list';
 import { useApp } from '../shell/app-context';
 import { BackHeader, useLeave } from '../shell/back-header';
 import { Awaiting } from '../shell/fault-state';
@@ -79,7 +80,8 @@ function OpenCollection({ collection }: { collection: Collection }): ReactElemen
       <Button label={t('premium.upgrade')} onPress={() => router.push('/paywall')} />
     </EmptyState>
   ) : (
-    <EmptyState
+    <EmptyList
+      needs={kind === 'manual' ? 'pictures' : 'text'}
       icon="collections"
       title={t('collections.empty')}
       hint={t(kind === 'manual' ? 'collections.emptyManual' : 'collections.emptyAutomatic')}

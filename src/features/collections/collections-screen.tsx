@@ -62,6 +62,12 @@ export function CollectionsScreen(): ReactElement {
                 trailing="forward"
                 onPress={() => router.push('/shelf/removed')}
               />
+              <Row
+                icon="alert"
+                title={t('shelf.failed')}
+                trailing="forward"
+                onPress={() => router.push('/shelf/failed')}
+              />
             </Group>
           </Section>
         </Body>

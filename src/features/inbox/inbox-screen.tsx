@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useI18n } from '@/i18n';
 import { IconButton } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
 import { Group, Row } from '@/ui/row';
 import { Header } from '@/ui/screen';
+import { EmptyList } from '../index-state/empty-list';
 import { useSlices } from '../shell/use-data';
 import { SelectableScreen, SelectButton } from '../shots/selectable-screen';
 import { SliceList } from '../shots/slice-list';
@@ -49,7 +49,14 @@ export function InboxScreen(): ReactElement {
             />
           </Group>
         }
-        empty={<EmptyState icon="checkAll" title={t('inbox.empty')} hint={t('inbox.emptyHint')} />}
+        empty={
+          <EmptyList
+            needs="text"
+            icon="checkAll"
+            title={t('inbox.empty')}
+            hint={t('inbox.emptyHint')}
+          />
+        }
       />
       {keeping && <KeepManySheet onClose={() => setKeeping(false)} />}
     </SelectableScreen>

@@ -1,43 +1,20 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import type { IndexStatus } from '@/core/api';
 import { CATEGORIES, type Category } from '@/core/model';
 import { useI18n } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { Chip, ChipRow } from '@/ui/chip';
-import { EmptyState, Spinner } from '@/ui/empty-state';
-import { Header } from '@/ui/screen';
-import { PermissionNeeded } from '../onboarding/permission-needed';
+import { Body, Header } from '@/ui/screen';
+import { emptyCauseOf } from '../index-state/empty-cause';
+import { IndexBanners } from '../index-state/index-banners';
+import { PermissionNeeded } from '../index-state/permission-needed';
+import { DueBanner } from '../reminders/due-banner';
 import { useIndexStatus, useSlices } from '../shell/use-data';
 import { CATEGORY_LOOKS } from '../shots/categories';
 import { SelectableScreen, SelectButton } from '../shots/selectable-screen';
 import { ShotGrid } from '../shots/shot-grid';
 import { useSelection } from '../shots/use-selection';
-import { LibraryBanners } from './library-banners';
-
-function EmptyLibrary({
-  status,
-  category,
-}: {
-  status?: IndexStatus;
-  category?: Category;
-}): ReactElement | null {
-  const { t } = useI18n();
-  if (!status || status.phase === 'starting') return <Spinner label={t('common.loading')} />;
-  if (status.phase === 'blocked') return null;
-  if (status.phase === 'stopped' && status.total === 0)
-    return <EmptyState icon="shield" title={t('indexing.stoppedHint')} />;
-  if (status.total === 0) return <EmptyState icon="library" title={t('library.empty')} />;
-  if (category)
-    return <EmptyState icon={CATEGORY_LOOKS[category].icon} title={t('library.emptyCategory')} />;
-  return (
-    <EmptyState
-      icon="archive"
-      title={t('library.allArchived')}
-      hint={t('library.allArchivedHint')}
-    />
-  );
-}
+import { EmptyLibrary } from './empty-library';
 
 export function LibraryScreen(): ReactElement {
   const { t } = useI18n();
@@ -47,9 +24,14 @@ export function LibraryScreen(): ReactElement {
     app.library.list('library', { category }, slice),
   );
   const selection = useSelection(shots);
-  const refused =
-    status?.phase !== 'starting' &&
-    (status?.access === 'denied' || status?.access === 'undetermined');
+  const refused = status !== undefined && emptyCauseOf(status, 'pictures') === 'noAccess';
+  const banners = (
+    <>
+      {/* An empty list says all this itself. */}
+      {status && !!shots.items?.length && <IndexBanners status={status} needs="text" />}
+      <DueBanner />
+    </>
+  );
   const header = (
     <Header title={t('tab.library')}>
       {!refused && !!shots.items?.length && <SelectButton selection={selection} />}
@@ -68,7 +50,9 @@ export function LibraryScreen(): ReactElement {
   return (
     <SelectableScreen selection={selection} header={header}>
       {refused ? (
-        <PermissionNeeded canAsk={status.access === 'undetermined'} />
+        <Body centered>
+          <PermissionNeeded canAsk={status.access === 'undetermined'} />
+        </Body>
       ) : (
         <>
           {!!status?.total && (
@@ -89,8 +73,8 @@ export function LibraryScreen(): ReactElement {
             slices={shots}
             subject={category}
             selection={selection}
-            header={status && <LibraryBanners status={status} />}
-            empty={<EmptyLibrary status={status} category={category} />}
+            header={banners}
+            empty={<EmptyLibrary category={category} />}
           />
         </>
       )}

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import type { Shot } from '@/core/api';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { useCommand } from '../commands/use-command';
+import { EmptyList } from '../index-state/empty-list';
 import { useApp } from '../shell/app-context';
 import { BackHeader } from '../shell/back-header';
 import { NotFoundScreen } from '../shell/not-found-screen';
@@ -33,7 +33,8 @@ function Archive(): ReactElement {
         slices={shots}
         selection={selection}
         empty={
-          <EmptyState
+          <EmptyList
+            needs="pictures"
             icon="archive"
             title={t('collections.empty')}
             hint={t('shelf.archived.hint')}
@@ -90,7 +91,12 @@ function Unread({ shelf }: { shelf: 'removed' | 'failed' }): ReactElement {
         keyOf={(shot) => shot.id}
         render={render}
         empty={
-          <EmptyState icon="check" title={t('collections.empty')} hint={t(`shelf.${shelf}.hint`)} />
+          <EmptyList
+            needs="pictures"
+            icon="check"
+            title={t('collections.empty')}
+            hint={t(`shelf.${shelf}.hint`)}
+          />
         }
       />
     </Screen>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { Reminder } from '@/core/api';
 import { useI18n } from '@/i18n';
-import { EmptyState } from '@/ui/empty-state';
 import { ListHeading } from '@/ui/row';
 import { Screen } from '@/ui/screen';
+import { EmptyList } from '../index-state/empty-list';
 import { BackHeader } from '../shell/back-header';
 import { SliceList } from '../shots/slice-list';
 import { DeliveryBanner } from './delivery-banner';
@@ -30,7 +30,12 @@ export function RemindersScreen(): ReactElement {
         render={render}
         header={!!items?.length && <DeliveryBanner />}
         empty={
-          <EmptyState icon="bell" title={t('reminder.empty')} hint={t('reminder.emptyHint')} />
+          <EmptyList
+            needs="pictures"
+            icon="bell"
+            title={t('reminder.empty')}
+            hint={t('reminder.emptyHint')}
+          />
         }
       />
     </Screen>

@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Shot } from '@/core/api';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
 import { Inline, Stack, layout } from '@/ui/layout';
 import { Body, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -12,6 +11,7 @@ import { PHONE_SHAPE, size } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { useKeys } from '@/ui/use-keys';
 import { useInboxCount } from '../inbox/use-inbox-count';
+import { EmptyList } from '../index-state/empty-list';
 import { BackHeader, goBack } from '../shell/back-header';
 import { Awaiting } from '../shell/fault-state';
 import { SHOT_TOPICS, useData } from '../shell/use-data';
@@ -87,9 +87,16 @@ export function BacklogScreen(): ReactElement {
       {!query.data && <Awaiting query={query} />}
       {shot && <BacklogCard shot={shot} />}
       {query.data && !shot && (
-        <EmptyState icon="checkAll" title={t('inbox.empty')} hint={t('inbox.emptyHint')}>
-          <Button label={t('common.done')} onPress={goBack} />
-        </EmptyState>
+        <Body>
+          <EmptyList
+            needs="text"
+            icon="checkAll"
+            title={t('inbox.empty')}
+            hint={t('inbox.emptyHint')}
+          >
+            <Button label={t('common.done')} onPress={goBack} />
+          </EmptyList>
+        </Body>
       )}
     </Screen>
   );

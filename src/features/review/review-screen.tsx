@@ -11,18 +11,30 @@ import { Body, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { useInboxCount } from '../inbox/use-inbox-count';
+import { CauseState } from '../index-state/cause-state';
+import { emptyCauseOf } from '../index-state/empty-cause';
+import { ProgressBanner } from '../index-state/progress-banner';
 import { ReminderRow } from '../reminders/reminder-row';
 import { describePeriod } from '../search/describe-filter';
 import { BackHeader } from '../shell/back-header';
 import { Part } from '../shell/boundaries';
 import { Awaiting } from '../shell/fault-state';
-import { SHOT_TOPICS, useData } from '../shell/use-data';
+import { SHOT_TOPICS, useData, useIndexStatus } from '../shell/use-data';
 import { ShotStrip } from '../shots/shot-strip';
 import { WeekChart } from './week-chart';
 
 function Glance({ week }: { week: Week }): ReactElement {
   const { t, format } = useI18n();
   const backlog = useInboxCount();
+  const status = useIndexStatus().data;
+  const cause = status && emptyCauseOf(status, 'pictures');
+  if (cause) {
+    return (
+      <Body>
+        <CauseState cause={cause} status={status} />
+      </Body>
+    );
+  }
   const figures = [
     ['added', week.total],
     ['unreviewed', week.unreviewed],
@@ -30,6 +42,7 @@ function Glance({ week }: { week: Week }): ReactElement {
   ] as const;
   return (
     <Body>
+      {status && <ProgressBanner status={status} />}
       <Inline style={styles.figures}>
         {figures.map(([name, figure]) => (
           <Card key={name} grow accessible style={styles.figure}>

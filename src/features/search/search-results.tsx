@@ -2,9 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Hit, SavedSearch } from '@/core/api';
 import { useI18n } from '@/i18n';
-import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
-import { EmptyState } from '@/ui/empty-state';
 import { Inline } from '@/ui/layout';
 import { ListHeading } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -14,6 +12,7 @@ import { ShotRow } from '../shots/shot-row';
 import { SliceList } from '../shots/slice-list';
 import type { Selection } from '../shots/use-selection';
 import { describeFilter } from './describe-filter';
+import { NoResults } from './no-results';
 import { RecentSearches } from './recent-searches';
 
 interface Props {
@@ -66,10 +65,7 @@ function NotSearched(): ReactElement | null {
 }
 
 function Results({ search, asked, hits, selection, onChange, onOpen }: Props): ReactElement {
-  const i18n = useI18n();
-  const { t } = i18n;
-  const query = search.query.trim();
-  const typed = useApp().search.isSearchable(query);
+  const { t } = useI18n();
   const render = ({ shot, tier, snippet }: Hit, index: number): ReactElement => (
     <>
       {tier === 'near' && hits.items?.[index - 1]?.tier !== 'near' && (
@@ -84,20 +80,6 @@ function Results({ search, asked, hits, selection, onChange, onOpen }: Props): R
       />
     </>
   );
-  const empty = (
-    <EmptyState
-      icon="search"
-      title={typed ? t('search.none', { query }) : t('search.noneFiltered')}
-    >
-      {describeFilter(search.filter, i18n) !== '' && (
-        <Button
-          kind="soft"
-          label={t('search.clearFilters')}
-          onPress={() => onChange({ ...search, filter: {} })}
-        />
-      )}
-    </EmptyState>
-  );
   return (
     <SliceList
       slices={hits}
@@ -106,7 +88,7 @@ function Results({ search, asked, hits, selection, onChange, onOpen }: Props): R
       render={render}
       empty={
         asked ? (
-          empty
+          <NoResults search={search} onClearFilters={() => onChange({ ...search, filter: {} })} />
         ) : (
           <RecentSearches onChoose={(chosen) => onChange({ ...search, query: chosen })} />
         )
@@ -115,7 +97,7 @@ function Results({ search, asked, hits, selection, onChange, onOpen }: Props): R
         asked && (
           <>
             <Suggestions search={search} onChange={onChange} />
-            <NotSearched />
+            {!!hits.items?.length && <NotSearched />}
           </>
         )
       }

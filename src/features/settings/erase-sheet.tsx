@@ -27,6 +27,9 @@ export function EraseSheet({ onClose }: { onClose(): void }): ReactElement {
   return (
     <Sheet title={t('erase.title')} onClose={onClose}>
       <Text>{t('erase.warning')}</Text>
+      <Text variant="small" color="secondary">
+        {t('erase.removalsStay')}
+      </Text>
       <Field
         label={t('erase.prompt', { word })}
         autoCapitalize="characters"

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import type { Backup } from '@/core/api';
 import type { PickedFile } from '@/core/ports';
 import { useI18n } from '@/i18n';
 import { Banner } from '@/ui/banner';
@@ -9,50 +8,50 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
+import { describeRestore, type RestoreOutcome } from './describe-restore';
 
-type Outcome = Awaited<ReturnType<Backup['restore']>>;
-
-/** Restores a picked file at once, asks for its passphrase if it has one, and says how it went. */
-export function RestoreSheet({
-  file,
-  onClose,
-}: {
+interface Props {
   file: PickedFile;
   onClose(): void;
-}): ReactElement {
+}
+
+/**
+ * Restores a picked file at once, asks for its passphrase if it has one, and says how it went.
+ * Closing it stops a restore that has changed nothing yet. Either way a toast then tells the outcome.
+ */
+export function RestoreSheet({ file, onClose }: Props): ReactElement {
   const { t } = useI18n();
   const { backup } = useApp();
   const { busy, run } = useCommand({ name: 'restore', label: t('backup.restoring') });
+  const [closing] = useState(() => new AbortController());
   const [passphrase, setPassphrase] = useState('');
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const [outcome, setOutcome] = useState<RestoreOutcome | null>(null);
+  const { name } = file;
   const restore = (): unknown =>
-    run(async ({ onProgress }) =>
-      setOutcome(await backup.restore(file, { passphrase: passphrase || undefined, onProgress })),
-    );
+    run(async ({ onProgress, tell }) => {
+      const { signal } = closing;
+      const options = { passphrase: passphrase || undefined, onProgress, signal };
+      const result = await backup.restore(file, options);
+      if (signal.aborted) tell(describeRestore(result, name, t));
+      else setOutcome(result);
+    });
   const begin = useEffectEvent(restore);
-  useEffect(() => void begin(), []);
+  useEffect(() => {
+    begin();
+    return () => closing.abort();
+  }, [closing]);
 
   const refusal = outcome && !outcome.ok ? outcome.error : null;
   const sealed = refusal === 'needs_passphrase' || refusal === 'wrong_passphrase';
-  const { name } = file;
+  const report = outcome && !sealed && describeRestore(outcome, name, t);
   return (
     <Sheet dirty title={t('backup.restore')} onClose={onClose}>
-      {outcome?.ok && (
+      {report && (
         <Banner
-          icon="check"
-          title={t('backup.restored', {
-            matched: outcome.value.matched,
-            total: outcome.value.total,
-          })}
-          hint={outcome.value.matched < outcome.value.total ? t('backup.unmatched') : undefined}
-        />
-      )}
-      {refusal && !sealed && (
-        <Banner
-          alert
-          icon="alert"
-          title={t(`backup.${refusal}`, { name })}
-          hint={t('backup.unchanged')}
+          alert={!!refusal}
+          icon={refusal ? 'alert' : 'check'}
+          title={report.message}
+          hint={report.hint}
         />
       )}
       {sealed && <Text>{t('backup.needs_passphrase', { name })}</Text>}
@@ -68,7 +67,7 @@ export function RestoreSheet({
           error={refusal === 'wrong_passphrase' ? t('backup.wrong_passphrase', { name }) : null}
         />
       )}
-      {outcome && !sealed ? (
+      {report ? (
         <Button label={t('common.done')} onPress={onClose} />
       ) : (
         <Button busy={busy} label={t('backup.restore')} onPress={restore} />

@@ -99,13 +99,14 @@ export function RecognizedText({ shot, matches }: OpenShot): ReactElement | null
   );
 }
 
-/** Why a screenshot has no text yet, and the way on. */
+/** Why a screenshot has no text yet, or only that of an earlier reading, and the way on. */
 export function UnreadBanner({ shot }: { shot: ShotDetail }): ReactElement | null {
   const { t } = useI18n();
   const { run } = useCommand();
   const { indexing } = useApp();
   const read = (): unknown => run(() => indexing.readAgain([shot.id]));
-  if (shot.indexState === 'indexed') return null;
+  const isIndexed = shot.indexState === 'indexed';
+  if (isIndexed && !shot.failure) return null;
   if (shot.indexState === 'skipped_limit') {
     return (
       <Banner
@@ -120,6 +121,7 @@ export function UnreadBanner({ shot }: { shot: ShotDetail }): ReactElement | nul
       alert
       icon="alert"
       title={t(`failure.${shot.failure}`)}
+      hint={isIndexed ? t('shot.earlierReading') : undefined}
       action={{ label: t('common.retry'), run: read }}
     />
   ) : (

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import type { ShotDetail } from '@/core/api';
 import type { Frame, Span } from '@/core/model';
 import { useI18n } from '@/i18n';
+import { Icon } from '@/ui/icon';
+import { layout } from '@/ui/layout';
 import { PHONE_SHAPE, radius, themed } from '@/ui/theme';
-import { useApp } from '../shell/app-context';
 import { titleOf } from '../shots/describe';
+import { usePicture } from '../shots/use-picture';
 import { framesOf } from './frames';
 
 /** Width over height. A picture that was never read may not know its size. */
@@ -32,6 +34,8 @@ export function MarkedPicture({
   picked,
 }: Props): ReactElement {
   const styles = useStyles();
+  const i18n = useI18n();
+  const { uri, broken, onError } = usePicture(shot.picture, 'full');
   const scale = width / shot.width;
   const place = (frame: Frame): object => ({
     left: frame.x * scale - 2,
@@ -47,11 +51,20 @@ export function MarkedPicture({
         style={[styles.mark, styles[kind], place(frame)]}
       />
     ));
+  const extent = { width, height: width / shapeOf(shot) };
+  if (broken) {
+    return (
+      <View style={[layout.centered, extent]}>
+        <Icon name="noPicture" color="control" size={40} />
+      </View>
+    );
+  }
   return (
-    <View style={[styles.picture, { width, height: width / shapeOf(shot) }]}>
+    <View style={[styles.picture, extent]}>
       <Image
-        source={useApp().ports.photos.pictureUri(shot.picture, 'full')}
-        accessibilityLabel={titleOf(shot, useI18n())}
+        source={uri}
+        onError={onError}
+        accessibilityLabel={titleOf(shot, i18n)}
         cachePolicy="memory"
         contentFit="contain"
         // Zooming needs the pixels, but a long capture at full size would exhaust a phone's memory.

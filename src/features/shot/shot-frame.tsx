@@ -3,12 +3,28 @@ import type { ReactElement, ReactNode } from 'react';
 import { useI18n } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Screen } from '@/ui/screen';
+import { Body, Screen } from '@/ui/screen';
+import { CauseState } from '../index-state/cause-state';
+import { emptyCauseOf } from '../index-state/empty-cause';
 import { BackHeader } from '../shell/back-header';
 import { Awaiting } from '../shell/fault-state';
+import { useIndexStatus } from '../shell/use-data';
 import { titleOf } from '../shots/describe';
 import { useShotCommands } from '../shots/use-shot-commands';
 import { useOpenShot, type OpenShot } from './use-open-shot';
+
+function Gone(): ReactElement {
+  const { t } = useI18n();
+  const status = useIndexStatus().data;
+  const cause = status && emptyCauseOf(status, 'pictures');
+  if (status && (cause === 'noAccess' || cause === 'stopped'))
+    return <CauseState cause={cause} status={status} />;
+  return (
+    <EmptyState icon="noPicture" title={t('fault.not_found')} hint={t('shot.gone')}>
+      <Button label={t('common.toLibrary')} onPress={() => router.dismissTo('/')} />
+    </EmptyState>
+  );
+}
 
 /** The screen around the screenshot that the route names, or the word that it is gone. */
 export function ShotFrame({ children }: { children(open: OpenShot): ReactNode }): ReactElement {
@@ -27,9 +43,9 @@ export function ShotFrame({ children }: { children(open: OpenShot): ReactNode })
       </BackHeader>
       {query.data === undefined && <Awaiting query={query} />}
       {query.data === null && (
-        <EmptyState icon="other" title={t('fault.not_found')} hint={t('fault.not_found.hint')}>
-          <Button label={t('common.toLibrary')} onPress={() => router.dismissTo('/')} />
-        </EmptyState>
+        <Body>
+          <Gone />
+        </Body>
       )}
       {query.data && children(query.data)}
     </Screen>

@@ -5,7 +5,7 @@ import { CellPicture } from '@/ui/cell-picture';
 import { Icon, type IconName } from '@/ui/icon';
 import { layout } from '@/ui/layout';
 import { PHONE_SHAPE, radius, space, themed } from '@/ui/theme';
-import { useApp } from '../shell/app-context';
+import { usePicture } from './use-picture';
 
 const BLUR = 24;
 
@@ -26,6 +26,7 @@ export function Thumbnail({
   children,
 }: Props): ReactElement {
   const styles = useStyles();
+  const { uri, broken, onError } = usePicture(shot.picture, size);
   // Nothing is known any more about a removed screenshot, so it may hold a secret.
   const hidden = shot.sensitive || shot.indexState === 'removed';
   return (
@@ -33,12 +34,17 @@ export function Thumbnail({
       aria-hidden
       style={[styles.frame, layout.centered, width !== undefined && { width }, style]}
     >
-      <CellPicture
-        uri={useApp().ports.photos.pictureUri(shot.picture, size)}
-        fit={shot.width > shot.height ? 'contain' : 'cover'}
-        blur={hidden ? BLUR : 0}
-      />
-      {hidden && <Badge icon="hidden" />}
+      {broken ? (
+        <Icon name="noPicture" color="control" />
+      ) : (
+        <CellPicture
+          uri={uri}
+          fit={shot.width > shot.height ? 'contain' : 'cover'}
+          blur={hidden ? BLUR : 0}
+          onError={onError}
+        />
+      )}
+      {hidden && !broken && <Badge icon="hidden" />}
       {children}
     </View>
   );

@@ -76,8 +76,17 @@ export const de: Strings = {
   'library.empty': 'Noch keine Screenshots – mach einen, und er erscheint hier.',
   'library.emptyCategory': 'Noch nichts in dieser Kategorie',
   'library.allArchived': 'Alles ist archiviert',
+  'library.categoryArchived': 'Alles in dieser Kategorie ist archiviert',
   'library.allArchivedHint':
     'Archivierte Screenshots bleiben durchsuchbar. Du findest sie unter Sammlungen.',
+
+  'empty.unfinished': 'Deine Screenshots werden noch gelesen',
+  'empty.unread':
+    '{{count}} Screenshots sind noch nicht gelesen. Hier kann also noch etwas dazukommen.',
+  'empty.unread_one':
+    '{{count}} Screenshot ist noch nicht gelesen. Hier kann also noch etwas dazukommen.',
+  'empty.noneChosen': 'Unter den ausgewählten Bildern ist kein Screenshot.',
+  'empty.allRemoved': 'Alles ist aus dem Index entfernt',
 
   'indexing.progress': '{{done}} von {{total}} indexiert',
   'indexing.reanalyzing': 'Kategorien und Details werden aktualisiert',
@@ -134,7 +143,7 @@ export const de: Strings = {
   'fault.premium_required': 'Dafür brauchst du Premium',
   'fault.premium_required.hint': 'Alles Gespeicherte bleibt erhalten.',
   'fault.not_found': 'Das ist nicht mehr da',
-  'fault.not_found.hint': 'Es wurde gelöscht oder aus dem Index entfernt.',
+  'fault.not_found.hint': 'Es fehlt oder wurde aus dem Index entfernt.',
   'fault.unexpected': 'Etwas ist schiefgelaufen',
   'fault.unexpected.hint': 'Versuche es erneut. Passiert es wieder, starte die App neu.',
   'fault.part': 'Dieser Teil lässt sich nicht anzeigen',
@@ -144,6 +153,7 @@ export const de: Strings = {
   'shot.hasReminder': 'Mit Erinnerung',
   'shot.sensitive': 'Bis zum Öffnen verborgen',
   'shot.pending': 'Noch nicht gelesen',
+  'shot.earlierReading': 'Das erneute Lesen ist fehlgeschlagen. Der Text stammt vom letzten Mal.',
   'shot.readAgain': 'Erneut lesen',
   'shot.readingAgain': 'Wird erneut gelesen',
   'shot.readNow': 'Jetzt lesen',
@@ -161,6 +171,8 @@ export const de: Strings = {
   'shot.notePlaceholder': 'Notiz hinzufügen. Die Suche findet auch sie.',
   'shot.organize': 'Ordnen',
   'shot.isArchived': 'Archiviert',
+  'shot.gone':
+    'Das Bild fehlt oder wurde aus dem Index entfernt. Was du zu einem fehlenden Bild gespeichert hast, bleibt 30 Tage erhalten und kommt mit ihm zurück.',
 
   'detail.price': 'Preis',
   'detail.total': 'Summe',
@@ -233,7 +245,9 @@ export const de: Strings = {
   'search.intro': 'Tippe ein Wort, an das du dich erinnerst',
   'search.introHint': 'Ein Teil eines Codes geht auch, ebenso „Belege letzten Monat“.',
   'search.none': 'Kein Screenshot enthält „{{query}}“.',
+  'search.noneRead': '„{{query}}“ kommt in den durchsuchten Screenshots nicht vor.',
   'search.noneFiltered': 'Kein Screenshot passt zu diesen Filtern.',
+  'search.foundUnfiltered': 'Ohne sie gibt es Treffer für „{{query}}“.',
   'search.clearFilters': 'Filter entfernen',
   'search.near': 'Ähnliche Treffer',
   'search.notSearched': '{{count}} Screenshots sind nicht indexiert und wurden nicht durchsucht.',
@@ -360,13 +374,20 @@ export const de: Strings = {
   'cleanup.hint': 'Das sind Vorschläge. Nichts wird je automatisch gelöscht.',
   'cleanup.looking': 'Duplikate werden gesucht',
   'cleanup.duplicates': 'Duplikate',
-  'cleanup.copies': '{{count}} Kopien, die beste zuerst',
+  'cleanup.copies': '{{count}} Kopien. Welche soll bleiben?',
+  'cleanup.takesOver':
+    'Die Kopie, die bleibt, übernimmt Notizen, Erinnerungen und Sammlungen der anderen. Diese zählen nicht mehr als Ausgaben.',
+  'cleanup.open': '„{{name}}“ öffnen',
+  'cleanup.more': '{{count}} weitere Kopien zeigen',
+  'cleanup.more_one': '{{count}} weitere Kopie zeigen',
   'cleanup.stale': 'Wohl nicht mehr nötig',
   'cleanup.past_trip': 'Vergangene Reise',
   'cleanup.old_code': 'Alter Einmalcode',
   'cleanup.archiveCopies': 'Andere Kopien archivieren',
   'cleanup.deleteCopies': 'Andere Kopien löschen',
   'cleanup.archiveAll': 'Alle archivieren',
+  'cleanup.dismiss': 'Diesen Vorschlag verwerfen',
+  'cleanup.dismissed': 'Vorschlag verworfen',
   'cleanup.empty': 'Nichts aufzuräumen',
 
   'premium.name': 'Premium',
@@ -436,12 +457,16 @@ export const de: Strings = {
   'backup.restore': 'Backup wiederherstellen',
   'backup.restoring': 'Backup wird wiederhergestellt…',
   'backup.restored': 'Wiederhergestellte Screenshots: {{matched}} von {{total}}',
-  'backup.unmatched': 'Die übrigen sind nicht auf diesem Gerät.',
+  'backup.unread': '{{count}} weitere folgen, sobald ihre Bilder gelesen sind.',
+  'backup.unread_one': '{{count}} weiterer folgt, sobald sein Bild gelesen ist.',
+  'backup.unmatched':
+    '{{count}} weitere bleiben gespeichert und kommen zurück, wenn ihre Bilder auf diesem Gerät auftauchen.',
+  'backup.unmatched_one':
+    '{{count}} weiterer bleibt gespeichert und kommt zurück, wenn sein Bild auf diesem Gerät auftaucht.',
   'backup.not_a_backup': '„{{name}}“ ist kein Backup von Screenshot Search.',
   'backup.damaged': '„{{name}}“ ist beschädigt und lässt sich nicht wiederherstellen.',
   'backup.newer_version':
     '„{{name}}“ stammt aus einer neueren Version. Aktualisiere zuerst die App.',
-  'backup.too_large': '„{{name}}“ ist zu groß für ein Backup.',
   'backup.needs_passphrase': '„{{name}}“ ist verschlüsselt. Gib die Passphrase ein.',
   'backup.wrong_passphrase': 'Diese Passphrase öffnet „{{name}}“ nicht.',
   'backup.no_access':
@@ -452,6 +477,8 @@ export const de: Strings = {
   'erase.title': 'Alle indexierten Daten löschen',
   'erase.warning':
     'Erkannter Text, Notizen, Erinnerungen und Sammlungen werden endgültig gelöscht. Bilder, Einstellungen und dein Kauf bleiben.',
+  'erase.removalsStay':
+    'Aus dem Index entfernte Bilder bleiben entfernt. Dafür bleibt nur ihr Fingerabdruck gespeichert, kein Text.',
   'erase.word': 'LÖSCHEN',
   'erase.prompt': 'Gib zur Bestätigung {{word}} ein',
   'erase.confirm': 'Alles löschen',

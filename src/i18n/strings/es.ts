@@ -75,8 +75,15 @@ export const es: Strings = {
   'library.empty': 'Aún no hay capturas: haz una y aparecerá aquí.',
   'library.emptyCategory': 'Aún no hay nada en esta categoría',
   'library.allArchived': 'Todo está archivado',
+  'library.categoryArchived': 'Todo lo de esta categoría está archivado',
   'library.allArchivedHint':
     'Las capturas archivadas se pueden seguir buscando. Están en Colecciones.',
+
+  'empty.unfinished': 'Aún se están leyendo tus capturas',
+  'empty.unread': 'Faltan {{count}} capturas por leer, así que puede aparecer más aquí.',
+  'empty.unread_one': 'Falta {{count}} captura por leer, así que puede aparecer más aquí.',
+  'empty.noneChosen': 'Ninguna de las imágenes que elegiste es una captura.',
+  'empty.allRemoved': 'Todo se quitó del índice',
 
   'indexing.progress': '{{done}} de {{total}} indexadas',
   'indexing.reanalyzing': 'Actualizando categorías y detalles',
@@ -131,7 +138,7 @@ export const es: Strings = {
   'fault.premium_required': 'Esto requiere Premium',
   'fault.premium_required.hint': 'Todo lo que guardaste se conserva.',
   'fault.not_found': 'Esto ya no está aquí',
-  'fault.not_found.hint': 'Se eliminó o se quitó del índice.',
+  'fault.not_found.hint': 'No se encuentra o se quitó del índice.',
   'fault.unexpected': 'Algo salió mal',
   'fault.unexpected.hint': 'Reinténtalo. Si sigue ocurriendo, reinicia la app.',
   'fault.part': 'Esta parte no se puede mostrar',
@@ -141,6 +148,7 @@ export const es: Strings = {
   'shot.hasReminder': 'Con recordatorio',
   'shot.sensitive': 'Oculta hasta abrirla',
   'shot.pending': 'Aún sin leer',
+  'shot.earlierReading': 'No se pudo leer de nuevo. El texto es de la lectura anterior.',
   'shot.readAgain': 'Leer de nuevo',
   'shot.readingAgain': 'Se leerá de nuevo',
   'shot.readNow': 'Leer ahora',
@@ -158,6 +166,8 @@ export const es: Strings = {
   'shot.notePlaceholder': 'Añade una nota. La búsqueda también la encuentra.',
   'shot.organize': 'Organizar',
   'shot.isArchived': 'Archivada',
+  'shot.gone':
+    'Falta la imagen o se quitó del índice. Lo que añadiste a una imagen que falta se guarda 30 días y vuelve con ella.',
 
   'detail.price': 'Precio',
   'detail.total': 'Total',
@@ -230,7 +240,9 @@ export const es: Strings = {
   'search.intro': 'Escribe cualquier palabra que recuerdes',
   'search.introHint': 'También sirve parte de un código, o «recibos del mes pasado».',
   'search.none': 'Ninguna captura contiene «{{query}}».',
+  'search.noneRead': '«{{query}}» no está en las capturas en las que se buscó.',
   'search.noneFiltered': 'Ninguna captura coincide con estos filtros.',
+  'search.foundUnfiltered': 'Sin ellos sí se encuentra «{{query}}».',
   'search.clearFilters': 'Quitar filtros',
   'search.near': 'Coincidencias aproximadas',
   'search.notSearched': 'No se buscó en {{count}} capturas porque no están indexadas.',
@@ -356,13 +368,20 @@ export const es: Strings = {
   'cleanup.hint': 'Son sugerencias. Nunca se elimina nada automáticamente.',
   'cleanup.looking': 'Buscando duplicados',
   'cleanup.duplicates': 'Duplicados',
-  'cleanup.copies': '{{count}} copias, primero la mejor',
+  'cleanup.copies': '{{count}} copias. Elige cuál conservar.',
+  'cleanup.takesOver':
+    'La copia que conserves recibe las notas, recordatorios y colecciones de las demás, que dejan de contar como gasto.',
+  'cleanup.open': 'Abrir «{{name}}»',
+  'cleanup.more': 'Mostrar {{count}} copias más',
+  'cleanup.more_one': 'Mostrar {{count}} copia más',
   'cleanup.stale': 'Quizá ya no las necesites',
   'cleanup.past_trip': 'Viaje pasado',
   'cleanup.old_code': 'Código de un solo uso antiguo',
   'cleanup.archiveCopies': 'Archivar las otras copias',
   'cleanup.deleteCopies': 'Eliminar las otras copias',
   'cleanup.archiveAll': 'Archivar todas',
+  'cleanup.dismiss': 'Descartar esta sugerencia',
+  'cleanup.dismissed': 'Sugerencia descartada',
   'cleanup.empty': 'Nada que limpiar',
 
   'premium.name': 'Premium',
@@ -431,12 +450,16 @@ export const es: Strings = {
   'backup.restore': 'Restaurar copia de seguridad',
   'backup.restoring': 'Restaurando la copia de seguridad…',
   'backup.restored': 'Capturas restauradas: {{matched}} de {{total}}',
-  'backup.unmatched': 'Las demás no están en este dispositivo.',
+  'backup.unread': '{{count}} más se restaurarán en cuanto se lean sus imágenes.',
+  'backup.unread_one': '{{count}} más se restaurará en cuanto se lea su imagen.',
+  'backup.unmatched':
+    '{{count}} más quedan guardadas y se restaurarán cuando sus imágenes aparezcan en este dispositivo.',
+  'backup.unmatched_one':
+    '{{count}} más queda guardada y se restaurará cuando su imagen aparezca en este dispositivo.',
   'backup.not_a_backup': '«{{name}}» no es una copia de Screenshot Search.',
   'backup.damaged': '«{{name}}» está dañado y no se puede restaurar.',
   'backup.newer_version':
     '«{{name}}» es de una versión más reciente. Actualiza la app para restaurarlo.',
-  'backup.too_large': '«{{name}}» es demasiado grande para ser una copia.',
   'backup.needs_passphrase': '«{{name}}» está cifrado. Escribe su contraseña.',
   'backup.wrong_passphrase': 'Esta contraseña no abre «{{name}}».',
   'backup.no_access': 'Permite el acceso a tus capturas y vuelve a restaurar «{{name}}».',
@@ -446,6 +469,8 @@ export const es: Strings = {
   'erase.title': 'Eliminar todos los datos indexados',
   'erase.warning':
     'Se eliminarán todo el texto reconocido, las notas, los recordatorios y las colecciones, sin vuelta atrás. Tus imágenes, ajustes y compra se conservan.',
+  'erase.removalsStay':
+    'Las imágenes que quitaste del índice siguen fuera. Para ello solo se guarda su huella, sin nada de su texto.',
   'erase.word': 'ELIMINAR',
   'erase.prompt': 'Escribe {{word}} para confirmar',
   'erase.confirm': 'Eliminar todo',

@@ -76,8 +76,17 @@ export const fr: Strings = {
   'library.empty': 'Aucune capture pour l’instant : faites-en une et elle apparaîtra ici.',
   'library.emptyCategory': 'Rien dans cette catégorie pour l’instant',
   'library.allArchived': 'Tout est archivé',
+  'library.categoryArchived': 'Tout est archivé dans cette catégorie',
   'library.allArchivedHint':
     'Les captures archivées restent dans la recherche. Elles se trouvent dans Collections.',
+
+  'empty.unfinished': 'Vos captures sont en cours de lecture',
+  'empty.unread':
+    '{{count}} captures n’ont pas encore été lues : cette liste peut encore se remplir.',
+  'empty.unread_one':
+    '{{count}} capture n’a pas encore été lue : cette liste peut encore se remplir.',
+  'empty.noneChosen': 'Aucune des images choisies n’est une capture.',
+  'empty.allRemoved': 'Tout a été retiré de l’index',
 
   'indexing.progress': 'Indexation : {{done}} sur {{total}}',
   'indexing.reanalyzing': 'Mise à jour des catégories et des détails',
@@ -135,7 +144,7 @@ export const fr: Strings = {
   'fault.premium_required': 'Premium est nécessaire',
   'fault.premium_required.hint': 'Tout ce que vous avez enregistré est conservé.',
   'fault.not_found': 'Cet élément n’est plus là',
-  'fault.not_found.hint': 'Il a été supprimé ou retiré de l’index.',
+  'fault.not_found.hint': 'Il est introuvable ou a été retiré de l’index.',
   'fault.unexpected': 'Un problème est survenu',
   'fault.unexpected.hint': 'Réessayez. Si cela persiste, redémarrez l’app.',
   'fault.part': 'Impossible d’afficher cette partie',
@@ -145,6 +154,7 @@ export const fr: Strings = {
   'shot.hasReminder': 'Avec rappel',
   'shot.sensitive': 'Masquée jusqu’à l’ouverture',
   'shot.pending': 'Pas encore lue',
+  'shot.earlierReading': 'Elle n’a pas pu être relue. Le texte vient de la lecture précédente.',
   'shot.readAgain': 'Relire',
   'shot.readingAgain': 'Elle va être relue',
   'shot.readNow': 'Lire maintenant',
@@ -162,6 +172,8 @@ export const fr: Strings = {
   'shot.notePlaceholder': 'Ajoutez une note. La recherche la trouve aussi.',
   'shot.organize': 'Organiser',
   'shot.isArchived': 'Archivée',
+  'shot.gone':
+    'L’image est introuvable ou a été retirée de l’index. Vos ajouts à une image introuvable sont gardés 30 jours et reviennent avec elle.',
 
   'detail.price': 'Prix',
   'detail.total': 'Total',
@@ -236,7 +248,9 @@ export const fr: Strings = {
   'search.intro': 'Tapez un mot dont vous vous souvenez',
   'search.introHint': 'Un bout de code marche aussi, tout comme « reçus du mois dernier ».',
   'search.none': 'Aucune capture ne contient « {{query}} ».',
+  'search.noneRead': '« {{query}} » ne figure pas dans les captures parcourues.',
   'search.noneFiltered': 'Aucune capture ne correspond à ces filtres.',
+  'search.foundUnfiltered': 'Sans eux, « {{query}} » donne des résultats.',
   'search.clearFilters': 'Effacer les filtres',
   'search.near': 'Résultats proches',
   'search.notSearched': '{{count}} captures non indexées ont été ignorées.',
@@ -363,13 +377,20 @@ export const fr: Strings = {
   'cleanup.hint': 'Ce sont des suggestions. Rien n’est jamais supprimé automatiquement.',
   'cleanup.looking': 'Recherche des doublons',
   'cleanup.duplicates': 'Doublons',
-  'cleanup.copies': '{{count}} copies, la meilleure en premier',
+  'cleanup.copies': '{{count}} copies. Laquelle garder ?',
+  'cleanup.takesOver':
+    'La copie gardée reprend les notes, rappels et collections des autres, qui ne comptent plus dans les dépenses.',
+  'cleanup.open': 'Ouvrir « {{name}} »',
+  'cleanup.more': 'Afficher {{count}} autres copies',
+  'cleanup.more_one': 'Afficher {{count}} autre copie',
   'cleanup.stale': 'Sans doute devenues inutiles',
   'cleanup.past_trip': 'Voyage passé',
   'cleanup.old_code': 'Ancien code à usage unique',
   'cleanup.archiveCopies': 'Archiver les autres copies',
   'cleanup.deleteCopies': 'Supprimer les autres copies',
   'cleanup.archiveAll': 'Tout archiver',
+  'cleanup.dismiss': 'Ignorer cette suggestion',
+  'cleanup.dismissed': 'Suggestion ignorée',
   'cleanup.empty': 'Rien à nettoyer',
 
   'premium.name': 'Premium',
@@ -440,12 +461,16 @@ export const fr: Strings = {
   'backup.restore': 'Restaurer une sauvegarde',
   'backup.restoring': 'Restauration de la sauvegarde…',
   'backup.restored': 'Captures restaurées : {{matched}} sur {{total}}',
-  'backup.unmatched': 'Les autres ne sont pas sur cet appareil.',
+  'backup.unread': '{{count}} autres suivront dès que leurs images auront été lues.',
+  'backup.unread_one': '{{count}} autre suivra dès que son image aura été lue.',
+  'backup.unmatched':
+    '{{count}} autres sont gardées et seront restaurées quand leurs images arriveront sur cet appareil.',
+  'backup.unmatched_one':
+    '{{count}} autre est gardée et sera restaurée quand son image arrivera sur cet appareil.',
   'backup.not_a_backup': '« {{name}} » n’est pas une sauvegarde de Screenshot Search.',
   'backup.damaged': '« {{name}} » est endommagé et ne peut pas être restauré.',
   'backup.newer_version':
     '« {{name}} » vient d’une version plus récente. Mettez l’app à jour pour le restaurer.',
-  'backup.too_large': '« {{name}} » est trop gros pour être une sauvegarde.',
   'backup.needs_passphrase': '« {{name}} » est chiffré. Saisissez sa phrase secrète.',
   'backup.wrong_passphrase': 'Cette phrase secrète n’ouvre pas « {{name}} ».',
   'backup.no_access': 'Autorisez l’accès à vos captures, puis restaurez de nouveau « {{name}} ».',
@@ -455,6 +480,8 @@ export const fr: Strings = {
   'erase.title': 'Supprimer toutes les données indexées',
   'erase.warning':
     'Tout le texte reconnu, les notes, les rappels et les collections seront supprimés définitivement. Vos images, vos réglages et votre achat restent.',
+  'erase.removalsStay':
+    'Les images retirées de l’index le restent. Seule leur empreinte est gardée pour cela, sans leur texte.',
   'erase.word': 'SUPPRIMER',
   'erase.prompt': 'Tapez {{word}} pour confirmer',
   'erase.confirm': 'Tout supprimer',

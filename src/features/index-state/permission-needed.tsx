@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Body } from '@/ui/screen';
 import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
 
@@ -15,17 +14,15 @@ export function PermissionNeeded({ canAsk }: { canAsk: boolean }): ReactElement 
   const openSettings = async (): Promise<void> =>
     ports.device.openSettings ? ports.device.openSettings() : router.push('/settings');
   return (
-    <Body centered>
-      <EmptyState icon="lock" title={t('access.needed.title')} hint={t('access.needed.body')}>
-        {canAsk && (
-          <Button label={t('access.allow')} onPress={() => run(() => indexing.requestAccess())} />
-        )}
-        <Button
-          kind={canAsk ? 'plain' : 'primary'}
-          label={t('common.openSettings')}
-          onPress={() => run(openSettings)}
-        />
-      </EmptyState>
-    </Body>
+    <EmptyState icon="lock" title={t('access.needed.title')} hint={t('access.needed.body')}>
+      {canAsk && (
+        <Button label={t('access.allow')} onPress={() => run(() => indexing.requestAccess())} />
+      )}
+      <Button
+        kind={canAsk ? 'plain' : 'primary'}
+        label={t('common.openSettings')}
+        onPress={() => run(openSettings)}
+      />
+    </EmptyState>
   );
 }

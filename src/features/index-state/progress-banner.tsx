@@ -3,20 +3,18 @@ import type { IndexStatus } from '@/core/api';
 import { useI18n } from '@/i18n';
 import { Banner } from '@/ui/banner';
 import { ProgressBar } from '@/ui/progress-bar';
-import { useCommand } from '../commands/use-command';
-import { StartAfreshContext, useApp } from '../shell/app-context';
+import { StartAfreshContext } from '../shell/app-context';
+import { useIndexCommands } from './use-index-commands';
 
 /** What the indexer is doing. Whatever holds it is named, with the way on beside it. */
 export function ProgressBanner({ status }: { status: IndexStatus }): ReactElement | null {
   const { t } = useI18n();
-  const pausing = useCommand();
-  const resuming = useCommand();
-  const { indexing } = useApp();
+  const commands = useIndexCommands();
   const startAfresh = use(StartAfreshContext);
   const progress = t('indexing.progress', { done: status.indexed, total: status.total });
   const resume = (label: string): { label: string; run(): void } => ({
     label,
-    run: () => resuming.run(() => indexing.resume()),
+    run: commands.resume,
   });
   switch (status.phase) {
     case 'starting':
@@ -27,7 +25,7 @@ export function ProgressBanner({ status }: { status: IndexStatus }): ReactElemen
         <Banner
           icon="scan"
           title={progress}
-          action={{ label: t('indexing.pause'), run: () => pausing.run(() => indexing.pause()) }}
+          action={{ label: t('indexing.pause'), run: commands.pause }}
         >
           <ProgressBar label={progress} done={status.indexed} total={status.total} />
         </Banner>
