@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import {
   mkdirSync,
   mkdtempSync,
@@ -7,11 +8,14 @@ import {
   rmSync,
   statSync,
   symlinkSync,
+  utimesSync,
   writeFileSync,
 } from 'node:fs';
 import { get } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { stampOf } from './folder';
 import { loadKeys } from './keys';
 import { startServer } from './server';
 
@@ -53,6 +57,34 @@ test('lists and serves the pictures of the folder and its subfolders', async () 
     expect(await (await ask('pictures/full', { path })).text()).toBe(`shots/${path}`);
 });
 
+const hashesOf = async (pictures) =>
+  (await ask('hashes', {}, { method: 'POST', body: JSON.stringify(pictures) })).json();
+const listed = async (path) =>
+  (await (await ask('files')).json()).find((file) => file.path === path);
+
+test('hashes the listed version of a picture, and nothing else', async () => {
+  const { stamp } = await listed('a.PNG');
+  const outside = { id: '../private/c.png', stamp: stampOf(statSync(join(home, 'private/c.png'))) };
+  const digest = createHash('sha256').update('shots/a.PNG').digest('hex').slice(0, 32);
+  expect(
+    await hashesOf([{ id: 'a.PNG', stamp }, { id: 'a.PNG', stamp: 'older' }, outside]),
+  ).toEqual([`11-${digest}`, null, null]);
+});
+
+test('a path that takes over another file of the same size and time has a new stamp', async () => {
+  const [one, other] = ['1.png', '2.png'].map((name) => join(folder, name));
+  for (const file of [one, other]) {
+    writeFileSync(file, file);
+    utimesSync(file, 1.7e9, 1.7e9);
+  }
+  const before = await listed('1.png');
+  // A file system's clock moves in steps of some milliseconds.
+  await sleep(30);
+  renameSync(other, one);
+  const after = await listed('1.png').finally(() => rmSync(one));
+  expect(after.stamp).not.toBe(before.stamp);
+});
+
 test.each([
   '../private/c.png',
   'link.png',
@@ -70,7 +102,7 @@ test("the app's own files lead nowhere else", async () => {
   expect(await (await fetch(`${origin}/..%2fprivate%2fc.png`)).text()).toBe('app/index.html');
 });
 
-test.each(['folder', 'files', 'changes', 'pictures/full', 'pictures/thumbnail'])(
+test.each(['folder', 'files', 'hashes', 'changes', 'pictures/full', 'pictures/thumbnail'])(
   "%s needs this folder's key",
   async (route) => {
     const other = await loadKeys(join(home, 'config'), home);
