@@ -25,6 +25,7 @@ const onPicture =
       Object.keys(changes).map((field) => [field, picture.may[field][0]]),
     );
     if (Object.keys(changes).every((field) => before[field] === changes[field])) return;
+    if (changes.removed) picture.erasures++;
     const presses = number % 3 ? [write] : [write, write];
     const undos = await choose(world, picture, changes, () =>
       Promise.all(presses.map((press) => press())),
@@ -39,8 +40,12 @@ function restoredValues(picture, saved, field, backup) {
   const values = saved.may[field];
   const mayNotMatch = picture.edits !== saved.edits;
   const touchesRemoval = saved.may.removed.includes(true) || picture.everRemoved;
-  if (field === 'note' && own[0])
-    return [own[0], `${own[0]}\n${values[0]}`, ...values.filter((note) => note.includes(own[0]))];
+  // A note that was written after "Delete all" is joined with the saved one.
+  if (field === 'note' && own.some(Boolean))
+    return own.flatMap((note) => [
+      note,
+      ...values.map((other) => (other.includes(note) ? other : `${note}\n${other}`)),
+    ]);
   if (touchesRemoval && field === 'review') return [...own, ...values, BLANK.review];
   if (mayNotMatch || touchesRemoval || chosenAt <= backup.latest) return [...own, ...values];
   return chosenAt === undefined ? values : own;
@@ -93,11 +98,10 @@ const COMMANDS = {
     const pictures = new Map(
       [...model.pictures.values()].map((picture) => [picture, structuredClone(picture)]),
     );
-    const { deletions, latest } = model;
-    model.backup = { file: await world.exported(), pictures, deletions, latest };
+    model.backup = { file: await world.exported(), pictures, latest: model.latest };
   },
   async deleteAll(world, model) {
-    model.deletions++;
+    for (const picture of model.pictures.values()) picture.erasures++;
     model.undos = [];
     const erasing = world.app.deleteAll();
     const { removed: _kept, ...erased } = BLANK;
@@ -108,17 +112,17 @@ const COMMANDS = {
     ]);
     for (const picture of pictures) picture.chosenAt = {};
   },
-  /** Onto the library as it is. Unless all was deleted since, every choice in it is the later one. */
+  /** Onto the library as it is. Where nothing was erased since, every choice there is the later one. */
   async restore(world, model) {
     const { backup } = model;
     if (!backup) return;
     await Promise.all([widen(world), COMMANDS.upgrade(world)]);
     const outcomes = [];
-    if (backup.deletions < model.deletions) {
+    for (const [picture, saved] of backup.pictures) {
+      if (picture.erasures === saved.erasures) continue;
       model.undos = [];
-      for (const [picture, saved] of backup.pictures)
-        for (const field in BLANK)
-          outcomes.push([picture.may, field, restoredValues(picture, saved, field, backup)]);
+      for (const field in BLANK)
+        outcomes.push([picture.may, field, restoredValues(picture, saved, field, backup)]);
     }
     for (const [may, field, values] of outcomes) may[field] = [...may[field], ...values];
     expect(await world.app.backup.restore(backup.file, {})).toMatchObject({ ok: true });

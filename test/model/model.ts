@@ -15,7 +15,6 @@ export function createModel() {
     names: 0,
     backup: null,
     zone: 0,
-    deletions: 0,
     latest: 0,
     undos: [],
   };
@@ -24,7 +23,7 @@ export function createModel() {
 /** `chosenAt` has the time of each choice since the last "Delete all". */
 export function newPicture() {
   const may = Object.fromEntries(Object.entries(BLANK).map(([field, value]) => [field, [value]]));
-  return { may, chosenAt: {}, edits: 0, hasTwin: false };
+  return { may, chosenAt: {}, edits: 0, erasures: 0, hasTwin: false };
 }
 
 /** Does something that the user asked for. */
