@@ -143,3 +143,21 @@ test('a reminder with a mistyped year does not spoil the backup', async () => {
   await world.remind('a', 18_000 * 365 * DAY);
   expect(await world.app.backup.restore(await world.exported(), {})).toMatchObject({ ok: true });
 });
+
+test('a picture of the same name and time that shows something else gets nothing', async () => {
+  const world = await openWorld({ 'pass.png': 'Tickets for the opera' }, options);
+  await world.app.backup.restore(await backupOfFolder().then(asVersion1), {});
+  expect(await world.find('precious')).toEqual([]);
+});
+
+test('a restored text shows no secret in the time before it is analysed', async () => {
+  const world = await openWorld({ a: 'Router\nPassword: tulip-9-Garden' }, { premium: true });
+  await world.app.library.setNote('a', 'Home');
+  const file = await world.exported();
+  await world.app.deleteAll();
+  const searches = [];
+  const onProgress = () => searches.push(world.app.search.find('router', {}, { limit: 1 }));
+  await world.app.backup.restore(file, { onProgress }).then(world.settle).then(onProgress);
+  const seen = JSON.stringify(await Promise.all(searches));
+  expect([seen.includes('Password'), seen.includes('tulip')]).toEqual([true, false]);
+});

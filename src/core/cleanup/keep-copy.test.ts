@@ -45,10 +45,10 @@ test('Undo gives each copy its own again, and keeps what was written since', asy
   ]);
 });
 
-test('no copy is cleared once the one to keep has gone', async () => {
+test('no copy is cleared once the one to keep is out of sight', async () => {
   const world = await openCopies();
   await world.app.library.setNote('b', 'Precious');
-  world.ports.photos.assets.delete('a');
+  Object.assign(world.ports.photos, { access: 'limited', selected: new Set(['b', 'c']) });
   await world.sync();
   await world.app.cleanup.archiveCopies([GROUP]);
   await expect(world.app.cleanup.deleteCopies(GROUP)).rejects.toMatchObject({ code: 'not_found' });

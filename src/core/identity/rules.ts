@@ -102,6 +102,8 @@ export const ON_A_PHONE: readonly Rule[] = [
   SAME_ORIGIN,
   { keyOf: by('assetId', 'second') },
   { keyOf: by('name', 'second'), holds: sameSize },
+  // A time that was taken from the name moves with the zone.
+  { keyOf: by('assetId', 'name', 'modifiedAt'), holds: sameSize },
 ];
 
 /** Copies of one another. */

@@ -1,5 +1,6 @@
 import { cherish, expectCherished } from '../../../test/support/belongings';
 import { DAY, many, MINUTE, openWorld, START } from '../../../test/support/world';
+import { RecognitionFailure } from '../faults';
 
 const TEXT = 'Marzipan with bitter almonds';
 
@@ -41,10 +42,27 @@ describe('after a purge, what the user made', () => {
     expect(onDisk(world)).toEqual([]);
   });
 
-  test('waits for a picture that came back while the app was closed for longer', async () => {
+  test('waits for a picture that is back, but not read yet', async () => {
     const world = await deleted();
+    await world.app.indexing.pause();
     world.ports.put('z', TEXT);
     world.ports.clock.move(90 * DAY);
+    await world.launch();
+    await world.app.indexing.resume().then(world.settle);
+    await expectCherished(world, 'z');
+  });
+
+  test('waits for as long as a picture of its name cannot be read', async () => {
+    const world = await deleted();
+    world.ports.put('z', () => Promise.reject(new RecognitionFailure('in_cloud')), {
+      name: 'a.png',
+      createdAt: START + 7 * MINUTE,
+    });
+    await world
+      .sync()
+      .then(() => world.pass(90 * DAY))
+      .then(world.sync);
+    world.ports.recognizer.scenes.set('z', TEXT);
     await world.launch();
     await expectCherished(world, 'z');
   });
@@ -72,6 +90,13 @@ test('a picture that is marked up and given another date keeps everything, its f
   await world.sync();
   await expectCherished(world, 'a');
   expect(await world.shotAt('a')).toMatchObject({ createdAt: START - DAY });
+});
+
+test('a capture time that moves with the zone makes no new screenshot', async () => {
+  const world = await openPhone();
+  world.ports.put('a', TEXT, { ...world.asset, createdAt: world.asset.createdAt + 60 * MINUTE });
+  await world.app.indexing.pause().then(world.sync);
+  await expectCherished(world, 'a');
 });
 
 // Each of these hides the one picture in a way that only one safeguard can tell from a deletion.

@@ -12,10 +12,12 @@ import type { Db } from '../store/schema';
 import { countShots, keysWhere } from '../store/shots';
 import {
   ABSENT_SINCE,
+  INDEXED,
   markAbsent,
   PENDING,
   PRESENT,
   undecidedAbsentees,
+  VISIBLE,
   type Absence,
   type Absentee,
 } from '../store/states';
@@ -123,7 +125,8 @@ export async function purgeGone(core: Core, gone: readonly Absentee[]): Promise<
 
 /** Erases what has waited its time, once no unread picture is left that could still claim it. */
 export async function expireUnclaimed(core: Core): Promise<void> {
-  const expired = sql<boolean>`expires_at <= ${core.ports.clock.now()}`;
+  const expired = sql<boolean>`expires_at <= ${core.ports.clock.now()} and name not in (
+    select name from screenshots as s where ${VISIBLE} and not ${INDEXED})`;
   const any = await core.db.selectFrom('unclaimed').select('id').where(expired).executeTakeFirst();
   if (!any || (await countShots(core.db, sql`${PENDING} and ${PRESENT}`)) > 0) return;
   await core.erase([], (tx) => tx.deleteFrom('unclaimed').where(expired).execute());
