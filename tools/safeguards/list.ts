@@ -1,0 +1,78 @@
+/** A piece of the core that protects the user's work, what switches it off, and the test that must then fail. */
+export interface Safeguard {
+  name: string;
+  /** Both paths are under `src/core`, without their endings. */
+  file: string;
+  test: string;
+  on: string;
+  off: string;
+}
+
+type Row = [name: string, on: string, off: string, test: string];
+
+const [FOLDER, PURGE, LATER] = ['indexing/in-a-folder', 'indexing/purge', 'backup/later-choice'];
+
+// prettier-ignore
+const BY_FILE: Record<string, Row[]> = {
+  'identity/rules': [
+    ['A renamed file is known by its bytes', '...SAME_BYTES,', '', FOLDER],
+    ['An edited and renamed file is known by its origin', "keyOf: by('origin')", 'keyOf: () => null', FOLDER],
+    ['A picture is known by its look', '...SAME_LOOK,', '', PURGE],
+    ['A file saved over keeps its screenshot', 'known.present === 1', 'false', FOLDER],
+    ["A deleted file's name proves nothing", 'known.present === 1', 'true', FOLDER],
+    ["A new picture in a removed one's place is read", 'known.removed &&', 'false &&', FOLDER],
+    ['Hints count for nothing against the content', '(likenessOf(known, found) ?? 1) > UNLIKE', 'true', 'backup/elsewhere'],
+  ],
+  'identity/match': [['An ambiguous match is refused', 'a !== b &&', 'false &&', PURGE]],
+  'identity/fingerprint': [
+    ['Another name is no edit', 'shared === Math.min(words.size, otherWords.size)', 'true', FOLDER],
+  ],
+  'identity/merge-choices': [
+    ['The later choice wins', 'dateOf(other) > dateOf(own)', 'isSet(other)', LATER],
+    ['The later note wins', 'ownHasNews !== otherHasNews', 'false', LATER],
+    ['Notes written apart are both kept', 'return joinNotes(own.note, other.note)', 'return other.note', LATER],
+    ['A restore removes nothing that holds work', '&& !holdsWork(own)', '', LATER],
+  ],
+  'indexing/lister': [
+    ['Only full access may purge', "access === 'all'", 'true', PURGE],
+    ['Access is checked again after a listing', '(await photos.getAccess()) !== access', 'false', PURGE],
+  ],
+  'indexing/purge': [
+    ['The platform must say that it is gone', 'await photos.isGone(assetId)', 'true', PURGE],
+    ['A missing folder waits for the user', '!folders.has(folder)', 'false', PURGE],
+    ['A large share waits for the user', 'many ||', '', PURGE],
+    ['The second sync comes a minute later', 'now - since >= GRACE', 'true', 'indexing/sync'],
+    ['What the user made outlives a purge', '+ SHELF_LIFE', '', PURGE],
+    ['A purge waits for what may be an edit', '${AWAITS_A_READING} is not true', 'true', FOLDER],
+    ['Nothing expires while pictures are unread', '${PENDING} and ${PRESENT}`)) > 0', 'false`)) > 0', PURGE],
+  ],
+  'indexing/reunite': [
+    ['A copy with work of its own takes nothing over', 'and not ${CARED_FOR}', '', FOLDER],
+    ['Putting one copy away spares the other', '(choices.dates[field] ?? 0) < seenAt', 'true', FOLDER],
+  ],
+  'indexing/indexer': [
+    ['Removals outlive Delete all', 'await removals.putBack();', '', PURGE],
+    ['A reload blames no picture', "away.get() ? 'left' : 'crashed'", "'crashed'", 'indexing/reading'],
+    ['Read again reads one picture', '[...askedFor] :', '(askedFor.size ? undefined : []) :', 'indexing/reading'],
+    ['A failed restore leaves indexing stopped', 'restoring = true;', 'await hold.change(() => null);', LATER],
+  ],
+  'backup/write': [['Hidden text is not exported', '${VISIBLE} and', '', 'backup/elsewhere']],
+  'reminders/notifier': [
+    ['A hidden screenshot does not remind', 'where ${VISIBLE}', '', PURGE],
+    ['A notification goes with its reminder', 'await notifications.listShown()', '[]', 'reminders/reminders'],
+  ],
+  'reminders/reminders': [
+    ['An old notification cannot end a moved reminder', 'stored.fireAt > clock.now() + EARLY', 'false', 'reminders/reminders'],
+  ],
+  'cleanup/keep-copy': [
+    ['No copy is cleared without the kept one', 'await withKeptCopyOnShow(tx, some)', 'some', 'cleanup/keep-copy'],
+  ],
+  'search/search-index': [
+    ['Restored text is searched only once its secrets are known', 'and screenshots.rules_version > 0', '', 'backup/elsewhere'],
+  ],
+  steps: [['A long removal sweeps the index', 'await isSweepDue(core.db)', 'false', 'library/remove']],
+};
+
+export const SAFEGUARDS: Safeguard[] = Object.entries(BY_FILE).flatMap(([file, rows]) =>
+  rows.map(([name, on, off, test]) => ({ name, file, on, off, test })),
+);
