@@ -2,90 +2,152 @@ import { sql } from 'kysely';
 import type { DuplicateGroup, OnProgress } from '../api';
 import type { Core } from '../core';
 import { onShelf } from '../library/library';
-import { bestOf, chunksOf } from '../lists';
+import { chunksOf } from '../lists';
 import { NOTE_MARK } from '../search/search-index';
 import { listOf, rowsOf } from '../store/bulk';
+import { unpackPage, type PackedPage } from '../store/pages';
 import type { Db, Flag } from '../store/schema';
-import { CARED_FOR, countShots, shotsByKey, type Where } from '../store/shots';
-import { wordSet } from '../text/similarity';
-import { bucketsOf, looksAlike, type Look } from './likeness';
+import { CARED_FOR, countShots, SHOT_COLUMNS, toShot, type ShotRow } from '../store/shots';
+import { createCandidateFinder } from './candidates';
+import { fileTypeOf } from './copy-names';
+import { createGrouping, type Suspect } from './grouping';
+import type { Look } from './likeness';
+import { scaledLinesOf } from './places';
+import { profileOf, type Profile, type ProfileSource } from './profile';
+import { createRarity } from './rarity';
 
-interface Row {
+interface PictureRow extends Pick<Look, 'name' | 'folder' | 'width' | 'height' | 'hash'> {
   key: number;
-  folded: string;
-  hash: string | null;
-  pixels: number;
+}
+
+interface MemberRow extends ShotRow {
   caredFor: Flag;
 }
 
-const ROWS_A_STEP = 200;
-/** A screenshot is compared with this many groups of its bucket, which keeps the work linear. */
-const GROUPS_TRIED = 8;
-const READ = sql`${onShelf('library')} and +s.index_state = 'indexed'`;
+const STAGES = ['profiling', 'pairing', 'comparing'] as const;
 
-function load(db: Db, where: Where, limit = -1): Promise<Row[]> {
-  return rowsOf<Row>(
+/** Reports the share of a stage that is done, and lets the screen draw. */
+type Pause = (stage: (typeof STAGES)[number], share: number) => Promise<void>;
+
+const ROWS_A_STEP = 200;
+const SUSPECTS_A_STEP = 20;
+const READ = sql`${onShelf('library')} and +s.index_state = 'indexed'`;
+const PICTURE_COLUMNS = sql`s.key, s.name, s.folder, s.width, s.height, p.visual_hash as hash`;
+
+async function loadProfiles(db: Db, beforeKey = Number.MAX_SAFE_INTEGER): Promise<Profile[]> {
+  const rows = await rowsOf<ProfileSource>(
     db,
     sql`
-      select s.key, p.visual_hash as hash, s.width * s.height as pixels, ${CARED_FOR} as caredFor,
-        coalesce(substr(w.words, 1, instr(w.words, ${NOTE_MARK})), '') as folded
+      select ${PICTURE_COLUMNS},
+        coalesce(substr(w.words, 1, instr(w.words, ${NOTE_MARK})), '') as foldedWords
       from screenshots as s cross join pages as p using (key) left join search_words as w using (key)
-      where ${where} order by s.key desc limit ${limit}`,
+      where ${READ} and s.key < ${beforeKey} order by s.key desc limit ${ROWS_A_STEP}`,
+  );
+  return rows.map(profileOf);
+}
+
+function lookOf(row: PictureRow & PackedPage): Look {
+  const page = unpackPage(row);
+  return {
+    ...row,
+    lines: scaledLinesOf(page, row),
+    codes: page.codes,
+    fileType: fileTypeOf(row.name),
+  };
+}
+
+async function loadLooks(db: Db, keys: readonly number[]): Promise<Map<number, Look>> {
+  const rows = await rowsOf<PictureRow & PackedPage>(
+    db,
+    sql`
+      select ${PICTURE_COLUMNS}, p.text, p.lines, p.codes
+      from screenshots as s cross join pages as p using (key) where s.key in ${listOf(keys)}`,
+  );
+  return new Map(rows.map((row) => [row.key, lookOf(row)]));
+}
+
+/** Newest first. */
+async function findSuspects(db: Db, total: number, pause: Pause): Promise<Suspect[]> {
+  const rarity = createRarity();
+  const profiles: Profile[] = [];
+  for (let done = 0; done < total; done += ROWS_A_STEP) {
+    await pause('profiling', done / total);
+    for (const profile of await loadProfiles(db, profiles[profiles.length - 1]?.key)) {
+      rarity.count(profile);
+      profiles.push(profile);
+    }
+  }
+
+  const candidatesOf = createCandidateFinder(rarity);
+  const suspects: Suspect[] = [];
+  const steps = chunksOf(profiles, ROWS_A_STEP);
+  for (const [done, step] of steps.entries()) {
+    await pause('pairing', done / steps.length);
+    for (const profile of step) {
+      const candidates = candidatesOf(profile);
+      if (candidates.length > 0) suspects.push({ key: profile.key, candidates });
+    }
+  }
+  return suspects;
+}
+
+async function groupCopies(
+  db: Db,
+  suspects: readonly Suspect[],
+  pause: Pause,
+): Promise<number[][]> {
+  const grouping = createGrouping();
+  const steps = chunksOf(suspects, SUSPECTS_A_STEP);
+  for (const [done, step] of steps.entries()) {
+    await pause('comparing', done / steps.length);
+    const looks = await loadLooks(db, step.flatMap(grouping.keysNeededFor));
+    for (const suspect of step) grouping.place(suspect, looks);
+  }
+  return grouping.groups();
+}
+
+/** Leaves out what was archived or removed while the search ran. */
+async function loadMembers(core: Core, keys: readonly number[]): Promise<Map<number, MemberRow>> {
+  const members = new Map<number, MemberRow>();
+  for (const step of chunksOf(keys, ROWS_A_STEP)) {
+    const rows = await rowsOf<MemberRow>(
+      core.db,
+      sql`
+        select ${SHOT_COLUMNS}, ${CARED_FOR} as caredFor from screenshots as s
+        where s.key in ${listOf(step)} and ${READ}`,
+    );
+    for (const row of rows) members.set(row.key, row);
+    await core.breathe();
+  }
+  return members;
+}
+
+/** The one with the user's work in it, then the largest, then one that is no JPEG, then the newest. */
+function bestFirst(one: MemberRow, other: MemberRow): number {
+  const isJpeg = (row: MemberRow): number => Number(fileTypeOf(row.name) === 'jpg');
+  return (
+    other.caredFor - one.caredFor ||
+    other.width * other.height - one.width * one.height ||
+    isJpeg(one) - isJpeg(other) ||
+    other.key - one.key
   );
 }
 
-/** The keys that share a bucket with another. Only keys are held, never the library's text. */
-async function crowdedBuckets(core: Core, onProgress?: OnProgress): Promise<number[][]> {
-  const total = await countShots(core.db, READ);
-  const buckets = new Map<string, number[]>();
-  for (let done = 0, before = Number.MAX_SAFE_INTEGER; done < total; done += ROWS_A_STEP) {
-    onProgress?.(done, total);
-    for (const row of await load(core.db, sql`${READ} and s.key < ${before}`, ROWS_A_STEP)) {
-      for (const bucket of bucketsOf(row.folded, row.hash)) {
-        if (!buckets.get(bucket)?.push(row.key)) buckets.set(bucket, [row.key]);
-      }
-      before = row.key;
-    }
-    await core.breathe();
-  }
-  return [...buckets.values()].filter((keys) => keys.length > 1);
-}
-
-async function groupsIn(core: Core, keys: number[]): Promise<Omit<Row, 'folded'>[][]> {
-  const groups: { look: Look; rows: Omit<Row, 'folded'>[] }[] = [];
-  for (const [at, step] of chunksOf(keys, ROWS_A_STEP).entries()) {
-    if (at > 0) await core.breathe();
-    for (const { folded, ...row } of await load(core.db, sql`s.key in ${listOf(step)}`)) {
-      const look = { words: wordSet(folded), hash: row.hash };
-      const group = groups.slice(-GROUPS_TRIED).find((other) => looksAlike(other.look, look));
-      if (group) group.rows.push(row);
-      else groups.push({ look, rows: [row] });
-    }
-  }
-  return groups.map((group) => group.rows).filter((rows) => rows.length > 1);
-}
-
+/** Groups in which every screenshot is a copy of every other. See docs/clean-up.md. */
 export async function findDuplicates(
   core: Core,
   onProgress?: OnProgress,
 ): Promise<DuplicateGroup[]> {
-  const grouped = new Set<number>();
-  const found: DuplicateGroup[] = [];
-  for (const [at, bucket] of (await crowdedBuckets(core, onProgress)).entries()) {
-    const keys = bucket.filter((key) => !grouped.has(key));
-    for (const rows of keys.length > 1 ? await groupsIn(core, keys) : []) {
-      const shots = await shotsByKey(
-        core.db,
-        rows.map((row) => row.key),
-      );
-      const best = shots.get(bestOf(rows, (row) => row.caredFor * 1e12 + row.pixels)?.key ?? 0);
-      const others = rows
-        .flatMap((row) => shots.get(row.key) ?? [])
-        .filter((shot) => shot !== best);
-      if (best) found.push({ best, others });
-      for (const row of rows) grouped.add(row.key);
-    }
-    if (at % 20 === 0) await core.breathe();
-  }
-  return found;
+  const total = await countShots(core.db, READ);
+  const pause: Pause = (stage, share) => {
+    onProgress?.(Math.floor((total * (STAGES.indexOf(stage) + share)) / STAGES.length), total);
+    return core.breathe();
+  };
+  const groups = await groupCopies(core.db, await findSuspects(core.db, total, pause), pause);
+  const members = await loadMembers(core, groups.flat());
+  return groups.flatMap((keys): DuplicateGroup[] => {
+    const rows = keys.flatMap((key) => members.get(key) ?? []);
+    const [best, ...others] = rows.sort(bestFirst).map(toShot);
+    return best && others.length > 0 ? [{ best, others }] : [];
+  });
 }

@@ -104,7 +104,7 @@ test.each([
   ['it names a year without a day', `${FLIGHT} Rebook up to 2028.`],
   ['it states a validity', `${FLIGHT} The return is valid indefinitely.`],
   ['it shows an amount', `${FLIGHT} $240.00 towards your next one.`],
-  ['only the message is dated', 'Today 10:13\nI booked our flight for the summer'],
+  ['only the message is dated', 'Yesterday I booked our flight for the summer'],
   ['nothing was booked', 'January 15, 2027\nThe best hotel in Lisbon is the Miradouro'],
   ['it holds a secret', FLIGHT, { secrets: [{ kind: 'password', start: 7, end: 12 }] }],
   ['it is filed elsewhere', FLIGHT, { category: 'work' }],

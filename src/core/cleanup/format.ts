@@ -1,0 +1,19 @@
+/** How a picture was saved. */
+export interface Format {
+  width: number;
+  height: number;
+  /** As `png` or `jpg`. */
+  fileType: string;
+}
+
+export function isSameFormat(one: Format, other: Format): boolean {
+  return (
+    one.width === other.width && one.height === other.height && one.fileType === other.fileType
+  );
+}
+
+/** Whether one could be the other resized, which rounds each side to a whole pixel. */
+export function isSameShape(one: Format, other: Format): boolean {
+  const rounding = Math.max(one.width + one.height, other.width + other.height);
+  return Math.abs(one.width * other.height - other.width * one.height) <= rounding;
+}
