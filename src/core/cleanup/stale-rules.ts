@@ -109,7 +109,7 @@ function showsOnlyADatedJourney(evidence: Evidence, wording: Wording): boolean {
   if (secrets.length > 0 || mentionsValidity(wording)) return false;
   // An amount may be credit, or the proof that an expense claim needs.
   if (details.some(({ kind }) => kind === 'price')) return false;
-  // "Yesterday" in a message dates the talk, and not the journey. So the day must be written out.
+  // "Tomorrow" in a message dates the talk, and not the journey. So the day must be written out.
   return datesOf(evidence).some(({ start, end, normalized }) =>
     numbersIn(text.slice(start, end)).includes(Number(normalized.slice(8, 10))),
   );
