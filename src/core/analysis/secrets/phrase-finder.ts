@@ -33,13 +33,12 @@ const READ_AS: Partial<Record<string, string>> = {
 /** As in "482 - 913". */
 const MOST_SKIPPED = 3;
 
-const isLetter = (character: string): boolean => character >= 'a' && character <= 'z';
-const isDigit = (character: string): boolean => character >= '0' && character <= '9';
-
+/** Asked at every character of every text, so it uses no regular expression. */
 function splitsAWord(lower: string, at: number): boolean {
   const before = lower.charAt(at - 1);
   const after = lower.charAt(at);
-  return (isLetter(before) && isLetter(after)) || (isDigit(before) && isDigit(after));
+  if (before >= 'a' && before <= 'z') return after >= 'a' && after <= 'z';
+  return before >= '0' && before <= '9' && after >= '0' && after <= '9';
 }
 
 function treeOf<Meaning>(phrases: readonly Phrase<Meaning>[]): Node<Meaning> {
@@ -70,7 +69,6 @@ function longestAt<Meaning>(
     const written = lower.charAt(at);
     const character = READ_AS[written] ?? written;
     if (character === SKIPPED) {
-      if (at === start) return undefined;
       skipped++;
       continue;
     }
@@ -94,7 +92,9 @@ export function phraseFinder<Meaning>(phrases: readonly Phrase<Meaning>[]): Phra
   return (lower) => {
     const found: Found<Meaning>[] = [];
     for (let at = 0; at < lower.length;) {
-      const match = longestAt(splitsAWord(lower, at) ? insideWords : atWords, lower, at);
+      const tree = splitsAWord(lower, at) ? insideWords : atWords;
+      const first = lower.charAt(at);
+      const match = tree.next.has(READ_AS[first] ?? first) ? longestAt(tree, lower, at) : undefined;
       at = match?.end ?? at + 1;
       if (!match) continue;
       for (const value of new Set(match.value.map((phrase) => phrase.meaning)))
