@@ -16,6 +16,8 @@ const CHECK_DIGITS =
   /(?<![\w$€£¥₩•*]|\d[.,:/-]|[•*] )(?=[OIl]?\d)[\dOIl]{3,4}(?![\w%]|[.,:/-]\d| \d{4})/g;
 const AFTER_EXPIRY = /\d\d ?\/ ?\d{2,4}\W{1,3}(?:\w{2,4}\W{1,2})?$/;
 const REACH = 100;
+/** A card's four, and one that a stray space made. */
+const MOST_GROUPS = 5;
 
 function passesLuhn(digits: string): boolean {
   const sum = [...digits]
@@ -38,7 +40,10 @@ function validNumbersIn({ plain }: Clues, run: Span): Span[] {
   const ends = groups.filter(({ end }) => run.end - end <= ' 123'.length || plain[end] === '\n');
   return starts.flatMap(({ start }) => {
     const last = ends.find(({ end }) => {
-      const digits = end - start < 30 ? digitsOf(plain.slice(start, end)) : '';
+      const written = plain.slice(start, end);
+      // Any row of a table passes the check one time in ten.
+      if (written.split(/\W+/).length > MOST_GROUPS) return false;
+      const digits = digitsOf(written);
       return ISSUED.test(digits) && passesLuhn(digits);
     });
     return last ? [{ start, end: last.end }] : [];
@@ -52,7 +57,7 @@ function cardNumbersIn(clues: Clues, run: Written): Span[] {
     isLabelledAs(clues, run, 'otherCode', 'otherValue');
   if (isOtherNumber && !isLabelled) return [];
   const isOnACard = distanceTo(clues, run, 'cardNumber', 'cardCheck', 'giftCard') <= REACH;
-  // A column of four numbers passes the check one time in ten.
+  // With no word of a card, four rows of digits are more likely a column of figures.
   const valid = validNumbersIn(clues, run).filter(
     ({ start, end }) => isOnACard || clues.plain.slice(start, end).split('\n').length <= 2,
   );

@@ -130,9 +130,12 @@ function standsOut(clues: Clues, value: Written): boolean {
   if (followsANoun(clues, value)) return false;
   const shape = shapePoints(value.text);
   const before = lineBefore(clues.plain, value.start, 2);
+  // "4821 - use this to sign in"
+  const opensItsMessage =
+    before === '' && distanceTo(clues, value, 'enter', 'signIn') <= ' - please '.length;
   return (
     placePoints(clues, value) > 0 ||
-    before === '' ||
+    opensItsMessage ||
     shape === SHAPE.keyedIn ||
     (shape === SHAPE.sixDigits && isCjk(before))
   );

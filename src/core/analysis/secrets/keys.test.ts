@@ -87,6 +87,7 @@ describe('a key or a token, all of them made up', () => {
     environment:⏎POSTGRES_USER: app⏎POSTGRES_PASSWORD: ⟦notreal⟧
     Use this token to access the HTTP API:⏎⟦1234567890:AAExample0example1Example2example3Ex⟧
     here's the key for staging ⟦0a1b2c3d4e5f60718293a4b5c6d7e8f9⟧ don't commit it
+    API key⏎⟦0a1b2c3d4e5f6a7b8c9d0e1f⟧⏎⟦2a3b4c5d⟧
     x-api-key: ⟦ex4mpl3ex4mpl3ex4mpl3⟧
     Account SID AC00112233445566778899aabbccddeeff⏎Auth Token ⟦ffeeddccbbaa99887766554433221100⟧
     Tap to sign in: https://app.example.com/l?t=⟦Zx81Lq77Qp02LmAb93KdT5⟧

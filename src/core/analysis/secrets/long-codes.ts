@@ -111,6 +111,7 @@ export function findLongCodes(clues: Clues): Secret[] {
       { role, shape: LONG_CODE },
       (code) => bare(code.text).length >= shortest && fits(clues, code) && isGenerated(clues, code),
     );
-    return asSecrets(kind, codes);
+    const whole = kind === 'key' ? codes.map((key) => withItsRest(clues.plain, key)) : codes;
+    return asSecrets(kind, whole);
   });
 }

@@ -10,6 +10,10 @@ describe('what only looks like a secret', () => {
     Deliver to: Anil Kumar, Sector 21, Noida, PIN 201301
     ZIP code 94107
     Area code 415
+    Internet Accounts⏎Face ID & Passcode⏎AirDrop⏎Battery
+    Wi-Fi⏎Fingerprint, face and password⏎Wallpaper
+    41 111 11 11 1111 1.1 1
+    Map⏎Old Mill Building⏎1734 Harbour Green⏎Museum
     Order #482913 has shipped
     Booking confirmation code: HMX42K9P
     Your confirmation code is QX7K2P. Flight UA 1204 departs at 9:40

@@ -8,7 +8,7 @@ import { openingOf, restOfRow } from './place';
 import { asSecrets, isNoPassword, isYear } from './shapes';
 import {
   endsItsClause,
-  isAboutThePassword,
+  isNextInAMenu,
   isStatedWord,
   phraseAt,
   SAME_FORM,
@@ -89,6 +89,7 @@ function isPassword(clues: Clues, candidate: Candidate): boolean {
   if (isSure(tie) && start > label.start && isQuoted(clues, candidate))
     return !isOrdinaryWord(text);
   if (/^[\d#*-]+$/.test(text)) return isNumericPassword(clues, candidate);
+  if (/^[A-Za-zÀ-ÿ]+$/.test(text) && isNextInAMenu(clues, candidate)) return false;
   return isUnlikeAWord(text) ? isMixedPassword(clues, candidate) : isStatedWord(clues, candidate);
 }
 

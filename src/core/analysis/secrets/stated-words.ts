@@ -6,7 +6,7 @@ import type { Candidate, Written } from './candidates';
 import { distanceTo, isCue, type Clues } from './clues';
 import { endsLikeADescription, isCommonWord, isOrdinaryWord } from './ordinary-words';
 import { endsItsRow, fillsItsRow, openingOf, restOfRow } from './place';
-import { isSure } from './ties';
+import { isAskedFor, isSure } from './ties';
 
 /** In characters: "code du wifi" is one name, and a network's name and password are on one form. */
 export const SAME_NAME = 12;
@@ -42,9 +42,20 @@ function startsAPassphrase(clues: Clues, candidate: Candidate): boolean {
 }
 
 /** "Password last changed: Monday" is about the password, and does not give it. */
-export function isAboutThePassword({ lower }: Clues, { label, start, tie }: Candidate): boolean {
+function isAboutThePassword({ lower }: Clues, { label, start, tie }: Candidate): boolean {
   const words = lower.slice(label.end, start).split(/[^a-z]+/);
   return tie !== 'beside' && words.some((word) => isOrdinaryWord(word) && !isCommonWord(word));
+}
+
+/** A field's label is short. Under "Face ID & Passcode" stands only the menu's next entry. */
+export function isNextInAMenu(clues: Clues, { label, start }: Candidate): boolean {
+  const wordsBefore = lineBefore(clues.plain, label.start, 40).split(' ').length - 1;
+  return (
+    clues.plain.slice(label.end, start) === '\n' &&
+    wordsBefore >= 3 &&
+    distanceTo(clues, label, 'network') > SAME_NAME &&
+    !isAskedFor(clues, label)
+  );
 }
 
 /** With no colon and no verb, a word must be a whole reply, or the value of a form's field. */

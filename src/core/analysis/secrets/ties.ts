@@ -59,7 +59,7 @@ export function isOneSentence({ plain }: Clues, { start, end }: Span): boolean {
   return true;
 }
 
-function isAskedFor({ lower }: Clues, label: Span): boolean {
+export function isAskedFor({ lower }: Clues, label: Span): boolean {
   const rest = lineAfter(lower, label.end, 40);
   return (
     rest.includes('?') ||
