@@ -12,7 +12,7 @@ describe('what only looks like a secret', () => {
     Area code 415
     Internet Accounts⏎Face ID & Passcode⏎AirDrop⏎Battery
     Wi-Fi⏎Fingerprint, face and password⏎Wallpaper
-    41 111 11 11 1111 1.1 1
+    411 11 111 111 11 1.1 1
     Map⏎Old Mill Building⏎1734 Harbour Green⏎Museum
     Order #482913 has shipped
     Booking confirmation code: HMX42K9P
