@@ -21,6 +21,7 @@ const BY_FILE: Record<string, Row[]> = {
     ['A file saved over keeps its screenshot', 'known.present === 1', 'false', FOLDER],
     ["A deleted file's name proves nothing", 'known.present === 1', 'true', FOLDER],
     ["A new picture in a removed one's place is read", 'known.removed &&', 'false &&', FOLDER],
+    ['A namesake of one template is another picture', 'holds: seemsEditOf', 'holds: (a, b) => likenessOf(a, b) > 0.5', FOLDER],
     ['Hints count for nothing against the content', '(likenessOf(known, found) ?? 1) > UNLIKE', 'true', 'backup/elsewhere'],
   ],
   'identity/match': [['An ambiguous match is refused', 'a !== b &&', 'false &&', PURGE]],
@@ -46,9 +47,10 @@ const BY_FILE: Record<string, Row[]> = {
     ['A purge waits for what may be an edit', '${AWAITS_A_READING} is not true', 'true', FOLDER],
     ['Nothing expires while pictures are unread', '${PENDING} and ${PRESENT}`)) > 0', 'false`)) > 0', PURGE],
   ],
-  'indexing/reunite': [
+  'indexing/copies': [
     ['A copy with work of its own takes nothing over', 'and not ${CARED_FOR}', '', FOLDER],
-    ['Putting one copy away spares the other', '(choices.dates[field] ?? 0) < seenAt', 'true', FOLDER],
+    ['Putting one copy away spares the other', '(putAwayAt ?? 0) < copy.seenAt', 'true', FOLDER],
+    ['Only a later copy takes over', 'copy.seenAt <= original.seenAt', 'false', FOLDER],
   ],
   'indexing/indexer': [
     ['Removals outlive Delete all', 'await removals.putBack();', '', PURGE],

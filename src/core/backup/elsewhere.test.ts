@@ -12,7 +12,17 @@ const options = { premium: true, inFolder: true };
 
 /** Leaves what version 1 wrote. The fixtures show that its own files are read the same way. */
 async function asVersion1(file) {
-  const added = ['assetId', 'hash', 'origin', 'digest', 'sketch', 'cleanup', 'dates', 'changedAt'];
+  const added = [
+    'assetId',
+    'hash',
+    'origin',
+    'digest',
+    'sketch',
+    'cleanup',
+    'dates',
+    'changedAt',
+    'expiresAt',
+  ];
   const contents = JSON.parse(await textOfFile(file), (name, value) =>
     added.includes(name) ? undefined : value,
   );
@@ -160,4 +170,23 @@ test('a restored text shows no secret in the time before it is analysed', async 
   await world.app.backup.restore(file, { onProgress }).then(world.settle).then(onProgress);
   const seen = JSON.stringify(await Promise.all(searches));
   expect([seen.includes('Password'), seen.includes('tulip')]).toEqual([true, false]);
+});
+
+test('two backups that are restored before their picture comes do not block each other', async () => {
+  const old = await openWorld({ a: 'Boarding pass to Boston' }, { premium: true });
+  const file = await cherish(old, 'a').then(old.exported);
+  const world = await openWorld({}, { premium: true });
+  for (const backup of [await asVersion1(file), file]) await world.app.backup.restore(backup, {});
+  world.ports.put('z', 'Boarding pass to Boston', { ...old.ports.photos.assets.get('a'), id: 'z' });
+  await world.sync();
+  await expectCherished(world, 'z');
+});
+
+test('a version 1 removal does not wait for any file of that name', async () => {
+  const world = await openWorld({}, options);
+  await world.app.backup.restore(await backupOfFolder().then(asVersion1), {});
+  await world.pass(40 * DAY);
+  world.folder.write('private.png', 'Tickets for the opera');
+  await world.sync();
+  expect(await world.find('opera')).toEqual(['private.png']);
 });

@@ -48,6 +48,7 @@ export const screenshotSchema = z.object({
   digest: hash,
   sketch: hash,
   cleanup: z.enum(CLEANUP_MARKS).nullable().default(null),
+  expiresAt: instant.nullable().default(null),
   dates: z.record(z.string(), z.int()).optional(),
 });
 

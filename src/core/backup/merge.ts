@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { OnProgress, RestoreReport } from '../api';
 import type { Core } from '../core';
 import { matchPictures, type Sought } from '../identity/match';
-import { ANYWHERE } from '../identity/rules';
+import { AT_A_RESTORE } from '../identity/rules';
 import { adopt, isDatedLate } from '../indexing/adopt';
 import { groupBy } from '../lists';
 import type { Choices } from '../model';
@@ -111,8 +111,9 @@ async function mergeEntries(tx: Db, entries: readonly Entry[]): Promise<void> {
   await adopt(tx, owned);
   await putUnclaimed(
     tx,
-    entries.filter(({ ownerId }) => !owners.has(ownerId)),
-    null,
+    entries
+      .filter(({ ownerId }) => !owners.has(ownerId))
+      .map((entry) => ({ ...entry, expiresAt: entry.saved.expiresAt })),
   );
 }
 
@@ -130,7 +131,7 @@ export async function mergeBackup(
 ): Promise<RestoreReport> {
   const { pictures } = backup;
   const here = await manyKnownPictures(core, await keysWhere(core.db, sql`true`));
-  const pairs = await matchPictures(pictures, here, ANYWHERE, core.breathe);
+  const pairs = await matchPictures(pictures, here, AT_A_RESTORE, core.breathe);
   const erasures = [...pairs].filter(
     ([saved, own]) => own.digest && (saved.removed || isDatedLate(own, saved)),
   ).length;

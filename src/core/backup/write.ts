@@ -23,7 +23,7 @@ const TEXT_MAY_GO = sql`${VISIBLE} and not ${EDITED}`;
 
 // SQLite writes the JSON, so that no row is taken apart and put together again in JavaScript.
 // Each query gives a `place` to page by, and that row's entries as `json`.
-const entry = (automaticCategory: Where, page: Where): Where => sql`json_object(
+const entry = (automaticCategory: Where, page: Where, expiry = 'null'): Where => sql`json_object(
   'id', id, 'assetId', asset_id, 'name', name, 'createdAt', ${iso('created_at')},
   'modifiedAt', ${iso('modified_at')}, 'width', width, 'height', height,
   'hash', hash, 'origin', origin, 'digest', digest, 'sketch', sketch,
@@ -32,7 +32,7 @@ const entry = (automaticCategory: Where, page: Where): Where => sql`json_object(
   'categoryManual', json(iif(choices ->> 'category' is null, 'false', 'true')),
   'reviewState', choices ->> 'reviewState', 'note', json(choices -> 'note'),
   'correctedTotal', choices ->> 'total', 'cleanup', choices ->> 'cleanup',
-  'dates', json(choices -> 'dates'), 'page', ${page})`;
+  'dates', json(choices -> 'dates'), 'expiresAt', ${iso(expiry)}, 'page', ${page})`;
 
 const PAGE = sql`json((
   select json_object('text', text, 'lines', json(lines), 'codes', json(codes), 'visualHash', visual_hash)
@@ -44,7 +44,7 @@ const LISTS: Record<string, Where[]> = {
       select key as place, ${entry(sql`auto_category`, PAGE)} as json
       from (select s.*, ${CHOICES} as choices from screenshots as s) as s
       cross join fingerprints using (key)`,
-    sql`select rowid as place, ${entry(sql`'other'`, sql`null`)} as json from unclaimed`,
+    sql`select rowid as place, ${entry(sql`'other'`, sql`null`, 'expires_at')} as json from unclaimed`,
   ],
   details: [
     sql`

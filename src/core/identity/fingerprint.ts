@@ -6,7 +6,7 @@ import { foldWords } from '../text/words';
 /** Fewer words than this say nothing about a picture. */
 const FEWEST_WORDS = 3;
 const SKETCH_BINS = 32;
-const EMPTY_BIN = '--';
+const EMPTY_BIN = 255;
 /** Unrelated pictures still agree in most cells of their visual hashes. */
 const CELL_WEIGHT = 4;
 
@@ -48,22 +48,35 @@ export function fingerprintOf(asset: Asset): Fingerprint {
 }
 
 /**
- * Each word's hash falls into one bin, and a bin keeps one byte of its lowest hash. Two texts agree
- * in about the same share of bins as of words. Words with digits are left out, so that no code or
- * amount can be guessed from what stays of a removed picture.
+ * Each word's hash falls into one bin, and a bin keeps the top byte of its lowest hash. Two texts
+ * agree in about the same share of bins as of words. All words with digits go into one last byte,
+ * which is too little to tell a code or an amount from.
  */
 function sketchOf(text: string): string | null {
-  const words = [...wordSet(foldWords(text))].filter((word) => !/\d/.test(word));
+  const all = [...wordSet(foldWords(text))];
+  const words = all.filter((word) => !/\d/.test(word));
   if (words.length < FEWEST_WORDS) return null;
-  const lowest = Array<number>(SKETCH_BINS).fill(Infinity);
+  const bins = Array<number>(SKETCH_BINS).fill(EMPTY_BIN);
   for (const word of words) {
     const hash = hash32(word);
-    lowest[hash % SKETCH_BINS] = Math.min(hash, lowest[hash % SKETCH_BINS] ?? hash);
+    bins[hash % SKETCH_BINS] = Math.min(hash >>> 24, bins[hash % SKETCH_BINS] ?? EMPTY_BIN);
   }
-  return lowest
-    .map((hash) => (hash === Infinity ? EMPTY_BIN : hex((hash >>> 8) & 255, 2)))
-    .join('');
+  const numbers = hash32(all.filter((word) => /\d/.test(word)).join()) >>> 24;
+  return [...bins, numbers].map((byte) => hex(byte, 2)).join('');
 }
+
+/** The bins of two sketches of words, side by side, without those that both leave empty. */
+function binsOf(one: string, other: string): [number, number][] {
+  const binAt = (sketch: string, at: number): number =>
+    parseInt(sketch.slice(2 * at, 2 * at + 2), 16);
+  return Array.from({ length: SKETCH_BINS }, (_, at): [number, number] => [
+    binAt(one, at),
+    binAt(other, at),
+  ]).filter((pair) => Math.min(...pair) < EMPTY_BIN);
+}
+
+const isOfWords = (sketch: string | null): sketch is string =>
+  sketch?.length === 2 * SKETCH_BINS + 2;
 
 export interface Shown {
   width: number;
@@ -83,15 +96,9 @@ export function lookOf({ width, height, text, visualHash }: Shown): Look {
 /** About the share of their words that two pictures have in common. Undefined where that cannot be told. */
 export function likenessOf({ sketch: one }: Look, { sketch: other }: Look): number | undefined {
   if (!one || one.length !== other?.length) return undefined;
-  if (one.length !== 2 * SKETCH_BINS) return 1 - CELL_WEIGHT * hashDistance(one, other);
-  let [used, equal] = [0, 0];
-  for (let at = 0; at < one.length; at += 2) {
-    const [bin, otherBin] = [one.slice(at, at + 2), other.slice(at, at + 2)];
-    if (bin === EMPTY_BIN && otherBin === EMPTY_BIN) continue;
-    used++;
-    if (bin === otherBin) equal++;
-  }
-  return equal / used;
+  if (!isOfWords(one)) return 1 - CELL_WEIGHT * hashDistance(one, other);
+  const bins = binsOf(one, other);
+  return bins.filter(([bin, otherBin]) => bin === otherBin).length / bins.length;
 }
 
 /**
@@ -105,5 +112,17 @@ export function isEditOf(text: string, otherText: string): boolean {
     shared >= FEWEST_WORDS &&
     shared === Math.min(words.size, otherWords.size) &&
     shared >= Math.max(words.size, otherWords.size) / 2
+  );
+}
+
+/** The same test, where the text is erased. Added words can only lower a bin, and the numbers must be the same. */
+export function seemsEditOf(one: Look, other: Look): boolean {
+  if (!isOfWords(one.sketch) || !isOfWords(other.sketch)) return false;
+  const bins = binsOf(one.sketch, other.sketch);
+  return (
+    one.sketch.slice(-2) === other.sketch.slice(-2) &&
+    (likenessOf(one, other) ?? 0) >= 1 / 2 &&
+    (bins.every(([bin, otherBin]) => bin <= otherBin) ||
+      bins.every(([bin, otherBin]) => bin >= otherBin))
   );
 }

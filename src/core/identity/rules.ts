@@ -1,10 +1,11 @@
 import type { Fingerprint, Instant } from '../model';
-import { likenessOf, secondOf } from './fingerprint';
+import { likenessOf, secondOf, seemsEditOf } from './fingerprint';
 import type { Rule } from './match';
 
 type Holds = NonNullable<Rule['holds']>;
 
-const [UNLIKE, ALIKE] = [1 / 3, 2 / 3];
+/** Two readings of one picture share more of their words than this, whatever the recognisers. */
+const UNLIKE = 1 / 3;
 const QUARTER_HOUR = 900_000;
 const FURTHEST_ZONES = 26 * 4 * QUARTER_HOUR;
 /** A zip file keeps its times in steps of two seconds. */
@@ -34,8 +35,6 @@ const sameSize: Holds = (known, found) =>
  */
 const couldBe: Holds = (known, found) =>
   !(known.hash && found.hash) && (likenessOf(known, found) ?? 1) > UNLIKE && sameSize(known, found);
-
-const alike: Holds = (known, found) => (likenessOf(known, found) ?? 0) >= ALIKE;
 
 /** Other bytes in a removed picture's place may be a new picture. Only reading it can tell. */
 const unlessRemoved: Holds = (known, found) => !(known.removed && known.hash && found.hash);
@@ -117,13 +116,12 @@ export const ANYWHERE: readonly Rule[] = [
   ...SAME_HINTS,
   { keyOf: by('assetId', 'name'), holds: travelled },
   { keyOf: by('name'), holds: travelled },
-  // Marked up since, or read by another recogniser.
-  { keyOf: by('assetId', 'name'), holds: alike },
-  {
-    keyOf: by('name', 'width', 'height'),
-    holds: alike,
-  },
-  // A version 1 backup has nothing but the place of a picture that was removed or never read.
+  { keyOf: by('assetId', 'name'), holds: seemsEditOf },
+];
+
+/** A version 1 backup has nothing but the place of a picture that was removed or never read. */
+export const AT_A_RESTORE: readonly Rule[] = [
+  ...ANYWHERE,
   {
     keyOf: by('assetId', 'name'),
     holds: (known, found) =>

@@ -13,13 +13,13 @@ import {
 } from '../store/states';
 import { loadValue } from '../stored-value';
 import { coalesce } from '../turns';
+import { passToCopies } from './copies';
 import { hashTheRest } from './hashing';
 import { createLister } from './lister';
 import { forget } from './purge';
 import { readQueue } from './read-queue';
 import { countOutdated, reanalyze } from './reanalyze';
 import { loadRemovals } from './removals';
-import { passToCopies } from './reunite';
 
 export interface Indexer extends Indexing {
   /** At the start, and on each return to the foreground. */

@@ -3,8 +3,8 @@ import { Fault } from '../faults';
 import type { PhotoAccess, Unsubscribe } from '../ports';
 import { countStates } from '../store/states';
 import { admit } from './arrivals';
+import { passToCopies } from './copies';
 import { expireUnclaimed, judgeAbsent, purgeGone } from './purge';
-import { passToCopies } from './reunite';
 import { applyListing } from './sync';
 
 interface Options {

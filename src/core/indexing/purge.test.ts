@@ -36,8 +36,10 @@ describe('after a purge, what the user made', () => {
     await expectCherished(world, asset.id);
   });
 
-  test('is erased after 30 days', async () => {
+  test('is erased after 30 days, though it went through a backup', async () => {
     const world = await deleted();
+    await world.app.premium.purchase('yearly');
+    await world.app.backup.restore(await world.exported(), {});
     await world.pass(30 * DAY).then(world.sync);
     expect(onDisk(world)).toEqual([]);
   });

@@ -7,7 +7,7 @@ import { updateSearchIndex } from '../search/search-index';
 import { eraseInSteps } from '../steps';
 import { listOf, type Where } from '../store/bulk';
 import { HAS_CHOICES, loadChoices } from '../store/choices';
-import { knownPictures } from '../store/fingerprints';
+import { knownPictures, type KnownPicture } from '../store/fingerprints';
 import type { Db } from '../store/schema';
 import { countShots, keysWhere } from '../store/shots';
 import {
@@ -21,7 +21,7 @@ import {
   type Absence,
   type Absentee,
 } from '../store/states';
-import { putUnclaimed } from '../store/unclaimed';
+import { putUnclaimed, type Belongings } from '../store/unclaimed';
 
 const [MINUTE, HOUR, DAY] = [60_000, 3_600_000, 86_400_000];
 /** The least time between the two syncs that must agree. */
@@ -31,44 +31,41 @@ const SHELF_LIFE = 30 * DAY;
 /** This many, and this share of the library, do not go by one ordinary deletion. */
 const MANY = { count: 5, share: 0.25 };
 
-export async function deleteRows(tx: Db, keys: readonly number[]): Promise<void> {
+/** Deletes screenshots, and answers with the belongings of those that fit `worthKeeping`. */
+export async function takeRows(
+  tx: Db,
+  keys: readonly number[],
+  worthKeeping: Where = sql`true`,
+): Promise<(Belongings & { fingerprint: KnownPicture })[]> {
+  if (keys.length === 0) return [];
+  const pictures = await knownPictures(tx, sql`s.key in ${listOf(keys)} and ${worthKeeping}`);
+  const choices = await loadChoices(tx, keys);
   await tx.deleteFrom('screenshots').where('key', 'in', listOf(keys)).execute();
   await updateSearchIndex(tx, keys);
+  return pictures.map((fingerprint) => ({
+    fingerprint,
+    choices: choices.get(fingerprint.key) as Choices,
+  }));
 }
 
-/** Checks the condition again in each step, since a key may have gone to another screenshot. */
-async function deleteWhere(
-  core: Core,
-  where: Where,
-  beforehand?: (tx: Db, keys: number[]) => Promise<void>,
-): Promise<void> {
+/** Deletes screenshots and their text. The belongings of those that fit `toShelve` wait for their return. */
+async function purge(core: Core, where: Where, toShelve: Where): Promise<void> {
+  const expiresAt = core.ports.clock.now() + SHELF_LIFE;
   await eraseInSteps(core, await keysWhere(core.db, where), async (tx, some) => {
+    // A key may have gone to another screenshot meanwhile.
     const keys = await keysWhere(tx, sql`s.key in ${listOf(some)} and +(${where})`);
-    await beforehand?.(tx, keys);
     await forgetSearchesOf(tx, keys);
-    await deleteRows(tx, keys);
+    const belongings = await takeRows(tx, keys, toShelve);
+    await putUnclaimed(
+      tx,
+      belongings.map((one) => ({ ...one, expiresAt })),
+    );
   });
 }
 
 /** At the user's own command: deletes screenshots with all that is stored of them. */
 export function forget(core: Core, where: Where): Promise<void> {
-  return deleteWhere(core, where);
-}
-
-/** Deletes screenshots and their text. What the user made of them waits for their return. */
-function purge(core: Core, where: Where): Promise<void> {
-  return deleteWhere(core, where, async (tx, keys) => {
-    const choices = await loadChoices(tx, keys);
-    const pictures = await knownPictures(tx, sql`s.key in ${listOf(keys)} and ${HAS_CHOICES}`);
-    await putUnclaimed(
-      tx,
-      pictures.map((fingerprint) => ({
-        fingerprint,
-        choices: choices.get(fingerprint.key) as Choices,
-      })),
-      core.ports.clock.now() + SHELF_LIFE,
-    );
-  });
+  return purge(core, where, sql`false`);
 }
 
 /** A picture that came as this one left is still unread. It may be an edit, which only the text can show. */
@@ -118,6 +115,7 @@ export async function purgeGone(core: Core, gone: readonly Absentee[]): Promise<
   await purge(
     core,
     sql`${isConfirmed} and (${ABSENT_SINCE} <= ${now - DAY} or ${AWAITS_A_READING} is not true)`,
+    HAS_CHOICES,
   );
   if (confirmed.length < gone.length) return GRACE;
   return (await countShots(core.db, isConfirmed)) > 0 ? HOUR : null;

@@ -58,8 +58,9 @@ export async function loadRemovals(core: Core): Promise<Removals> {
       const removals = stored.get().map(([content, origin, digest, at]) => ({
         fingerprint: { ...NAMELESS, hash: content, origin, digest, sketch: null },
         choices: { ...NO_CHOICES, removed: true, dates: { removed: at } },
+        expiresAt: null,
       }));
-      await core.write([], (tx) => putUnclaimed(tx, removals, null));
+      await core.write([], (tx) => putUnclaimed(tx, removals));
       await stored.change(() => []);
     },
   };

@@ -19,10 +19,12 @@ export type Subject =
   | `reminder:${string}`
   | `collection:${string}`;
 
-/** The user has made anything at all of it. */
+/** `holdsWork`, as a condition. */
+export const HOLDS_WORK: Where = sql`(${CARED_FOR} or s.manual_category is not null)`;
+
+/** The user has made any choice at all about it. */
 export const HAS_CHOICES: Where = sql`(
-  ${CARED_FOR} or ${REMOVED} or s.review_state != 'unreviewed'
-  or coalesce(s.manual_category, s.cleanup) is not null)`;
+  ${HOLDS_WORK} or ${REMOVED} or s.review_state != 'unreviewed' or s.cleanup is not null)`;
 
 /** `Choices` as JSON. */
 export const CHOICES = sql`json_object(

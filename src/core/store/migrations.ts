@@ -68,11 +68,14 @@ const VERSION_2 = [
     absence = iif(absence = 'gone', 'unlisted', absence),
     attempts = iif(failure = 'crashed', 1, attempts)`,
   `create index screenshots_failed on screenshots (key) where failure is not null`,
+  `create index screenshots_absent_by_time on screenshots (absent_at) where absent_at is not null`,
+  `create index screenshots_absent_by_place on screenshots (asset_id, absence) where absence is not null`,
   // The next listing fills in origins and hashes, and the next analysis digests and sketches.
   `create table fingerprints (
     key integer primary key ${OF_A_SCREENSHOT}, seen_at integer not null,
     hash text, origin text, digest text, sketch text
   ) strict`,
+  `create index fingerprints_by_digest on fingerprints (digest)`,
   `insert into fingerprints (key, seen_at) select key, 0 from screenshots`,
   `create table choice_dates (
     key integer not null ${OF_A_SCREENSHOT}, subject text not null, at integer not null,
@@ -87,6 +90,10 @@ const VERSION_2 = [
     hash text, origin text, digest text, sketch text,
     expires_at integer, choices text not null
   ) strict`,
+  `create index unclaimed_by_size on unclaimed (cast(hash as integer))`,
+  ...['origin', 'digest', 'name', 'asset_id'].map(
+    (column) => `create index unclaimed_by_${column} on unclaimed (${column})`,
+  ),
   `alter table collections add column changed_at integer not null default 0`,
   `create table deleted_collections (id text primary key, at integer not null) strict`,
   `create table library (id text not null) strict`,

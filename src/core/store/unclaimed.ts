@@ -5,7 +5,9 @@ import { mergeChoices } from '../identity/merge-choices';
 import type { Choices, Fingerprint, Instant } from '../model';
 import { insertRows, listOf, rowsOf } from './bulk';
 import { FINGERPRINT_COLUMNS } from './fingerprints';
-import type { Db } from './schema';
+import type { Db, UnclaimedRow } from './schema';
+
+// The shelf: what the user made of pictures that were purged, or that a restore could not match.
 
 /** What the user made of a picture, with the means to know that picture again. */
 export interface Belongings {
@@ -18,8 +20,8 @@ export interface UnclaimedPicture extends Sought {
 }
 
 /** No path starts with two slashes, so in a backup it cannot be taken for a screenshot's id. */
-function idOf({ assetId, createdAt, hash, origin }: Fingerprint): string {
-  return `//${shortHash(JSON.stringify([assetId, createdAt, hash, origin]))}`;
+function idOf({ assetId, createdAt, digest, hash, origin }: Fingerprint): string {
+  return `//${shortHash(JSON.stringify([assetId || origin, createdAt, digest ?? hash ?? origin]))}`;
 }
 
 /** Takes entries out, and answers with their choices. */
@@ -35,27 +37,30 @@ export async function takeUnclaimed(tx: Db, ids: readonly string[]): Promise<Map
 /** Keeps belongings until their picture turns up, merged with any that wait for it already. */
 export async function putUnclaimed(
   tx: Db,
-  all: readonly Belongings[],
-  expiresAt: Instant | null,
+  all: readonly (Belongings & { expiresAt: Instant | null })[],
 ): Promise<void> {
   if (all.length === 0) return;
-  const entries = all.map((belongings) => ({ ...belongings, id: idOf(belongings.fingerprint) }));
   const waiting = await takeUnclaimed(
     tx,
-    entries.map(({ id }) => id),
+    all.map(({ fingerprint }) => idOf(fingerprint)),
   );
-  const rows = entries.map(({ id, fingerprint, choices }) => {
-    const { assetId, name, createdAt, modifiedAt, width, height } = fingerprint;
-    const { hash, origin, digest, sketch } = fingerprint;
+  const rows = new Map<string, UnclaimedRow>();
+  for (const { fingerprint, choices, expiresAt } of all) {
+    const id = idOf(fingerprint);
     const earlier = waiting.get(id);
-    return {
-      ...{ id, asset_id: assetId, name, created_at: createdAt, modified_at: modifiedAt },
-      ...{ width, height, hash, origin, digest, sketch },
+    waiting.set(id, earlier ? mergeChoices(earlier, choices) : choices);
+    const { name, width, height, hash, origin, digest, sketch } = fingerprint;
+    rows.set(id, {
+      id,
+      asset_id: fingerprint.assetId,
+      created_at: fingerprint.createdAt,
+      modified_at: fingerprint.modifiedAt,
+      ...{ name, width, height, hash, origin, digest, sketch },
       expires_at: expiresAt,
-      choices: JSON.stringify(earlier ? mergeChoices(earlier, choices) : choices),
-    };
-  });
-  await insertRows(tx, 'unclaimed', rows);
+      choices: JSON.stringify(waiting.get(id)),
+    });
+  }
+  await insertRows(tx, 'unclaimed', [...rows.values()]);
 }
 
 /** The entries that could be of one of these pictures. `sizes` stand in for hashes not yet taken. */

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import type { Instant } from '@/core/model';
-import { listOf, rowsOf } from '../bulk';
+import { listOf, rowsOf, type Where } from '../bulk';
 import type { Db, ScreenshotRow } from '../schema';
+import { LOST } from './conditions';
 
 export type Absence = NonNullable<ScreenshotRow['absence']>;
 
@@ -42,3 +43,7 @@ export function undecidedAbsentees(db: Db): Promise<Absentee[]> {
 
 /** The time of an absent screenshot's verdict. */
 export const ABSENT_SINCE = sql.raw('s.absent_at');
+
+export function lostBetween(from: Instant, to: Instant): Where {
+  return sql`${ABSENT_SINCE} between ${from} and ${to} and +${LOST}`;
+}
