@@ -160,6 +160,25 @@ test.each(['Something else entirely', pass('Mark'), `${PASS} 7C`])(
   },
 );
 
+test('a file is saved over by a temporary one that was listed first', async () => {
+  const world = await openFolder();
+  await cherish(world, NAME);
+  world.folder.write('temporary.png', 'Something else entirely');
+  await world.sync().then(() => world.pass(1000));
+  world.folder.rename('temporary.png', NAME);
+  await world.sync().then(() => world.pass(MINUTE));
+  await expectCherished(world, NAME);
+  expect(await world.find('entirely')).toEqual([NAME]);
+});
+
+test("a file that moves up into a deleted one's number does not inherit from it", async () => {
+  const world = await openFolder();
+  await cherish(world, NAME);
+  world.folder.rename('other.png', NAME);
+  await world.sync();
+  expect(await world.shotAt(NAME)).toMatchObject({ note: '' });
+});
+
 describe.each(['write', 'editInPlace'])('saving over a removed file by %s', (save) => {
   test.each([
     ['a new picture is read', 'Something else entirely', [NAME]],

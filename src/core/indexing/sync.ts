@@ -3,12 +3,13 @@ import type { Core } from '../core';
 import { stampOf } from '../identity/fingerprint';
 import { matchPictures } from '../identity/match';
 import { IN_A_FOLDER, ON_A_PHONE } from '../identity/rules';
-import { chunksOf } from '../lists';
+import { chunksOf, groupBy } from '../lists';
 import type { Asset } from '../model';
 import { rowsOf, updateRows } from '../store/bulk';
+import { HAS_CHOICES } from '../store/choices';
 import { manyKnownPictures, type KnownPicture } from '../store/fingerprints';
 import type { Db } from '../store/schema';
-import { keysWhere } from '../store/shots';
+import { countShots, keysWhere } from '../store/shots';
 import {
   ABSENT,
   forgetFailures,
@@ -19,6 +20,7 @@ import {
 } from '../store/states';
 import { placeOf } from './arrivals';
 import { hashCandidates, toListed, type Listed } from './hashing';
+import { GRACE } from './purge';
 
 type Pair = [KnownPicture, Listed];
 
@@ -62,6 +64,29 @@ function reuseHashes(rows: readonly KnownPicture[], listed: readonly Listed[]): 
   for (const picture of listed)
     picture.hash =
       hashes.get(`${stampOf(picture.asset)} ${picture.origin} ${picture.name}`) ?? null;
+}
+
+/**
+ * An editor's temporary file may be listed before it is renamed over the original. It then has a
+ * row of its own, which gives way to the original's.
+ */
+async function yieldToOriginals(
+  core: Core,
+  rows: readonly KnownPicture[],
+  pairs: Map<KnownPicture, Listed>,
+): Promise<void> {
+  const displaced = groupBy(
+    rows.filter((row) => row.present && !row.removed && !pairs.has(row)),
+    ({ assetId }) => assetId,
+  );
+  const isNew = ({ seenAt }: KnownPicture): boolean => core.ports.clock.now() - seenAt < GRACE;
+  for (const [row, found] of [...pairs]) {
+    const [original] = displaced.get(found.assetId) ?? [];
+    if (!original || original.seenAt >= row.seenAt || !isNew(row)) continue;
+    if (await countShots(core.db, sql`s.key = ${row.key} and ${HAS_CHOICES}`)) continue;
+    pairs.delete(row);
+    pairs.set(original, found);
+  }
 }
 
 function isEdited([row, found]: Pair): boolean {
@@ -110,6 +135,8 @@ export async function applyListing(core: Core, listing: readonly Asset[]): Promi
 
   const rules = core.ports.photos.hashesOf ? IN_A_FOLDER : ON_A_PHONE;
   const pairs = await matchPictures(rows, listed, rules, core.breathe);
+  if (rules === IN_A_FOLDER) await yieldToOriginals(core, rows, pairs);
+
   const unlisted = rows.filter((row) => row.present && !pairs.has(row)).map(({ key }) => key);
   if (unlisted.length + pairs.size > 0) {
     // One transaction: with half of a renumbering saved, the rest would look saved over.
