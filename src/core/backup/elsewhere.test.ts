@@ -119,6 +119,7 @@ test('a version 1 backup from another zone knows a picture by the time in its na
 
 test.each([
   ['is hidden by narrowed access', ({ photos }) => (photos.access = 'limited')],
+  ['is hidden by revoked access', ({ photos }) => (photos.access = 'denied')],
   ['was purged', ({ photos }) => photos.assets.delete('a')],
 ])('for a picture that %s, a backup has what the user made, and no text', async (_, hide) => {
   const scenes = { a: 'Marzipan at https://almond.example.com', b: 'Hello' };

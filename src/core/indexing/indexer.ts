@@ -129,7 +129,7 @@ export async function createIndexer(core: Core): Promise<Indexer> {
     launched = true;
     // Newer rules find more secrets, and apply to stored text even where nothing can be listed.
     core.detach(read());
-    if (!granted() || stopped()) return;
+    if (stopped()) return;
     await removals.putBack();
     await lister.sync(access);
     core.detach(hash());

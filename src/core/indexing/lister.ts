@@ -25,6 +25,8 @@ export function createLister(core: Core, { onQueued, onDue }: Options): Lister {
   let cancelTimer: Unsubscribe | undefined;
   return {
     async sync(access) {
+      // No access hides at least as much as narrowed access does.
+      if (access !== 'all' && access !== 'limited') return void (await applyListing(core, []));
       const began = clock.now();
       const { extraFolders, diagnostics } = core.settings.current();
       const listing = await photos.list(extraFolders).catch((cause: unknown) => {
