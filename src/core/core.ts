@@ -42,7 +42,7 @@ export interface Core {
 
 export async function openCore(ports: Ports): Promise<Core> {
   const changes = createSignal<readonly Topic[]>();
-  const database = await openDatabase(ports.database);
+  const database = await openDatabase(ports.database, ports.clock);
   const settings = await loadSettings(ports, () => changes.send(['settings']));
   const premium = await loadPremium(ports, () => changes.send(['entitlement']));
   const log = await loadDiagnostics(ports, settings);

@@ -29,8 +29,8 @@ const BY_FILE: Record<string, Row[]> = {
     ['Another name is no edit', 'shared === Math.min(words.size, otherWords.size)', 'true', FOLDER],
   ],
   'identity/merge-choices': [
-    ['The later choice wins', 'dateOf(other) > dateOf(own)', 'isSet(other)', LATER],
-    ['The later note wins', 'ownHasNews !== otherHasNews', 'false', LATER],
+    ['The later choice wins', 'isLater(other, own, subject)', 'subject in other.dates', LATER],
+    ['The later note wins', 'otherNews.length === 0', 'false', LATER],
     ['Notes written apart are both kept', 'return joinNotes(own.note, other.note)', 'return other.note', LATER],
     ['A restore removes nothing that holds work', '&& !holdsWork(own)', '', LATER],
   ],

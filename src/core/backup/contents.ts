@@ -1,7 +1,8 @@
 import { lookOf } from '../identity/fingerprint';
 import type { Sought } from '../identity/match';
-import { UNDATED_NOTE } from '../identity/merge-choices';
-import type { Choices } from '../model';
+import { datedAsVersion1 } from '../identity/merge-choices';
+import { groupBy } from '../lists';
+import type { Choices, Instant } from '../model';
 import {
   collectionSchema,
   outlineSchema,
@@ -15,13 +16,19 @@ import type { ListEntry } from './json-lists';
 
 /** All of a backup but its screenshots' texts and notes, which stay in the file until they are merged. */
 export interface Contents {
+  exportedAt: Instant;
   /** In the file's order. */
   pictures: Sought[];
   reminders: SavedReminder[];
   collections: SavedCollection[];
 }
 
-export const noContents = (): Contents => ({ pictures: [], reminders: [], collections: [] });
+export const noContents = (): Contents => ({
+  exportedAt: 0,
+  pictures: [],
+  reminders: [],
+  collections: [],
+});
 
 function pictureOf(saved: SavedScreenshot): Sought {
   const { name, createdAt, modifiedAt, width, height, hash, origin, removed, page } = saved;
@@ -47,18 +54,40 @@ export function gather(contents: Contents, { list, value }: ListEntry): void {
   if (list === 'screenshots') contents.pictures.push(pictureOf(screenshotSchema.parse(value)));
   if (list === 'reminders') contents.reminders.push(reminderSchema.parse(value));
   if (list === 'collections') contents.collections.push(collectionSchema.parse(value));
-  if (list === null) outlineSchema.parse(value);
+  if (list === null) contents.exportedAt = outlineSchema.parse(value).exportedAt;
 }
 
-/** Reminders and collections stand in lists of their own. */
-export function fieldsOf(saved: SavedScreenshot): Omit<Choices, 'reminders' | 'collectionIds'> {
-  return {
-    note: saved.note,
-    category: saved.categoryManual ? saved.category : null,
-    reviewState: saved.reviewState,
-    total: saved.correctedTotal,
-    cleanup: saved.cleanup,
-    removed: saved.removed,
-    dates: saved.dates ?? (saved.note ? UNDATED_NOTE : {}),
+/** Answers with the way to gather a screenshot's choices, some of which stand in lists of their own. */
+export function choicesIn(
+  { reminders, collections, exportedAt }: Contents,
+  collectionIdsHere: ReadonlyMap<string, string>,
+): (saved: SavedScreenshot) => Choices {
+  const here = (id: string): string => collectionIdsHere.get(id) ?? id;
+  const remindersOf = groupBy(reminders, ({ screenshotId }) => screenshotId);
+  const membershipsOf = groupBy(
+    collections.flatMap(({ id, screenshotIds }) => screenshotIds.map((member) => ({ id, member }))),
+    ({ member }) => member,
+  );
+  return (saved) => {
+    const dates = Object.entries(saved.dates ?? {}).map(([subject, at]) => [
+      subject.replace(/(?<=^collection:).*/, here),
+      at,
+    ]);
+    const choices = {
+      note: saved.note,
+      category: saved.categoryManual ? saved.category : null,
+      reviewState: saved.reviewState,
+      total: saved.correctedTotal,
+      cleanup: saved.cleanup,
+      removed: saved.removed,
+      reminders: (remindersOf.get(saved.id) ?? []).map(({ id, fireAt, note }) => ({
+        id,
+        fireAt,
+        note,
+      })),
+      collectionIds: (membershipsOf.get(saved.id) ?? []).map(({ id }) => here(id)),
+      dates: Object.fromEntries(dates),
+    };
+    return saved.dates ? choices : datedAsVersion1(choices, exportedAt);
   };
 }

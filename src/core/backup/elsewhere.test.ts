@@ -191,3 +191,21 @@ test('a version 1 removal does not wait for any file of that name', async () => 
   await world.sync();
   expect(await world.find('opera')).toEqual(['private.png']);
 });
+
+test('of two version 1 backups the later wins, in either order', async () => {
+  const old = await openWorld({ a: 'Hello' }, { premium: true });
+  const files = [];
+  for (const [note, category] of [
+    ['Call', 'work'],
+    ['Call before noon', 'travel'],
+  ]) {
+    await old.app.library.setNote('a', note);
+    await old.app.library.setCategory(['a'], category).then(() => old.pass(DAY));
+    files.push(await old.exported().then(asVersion1));
+  }
+  for (const order of [files, files.toReversed()]) {
+    const world = await openWorld({ a: 'Hello' }, { premium: true });
+    for (const file of order) await world.app.backup.restore(file, {});
+    expect(await world.shot('a')).toMatchObject({ note: 'Call before noon', category: 'travel' });
+  }
+});

@@ -5,7 +5,6 @@ import { matchPictures, type Sought } from '../identity/match';
 import { AT_A_RESTORE } from '../identity/rules';
 import { adopt, isDatedLate } from '../indexing/adopt';
 import { groupBy } from '../lists';
-import type { Choices } from '../model';
 import { ROWS_A_STEP, workInSteps } from '../steps';
 import { insertRows, listOf, updateRows } from '../store/bulk';
 import { knownPictures, manyKnownPictures, type KnownPicture } from '../store/fingerprints';
@@ -13,7 +12,7 @@ import type { Db } from '../store/schema';
 import { keysWhere } from '../store/shots';
 import { markEdited, markTextGiven } from '../store/states';
 import { putUnclaimed, type Belongings } from '../store/unclaimed';
-import { fieldsOf, type Contents } from './contents';
+import { choicesIn } from './contents';
 import type { SavedScreenshot } from './format';
 import { mergeCollections } from './merge-collections';
 import type { CheckedBackup } from './read';
@@ -22,36 +21,6 @@ interface Entry extends Belongings {
   saved: SavedScreenshot;
   /** The id of the screenshot here that it was matched with. */
   ownerId: string | undefined;
-}
-
-/** Answers with the way to gather each screenshot's choices from the backup's lists. */
-function choicesIn(
-  { reminders, collections }: Contents,
-  idsHere: ReadonlyMap<string, string>,
-): (saved: SavedScreenshot) => Choices {
-  const here = (id: string): string => idsHere.get(id) ?? id;
-  const remindersOf = groupBy(reminders, ({ screenshotId }) => screenshotId);
-  const membershipsOf = groupBy(
-    collections.flatMap(({ id, screenshotIds }) => screenshotIds.map((member) => ({ id, member }))),
-    ({ member }) => member,
-  );
-  return (saved) => {
-    const fields = fieldsOf(saved);
-    const dates = Object.entries(fields.dates).map(([subject, at]) => [
-      subject.replace(/(?<=^collection:).*/, here),
-      at,
-    ]);
-    return {
-      ...fields,
-      reminders: (remindersOf.get(saved.id) ?? []).map(({ id, fireAt, note }) => ({
-        id,
-        fireAt,
-        note,
-      })),
-      collectionIds: (membershipsOf.get(saved.id) ?? []).map(({ id }) => here(id)),
-      dates: Object.fromEntries(dates),
-    };
-  };
 }
 
 /** Saved text spares a new reading. The indexer then analyses it, as after a change of rules. */

@@ -1,4 +1,5 @@
-import type { Choices } from '../model';
+import type { Choices, Instant } from '../model';
+import { secondOf } from './fingerprint';
 
 export const NO_CHOICES: Choices = {
   note: '',
@@ -12,11 +13,29 @@ export const NO_CHOICES: Choices = {
   dates: {},
 };
 
-/** Version 1 kept no dates. Its choices are older than any other, but later than none at all. */
-const [UNDATED, NEVER] = [0, -1];
-export const UNDATED_NOTE: Choices['dates'] = { 'note:': UNDATED };
+const NEVER = -1;
+/** Stands for every library of version 1, which had no ids. */
+const NOTE_OF_VERSION_1 = 'note:1';
 
-type Field = 'category' | 'reviewState' | 'total' | 'cleanup' | 'removed';
+const FIELDS = ['category', 'reviewState', 'total', 'cleanup', 'removed'] as const;
+type Field = (typeof FIELDS)[number];
+
+/**
+ * Version 1 kept no dates. Its choices get the last time at which they are known to have held, in
+ * seconds. So they are in order among themselves, and older than any date in milliseconds.
+ */
+export function datedAsVersion1(choices: Choices, heldAt: Instant): Choices {
+  const subjects = [
+    ...(choices.note ? [NOTE_OF_VERSION_1] : []),
+    ...FIELDS.filter((field) => choices[field] !== NO_CHOICES[field]),
+    ...choices.reminders.map(({ id }) => `reminder:${id}`),
+    ...choices.collectionIds.map((id) => `collection:${id}`),
+  ];
+  return {
+    ...choices,
+    dates: Object.fromEntries(subjects.map((subject) => [subject, secondOf(heldAt)])),
+  };
+}
 
 /** Whether removing the screenshot would erase work of the user's. */
 export function holdsWork({ note, category, total, reminders, collectionIds }: Choices): boolean {
@@ -28,43 +47,30 @@ export function joinNotes(one: string, other: string): string {
   return other.includes(one) ? other : `${one}\n${other}`;
 }
 
+function isLater(side: Choices, against: Choices, subject: string): boolean {
+  return (side.dates[subject] ?? NEVER) > (against.dates[subject] ?? NEVER);
+}
+
 /**
  * Each library dates its own edits of a note. A side that has seen all of the other's edits wrote
  * its note knowing the other's, and wins. Two notes that were written apart are both kept.
  */
 function mergeNotes(own: Choices, other: Choices): string {
-  const hasNews = (side: Choices, against: Choices): boolean =>
-    Object.entries(side.dates).some(
-      ([subject, at]) => subject.startsWith('note:') && at > (against.dates[subject] ?? NEVER),
+  const newsOf = (side: Choices, against: Choices): string[] =>
+    Object.keys(side.dates).filter(
+      (subject) => subject.startsWith('note:') && isLater(side, against, subject),
     );
-  const [ownHasNews, otherHasNews] = [hasNews(own, other), hasNews(other, own)];
-  if (ownHasNews !== otherHasNews) return ownHasNews ? own.note : other.note;
-  // With no dates to go by, a note that is a part of the saved one has been shortened.
-  if (!ownHasNews && own.note && other.note.includes(own.note)) return own.note;
+  const [ownNews, otherNews] = [newsOf(own, other), newsOf(other, own)];
+  if (otherNews.length === 0) return own.note;
+  if (ownNews.length === 0 && otherNews.some((subject) => subject !== NOTE_OF_VERSION_1))
+    return other.note;
   return joinNotes(own.note, other.note);
 }
 
 /** Of two choices about one thing, the later wins, and the screenshot's own wins a tie. */
 export function mergeChoices(own: Choices, other: Choices): Choices {
-  function later(subject: string, isSet: (side: Choices) => boolean): Choices {
-    const dateOf = (side: Choices): number =>
-      side.dates[subject] ?? (isSet(side) ? UNDATED : NEVER);
-    return dateOf(other) > dateOf(own) ? other : own;
-  }
-  const field = <Name extends Field>(name: Name): Choices[Name] =>
-    later(name, (side) => side[name] !== NO_CHOICES[name])[name];
-
-  /** An item stays if the side that last decided on it has it. */
-  function list<Item>(
-    itemsOf: (side: Choices) => Item[],
-    subjectOf: (item: Item) => string,
-  ): Item[] {
-    const decider = (subject: string): Choices =>
-      later(subject, (side) => itemsOf(side).some((item) => subjectOf(item) === subject));
-    return [own, other].flatMap((side) =>
-      itemsOf(side).filter((item) => decider(subjectOf(item)) === side),
-    );
-  }
+  const later = (subject: string): Choices => (isLater(other, own, subject) ? other : own);
+  const field = <Name extends Field>(name: Name): Choices[Name] => later(name)[name];
 
   const dates = { ...own.dates };
   for (const [subject, at] of Object.entries(other.dates))
@@ -72,7 +78,7 @@ export function mergeChoices(own: Choices, other: Choices): Choices {
 
   // Only a command given here erases what was made here.
   if (field('removed') && !holdsWork(own))
-    return { ...NO_CHOICES, removed: true, dates: { removed: dates.removed ?? UNDATED } };
+    return { ...NO_CHOICES, removed: true, dates: { removed: dates.removed ?? 0 } };
   return {
     note: mergeNotes(own, other),
     category: field('category'),
@@ -80,13 +86,12 @@ export function mergeChoices(own: Choices, other: Choices): Choices {
     total: field('total'),
     cleanup: field('cleanup'),
     removed: false,
-    reminders: list(
-      (side) => side.reminders,
-      ({ id }) => `reminder:${id}`,
+    // An item stays if the side that last decided on it has it.
+    reminders: [own, other].flatMap((side) =>
+      side.reminders.filter(({ id }) => later(`reminder:${id}`) === side),
     ),
-    collectionIds: list(
-      (side) => side.collectionIds,
-      (id) => `collection:${id}`,
+    collectionIds: [own, other].flatMap((side) =>
+      side.collectionIds.filter((id) => later(`collection:${id}`) === side),
     ),
     dates,
   };

@@ -8,7 +8,7 @@ import {
   type Driver,
 } from 'kysely';
 import { Fault } from '../faults';
-import type { DatabaseFile, SqlConnection, SqlValue } from '../ports';
+import type { Clock, DatabaseFile, SqlConnection, SqlValue } from '../ports';
 import { takeTurns } from '../turns';
 import { migrate } from './migrations';
 import type { Db } from './schema';
@@ -41,12 +41,12 @@ function explained(error: unknown): unknown {
   return error;
 }
 
-async function connect(file: DatabaseFile): Promise<SqlConnection> {
+async function connect(file: DatabaseFile, clock: Clock): Promise<SqlConnection> {
   let connection: SqlConnection | undefined;
   try {
     connection = await file.open();
     for (const pragma of PRAGMAS) await connection.execute(`pragma ${pragma}`, []);
-    await migrate(connection);
+    await migrate(connection, clock.now());
     return connection;
   } catch (error) {
     await connection?.close();
@@ -55,8 +55,8 @@ async function connect(file: DatabaseFile): Promise<SqlConnection> {
 }
 
 /** One connection, lent to one statement or transaction at a time. */
-export async function openDatabase(file: DatabaseFile): Promise<Database> {
-  let connection = await connect(file);
+export async function openDatabase(file: DatabaseFile, clock: Clock): Promise<Database> {
+  let connection = await connect(file, clock);
   const inTurn = takeTurns();
   let giveBack = (): void => undefined;
 
@@ -111,7 +111,7 @@ export async function openDatabase(file: DatabaseFile): Promise<Database> {
         try {
           await file.destroy();
         } finally {
-          connection = await connect(file);
+          connection = await connect(file, clock);
         }
       }),
     close: () => inTurn(() => connection.close()),

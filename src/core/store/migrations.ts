@@ -1,4 +1,5 @@
 import { Fault } from '../faults';
+import type { Instant } from '../model';
 import type { SqlConnection } from '../ports';
 
 const OF_A_SCREENSHOT = 'references screenshots (key) on delete cascade on update cascade';
@@ -57,7 +58,7 @@ const VERSION_1 = [
   ) strict, without rowid`,
 ];
 
-const VERSION_2 = [
+const version2 = (now: Instant): string[] => [
   `alter table screenshots add column asset_id text not null default ''`,
   `alter table screenshots add column stamp text not null default ''`,
   `alter table screenshots add column absent_at integer`,
@@ -81,7 +82,15 @@ const VERSION_2 = [
     key integer not null ${OF_A_SCREENSHOT}, subject text not null, at integer not null,
     primary key (key, subject)
   ) strict, without rowid`,
-  `insert into choice_dates select key, 'note:', 0 from screenshots where note != ''`,
+  // Dated in seconds, as `datedAsVersion1` explains.
+  `insert into choice_dates select key, subject, ${Math.floor(now / 1000)} from (
+    select key, 'note:1' as subject from screenshots where note != ''
+    union all select key, 'category' from screenshots where manual_category is not null
+    union all select key, 'reviewState' from screenshots where review_state != 'unreviewed'
+    union all select key, 'total' from screenshots where manual_total is not null
+    union all select key, 'removed' from screenshots where index_state = 'removed'
+    union all select key, 'reminder:' || id from reminders
+    union all select key, 'collection:' || collection_id from collection_items)`,
   `create table note_drafts (key integer primary key ${OF_A_SCREENSHOT}, text text not null) strict`,
   `create table unclaimed (
     id text primary key, asset_id text not null, name text not null,
@@ -101,16 +110,21 @@ const VERSION_2 = [
 ];
 
 /** Entry n takes a database from version n to n + 1. A released entry is never edited. */
-const MIGRATIONS: readonly (readonly string[])[] = [VERSION_1, VERSION_2];
+const MIGRATIONS: readonly ((now: Instant) => string[])[] = [() => VERSION_1, version2];
 
 /** On a failure the caller closes the connection, which rolls the step back. */
-export async function migrate(connection: SqlConnection): Promise<void> {
+export async function migrate(connection: SqlConnection, now: Instant): Promise<void> {
   const [row] = await connection.execute('pragma user_version', []);
   const version = Number(row?.user_version);
   if (version > MIGRATIONS.length) throw new Fault('database_newer');
   for (const [from, statements] of MIGRATIONS.entries()) {
     if (from < version) continue;
-    const step = ['begin immediate', ...statements, `pragma user_version = ${from + 1}`, 'commit'];
+    const step = [
+      'begin immediate',
+      ...statements(now),
+      `pragma user_version = ${from + 1}`,
+      'commit',
+    ];
     for (const statement of step) await connection.execute(statement, []);
   }
 }
