@@ -90,7 +90,7 @@ test('a removal made elsewhere erases no note that was made here', async () => {
   expect(await second.find('precious')).toEqual(['a']);
 });
 
-test('no two collections get one name', async () => {
+test('no two collections get one name, and two that became one stay deleted', async () => {
   const [first, second] = [await openPhone(), await openPhone()];
   for (const [world, id] of [
     [first, 'a'],
@@ -105,6 +105,9 @@ test('no two collections get one name', async () => {
     { name: 'Bills (2)', count: 1 },
     { name: 'Trip', count: 2 },
   ]);
+  await second.app.collections.delete((await ownCollections(second))[2].id);
+  await restore(second, await first.exported());
+  expect(await ownCollections(second)).toHaveLength(2);
 });
 
 test('a restore that fails leaves indexing stopped', async () => {

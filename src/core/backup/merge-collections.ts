@@ -9,14 +9,18 @@ async function mergeOne(tx: Db, { id, name, search, changedAt }: SavedCollection
   const own = present.find((other) => other.id === id);
   if (own && own.changed_at >= changedAt) return id;
   if (!own) {
-    const deleted = await tx
-      .selectFrom('deleted_collections')
-      .select('at')
+    const former = await tx
+      .selectFrom('former_collections')
+      .selectAll()
       .where('id', '=', id)
       .executeTakeFirst();
-    if (deleted && deleted.at >= changedAt) return id;
+    if (former && former.at >= changedAt) return former.merged_into ?? id;
     const namesake = present.find((other) => fold(other.name) === fold(name));
-    if (namesake && !namesake.search && !search) return namesake.id;
+    if (namesake && !namesake.search && !search) {
+      const merger = { id, at: changedAt, merged_into: namesake.id };
+      await tx.replaceInto('former_collections').values(merger).execute();
+      return namesake.id;
+    }
   }
   const changes = { name: await freeName(tx, name, id), changed_at: changedAt };
   await tx

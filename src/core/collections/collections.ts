@@ -105,7 +105,7 @@ export function createCollections(core: Core): Collections {
           .returningAll()
           .executeTakeFirst();
         if (!row) throw new Fault('not_found');
-        await tx.replaceInto('deleted_collections').values({ id, at: now() }).execute();
+        await tx.replaceInto('former_collections').values({ id, at: now() }).execute();
         return undoBy(async (later) => {
           const name = await freeName(later, row.name, id);
           await insertRows(later, 'collections', [{ ...row, name, changed_at: now() }]);

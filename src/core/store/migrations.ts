@@ -104,7 +104,7 @@ const version2 = (now: Instant): string[] => [
     (column) => `create index unclaimed_by_${column} on unclaimed (${column})`,
   ),
   `alter table collections add column changed_at integer not null default 0`,
-  `create table deleted_collections (id text primary key, at integer not null) strict`,
+  `create table former_collections (id text primary key, at integer not null, merged_into text) strict`,
   `create table library (id text not null) strict`,
   `insert into library values (lower(hex(randomblob(4))))`,
 ];

@@ -127,7 +127,8 @@ export interface Schema {
   reminders: ReminderRow;
   collections: CollectionRow;
   collection_items: CollectionItemRow;
-  deleted_collections: { id: string; at: Instant };
+  /** Deleted, or merged into a namesake by a restore. A later restore does not make them again. */
+  former_collections: { id: string; at: Instant; merged_into: string | null };
   fingerprints: FingerprintRow;
   choice_dates: { key: number; subject: string; at: Instant };
   note_drafts: { key: number; text: string };
