@@ -209,3 +209,15 @@ test('of two version 1 backups the later wins, in either order', async () => {
     expect(await world.shot('a')).toMatchObject({ note: 'Call before noon', category: 'travel' });
   }
 });
+
+test('what was blacked out since the backup is not searchable on the new phone', async () => {
+  const old = await openWorld({ a: 'Payslip\nSalary ninety' }, { premium: true });
+  const world = await openWorld({}, { premium: true });
+  world.ports.put('z', 'Payslip', {
+    ...old.ports.photos.assets.get('a'),
+    id: 'z',
+    modifiedAt: START,
+  });
+  await world.app.backup.restore(await old.exported(), {}).then(world.settle);
+  expect([await world.find('payslip'), await world.find('ninety')]).toEqual([['z'], []]);
+});

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { OnProgress, RestoreReport } from '../api';
 import type { Core } from '../core';
+import { secondOf } from '../identity/fingerprint';
 import { matchPictures, type Sought } from '../identity/match';
 import { AT_A_RESTORE } from '../identity/rules';
 import { adopt, isDatedLate } from '../indexing/adopt';
@@ -59,13 +60,12 @@ async function giveTexts(
       visual_hash: page.visualHash,
     })),
   );
-  const editedSince = taken.filter(
-    ({ by, hash, id, assetId = id, modifiedAt }) =>
-      !hash && by.assetId === assetId && by.modifiedAt !== modifiedAt,
+  const maybeEdited = taken.filter(
+    ({ by, hash, modifiedAt }) => !hash && secondOf(by.modifiedAt) !== secondOf(modifiedAt),
   );
   await markEdited(
     tx,
-    editedSince.map(({ by }) => by.key),
+    maybeEdited.map(({ by }) => by.key),
   );
 }
 
