@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { OnProgress, Topic } from './api';
 import type { Core } from './core';
 import { chunksOf } from './lists';
-import { beginSweep, continueSweep, deferErasing, isSweepDue } from './search/sweep';
+import { sweep, withErasingDeferred } from './search/sweep';
 import type { Db } from './store/schema';
 import { countShots } from './store/shots';
 
@@ -25,13 +25,7 @@ export function stage(onProgress: OnProgress | undefined, index: number, of: num
 
 /** Takes from the files whatever a long erasure left there, also one that an earlier run began. */
 export async function finishErasing(core: Core, onProgress?: OnProgress): Promise<void> {
-  if (await isSweepDue(core.db)) {
-    const total = 1 + (await core.write([], beginSweep));
-    for (let done = 0; await core.write([], continueSweep); done++) {
-      onProgress?.(done, total);
-      await core.breathe();
-    }
-  }
+  await sweep(core, onProgress);
   await core.checkpoint();
 }
 
@@ -50,10 +44,9 @@ export async function workInSteps(
     erasures > 1 && erasures * SWEPT_FOR_ONE > (await countShots(core.db, sql`true`));
   try {
     await work(async (write) => {
-      await core.write(['indexed'], async (tx) => {
-        if (deferred) await deferErasing(tx);
-        await write(tx);
-      });
+      await core.write(['indexed'], (tx) =>
+        deferred ? withErasingDeferred(tx, () => write(tx)) : write(tx),
+      );
       await core.breathe();
     });
   } finally {

@@ -72,7 +72,7 @@ const BY_FILE: Record<string, Row[]> = {
   'search/search-index': [
     ['Restored text is searched only once its secrets are known', 'and screenshots.rules_version > 0', '', 'backup/elsewhere'],
   ],
-  steps: [['A long removal sweeps the index', 'await isSweepDue(core.db)', 'false', 'library/remove']],
+  steps: [['A long removal sweeps the index', 'await sweep(core, onProgress);', '', 'library/remove']],
 };
 
 export const SAFEGUARDS: Safeguard[] = Object.entries(BY_FILE).flatMap(([file, rows]) =>

@@ -45,6 +45,21 @@ test('a removal that is cut short before its sweep is finished at the next start
   expect(traces(world)).toEqual([]);
 });
 
+test('a note that is erased in the middle of the sweep leaves no trace either', async () => {
+  const word = (n) => (n * 2654435761).toString(20);
+  const texts = many(700, (n) =>
+    Array.from({ length: 80 }, (_, at) => word(80 * n + at)).join(' '),
+  );
+  const { app, bytesOnDisk } = await openWorld(texts, { premium: true });
+  await app.library.setNote('p699', 'жщфюцшэя');
+  let erasing;
+  await app.library.remove(Object.keys(many(50)), (done, total) => {
+    if (done / total > 3 / 4) erasing ??= app.library.setNote('p699', '');
+  });
+  await erasing;
+  expect(bytesOnDisk().includes('жщф')).toBe(false);
+});
+
 test('Remove pressed twice and undone twice loses nothing', async () => {
   const world = await openWorld(SECRETS, { premium: true });
   await cherish(world, 'p120');

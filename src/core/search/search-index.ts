@@ -3,7 +3,7 @@ import { insertRows, listOf } from '../store/bulk';
 import type { Db } from '../store/schema';
 import { foldWords } from '../text/words';
 import { indexTerms } from './index-terms';
-import { isSweepDue } from './sweep';
+import { isErasingDeferred } from './sweep';
 import { addToVocabulary, takeFromVocabulary } from './vocabulary';
 
 /** Parts the text's words from the note's, so that no match runs from one into the other. */
@@ -39,7 +39,7 @@ async function erase(db: Db, entries: readonly Entry[]): Promise<void> {
   await sql`
     insert into search_terms (search_terms, rowid, terms)
     select 'delete', value ->> 0, value ->> 1 from json_each(${termsOf(entries)})`.execute(db);
-  await takeFromVocabulary(db, wordsOf(entries), { lookUpLater: await isSweepDue(db) });
+  await takeFromVocabulary(db, wordsOf(entries), { lookUpLater: await isErasingDeferred(db) });
 }
 
 /**

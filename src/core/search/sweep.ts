@@ -1,4 +1,6 @@
 import { sql } from 'kysely';
+import type { OnProgress } from '../api';
+import type { Core } from '../core';
 import { rowsOf } from '../store/bulk';
 import type { Db } from '../store/schema';
 import { settleVocabulary } from './vocabulary';
@@ -6,7 +8,7 @@ import { settleVocabulary } from './vocabulary';
 /*
  * The index usually erases a text at once, by rewriting each page that holds one of its terms. For
  * thousands of texts it is far quicker to mark them as deleted, and then rewrite the index once.
- * FTS5's own setting records that such a sweep is due, so that one cut short is taken up again.
+ * The database records that such a sweep is due, so that one cut short is taken up again.
  */
 
 const PAGES_A_STEP = 200;
@@ -22,31 +24,41 @@ async function numberFrom(db: Db, query: string): Promise<number> {
   return row?.value ?? 0;
 }
 
-export async function isSweepDue(db: Db): Promise<boolean> {
-  return (
-    (await numberFrom(db, `select v from search_terms_config where k = 'secure-delete'`)) === 0
-  );
+export async function isErasingDeferred(db: Db): Promise<boolean> {
+  const setting = `select v from search_terms_config where k = 'secure-delete'`;
+  return (await numberFrom(db, setting)) === 0;
 }
 
-/** From here until the end of a sweep, deleted terms stay in the file. */
-export function deferErasing(tx: Db): Promise<void> {
-  return tell(tx, 'secure-delete', 0);
+/** The terms that this work deletes stay in the file until a sweep. */
+export async function withErasingDeferred(tx: Db, work: () => Promise<void>): Promise<void> {
+  await sql`update library set unswept = unswept + 1`.execute(tx);
+  await tell(tx, 'secure-delete', 0);
+  await work();
+  await tell(tx, 'secure-delete', 1);
 }
 
-/** Starts to merge all of the index's segments into one. Answers with about how many steps follow. */
-export async function beginSweep(tx: Db): Promise<number> {
-  await deferErasing(tx);
-  await tell(tx, 'merge', -1);
-  return Math.ceil((await numberFrom(tx, 'select count(*) from search_terms_idx')) / PAGES_A_STEP);
-}
-
-/** False when nothing was left to do, and the index erases at once again. */
-export async function continueSweep(tx: Db): Promise<boolean> {
+/** False when nothing was left to merge. */
+async function mergeSome(tx: Db): Promise<boolean> {
   const before = await numberFrom(tx, 'total_changes()');
   await tell(tx, 'merge', PAGES_A_STEP);
   // The command itself counts as one change.
-  if ((await numberFrom(tx, 'total_changes()')) - before > 1) return true;
-  if (await settleVocabulary(tx)) return true;
-  await tell(tx, 'secure-delete', 1);
-  return false;
+  return (await numberFrom(tx, 'total_changes()')) - before > 1;
+}
+
+/** Merges all of the index's segments into one, in short steps, if that is due. */
+export async function sweep({ db, write, breathe }: Core, onProgress?: OnProgress): Promise<void> {
+  const due = await numberFrom(db, 'select unswept from library');
+  if (due === 0) return;
+  const pages = 1 + (await numberFrom(db, 'select count(*) from search_terms_idx'));
+  // A negative number starts a merge of everything.
+  await write([], (tx) => tell(tx, 'merge', -1));
+  let done = 0;
+  for (const step of [mergeSome, settleVocabulary]) {
+    while (await write([], step)) {
+      onProgress?.((done += PAGES_A_STEP), pages);
+      await breathe();
+    }
+  }
+  // Work that was deferred meanwhile needs a sweep of its own.
+  await sql`update library set unswept = 0 where unswept = ${due}`.execute(db);
 }

@@ -105,8 +105,8 @@ const version2 = (now: Instant): string[] => [
   ),
   `alter table collections add column changed_at integer not null default 0`,
   `create table former_collections (id text primary key, at integer not null, merged_into text) strict`,
-  `create table library (id text not null) strict`,
-  `insert into library values (lower(hex(randomblob(4))))`,
+  `create table library (id text not null, unswept integer not null) strict`,
+  `insert into library values (lower(hex(randomblob(4))), 0)`,
 ];
 
 /** Entry n takes a database from version n to n + 1. A released entry is never edited. */

@@ -133,8 +133,13 @@ export interface Schema {
   choice_dates: { key: number; subject: string; at: Instant };
   note_drafts: { key: number; text: string };
   unclaimed: UnclaimedRow;
-  /** One row. It tells this library's notes from those of another, in a backup. */
-  library: { id: string };
+  /** One row. */
+  library: {
+    /** Tells this library's notes from those of another, in a backup. */
+    id: string;
+    /** How many steps have left deleted terms in the search index. */
+    unswept: number;
+  };
   recent_searches: { turn: Generated<number>; query: string };
   search_words: { key: number; words: string };
 }
