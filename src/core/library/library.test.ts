@@ -76,7 +76,9 @@ test.each([
       world.bytesOnDisk().includes(word),
     );
   expect(traces()).toHaveLength(6);
+  const clearCaches = jest.spyOn(world.ports.files, 'clearCaches');
   await erase(world.app);
+  expect(clearCaches).toHaveBeenCalled();
   expect(traces()).toEqual([]);
 });
 

@@ -25,5 +25,6 @@ export async function deleteFromPhotos(
   if (!(await core.ports.photos.deleteAssets?.(await assetIdsOf(core.db, ids)))) return false;
   await rescue?.();
   await core.alone(() => forget(core, sql`s.id in ${listOf(ids)}`));
+  await core.ports.files.clearCaches();
   return true;
 }

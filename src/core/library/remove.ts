@@ -92,6 +92,8 @@ export async function remove(
   const eraseSome = async (tx: Db, some: string[]): Promise<void> =>
     void erased.push(await erase(tx, some, began));
   await core.alone(() => eraseInSteps(core, ids, eraseSome, onProgress));
+  // A backup that was last shared or picked may still lie in a cache.
+  await core.ports.files.clearCaches();
   return undo;
 }
 
