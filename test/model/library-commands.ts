@@ -29,7 +29,11 @@ const onPlace =
   async (world, model, number) => {
     const places = [...model.pictures].filter(([, { hasTwin }]) => twinsToo || !hasTwin);
     const [place, picture] = places[number % places.length] ?? [];
-    if (place) await change({ world, model, number, place, picture });
+    if (!place) return;
+    // After "Delete all", a phone knows a removed picture with a new id only once it has read it.
+    if (!world.folder && picture.may.removed[0])
+      await widen(world).then(world.app.indexing.resume).then(world.syncWhole);
+    await change({ world, model, number, place, picture });
   };
 
 export const LIBRARY_COMMANDS = {

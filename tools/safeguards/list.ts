@@ -21,7 +21,7 @@ const BY_FILE: Record<string, Row[]> = {
     ['A file saved over keeps its screenshot', 'known.present === 1', 'false', FOLDER],
     ["A deleted file's name proves nothing", 'known.present === 1', 'true', FOLDER],
     ["A new picture in a removed one's place is read", 'known.removed &&', 'false &&', FOLDER],
-    ['A namesake of one template is another picture', 'holds: seemsEditOf', 'holds: (a, b) => likenessOf(a, b) > 0.5', FOLDER],
+    ['A namesake of one template is another picture', 'seemsEditOf(known, found)', 'likenessOf(known, found) > 0.5', FOLDER],
     ['Hints count for nothing against the content', '(likenessOf(known, found) ?? 1) > UNLIKE', 'true', 'backup/elsewhere'],
   ],
   'identity/match': [['An ambiguous match is refused', 'a !== b &&', 'false &&', PURGE]],

@@ -5,6 +5,8 @@ export interface Sought extends Fingerprint {
   removed: boolean | number;
   /** The listing before this one still held it. */
   present?: number;
+  /** Set where both texts are at hand: whether the found one is an edit of this one. */
+  isOriginal?: boolean;
 }
 
 /** One way to tell that a picture which was known is one that is here now. */

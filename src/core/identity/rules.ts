@@ -116,7 +116,10 @@ export const ANYWHERE: readonly Rule[] = [
   ...SAME_HINTS,
   { keyOf: by('assetId', 'name'), holds: travelled },
   { keyOf: by('name'), holds: travelled },
-  { keyOf: by('assetId', 'name'), holds: seemsEditOf },
+  {
+    keyOf: by('assetId', 'name'),
+    holds: (known, found) => known.isOriginal ?? seemsEditOf(known, found),
+  },
 ];
 
 /** A version 1 backup has nothing but the place of a picture that was removed or never read. */

@@ -144,21 +144,23 @@ test.each([`${PASS}\nURGENT`, 'Something else entirely'])(
   },
 );
 
-test.each(['Something else entirely', pass('Mark'), `${PASS} 7C`])(
-  "%j under a deleted picture's name inherits nothing",
-  async (text) => {
-    const world = await openFolder();
-    await cherish(world, NAME);
-    const putBack = world.folder.takeOut(NAME);
-    await world.sync().then(() => world.pass(5000));
-    world.folder.write(NAME, text);
-    await world.sync().then(() => world.pass(MINUTE));
-    expect(await world.shotAt(NAME)).toMatchObject({ note: '' });
-    putBack('back.png');
-    await world.sync();
-    await expectCherished(world, 'back.png');
-  },
-);
+test.each([
+  ['Something else entirely', 5000],
+  [pass('Mark'), 5000],
+  [pass('Robert Smith').replace('Boston', 'Lisbon'), DAY],
+  [`${PASS} 12A`, DAY],
+])("%j under a deleted picture's name inherits nothing, %d ms later", async (text, later) => {
+  const world = await openFolder();
+  await cherish(world, NAME);
+  const putBack = world.folder.takeOut(NAME);
+  await world.sync().then(() => world.pass(later));
+  world.folder.write(NAME, text);
+  await world.sync().then(() => world.pass(MINUTE));
+  expect(await world.shotAt(NAME)).toMatchObject({ note: '' });
+  putBack('back.png');
+  await world.sync();
+  await expectCherished(world, 'back.png');
+});
 
 test('a file is saved over by a temporary one that was listed first', async () => {
   const world = await openFolder();

@@ -143,7 +143,7 @@ test('a listing during which access changed hides nothing', async () => {
   const world = await openPhone();
   const { photos } = world.ports;
   jest.spyOn(photos, 'list').mockImplementationOnce(async () => {
-    photos.access = 'denied';
+    Object.assign(photos, { access: 'limited', selected: new Set(['a']) });
     return [];
   });
   await world.sync();

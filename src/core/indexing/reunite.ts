@@ -3,7 +3,7 @@ import { isEditOf } from '../identity/fingerprint';
 import { matchPictures } from '../identity/match';
 import { ANYWHERE } from '../identity/rules';
 import type { Choices } from '../model';
-import { rowsOf } from '../store/bulk';
+import { listOf, rowsOf } from '../store/bulk';
 import { HOLDS_WORK } from '../store/choices';
 import { knownPictures, type KnownPicture } from '../store/fingerprints';
 import type { Db } from '../store/schema';
@@ -42,7 +42,14 @@ async function takeBelongingsOf(tx: Db, found: KnownPicture, text: string): Prom
     select key from fingerprints where digest = ${found.digest}
     union select key from screenshots as s where ${LOST} and asset_id = ${found.assetId})`;
   const lost = await knownPictures(tx, sql`${namesakes} and +${LOST}`);
-  const [same] = (await matchPictures(lost, [found], ANYWHERE)).keys();
+  const pages = await tx
+    .selectFrom('pages')
+    .select(['key', 'text'])
+    .where('key', 'in', listOf(lost.map(({ key }) => key)))
+    .execute();
+  const verdicts = new Map(pages.map((page) => [page.key, isEditOf(page.text, text)]));
+  const sought = lost.map((picture) => ({ ...picture, isOriginal: verdicts.get(picture.key) }));
+  const [same] = (await matchPictures(sought, [found], ANYWHERE)).keys();
   if (same) return takeRows(tx, [same.key]);
 
   const [claim] = (await matchPictures(await unclaimedLike(tx, [found]), [found], ANYWHERE)).keys();
