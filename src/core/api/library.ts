@@ -34,7 +34,7 @@ export interface Shot {
   category: Category;
   reviewState: ReviewState;
   title: string | null;
-  /** Holds a card number, a password or a one-time code. */
+  /** Holds a secret, such as a password, a code, a key or a card number. */
   sensitive: boolean;
   hasReminder: boolean;
   /** The user's correction, else the detected total. */

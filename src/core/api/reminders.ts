@@ -8,6 +8,8 @@ export interface Reminder {
   shot: Shot;
   fireAt: Instant;
   note: string;
+  /** The note as lists and notifications show it. */
+  maskedNote: string;
   /** Its time has come and it is not marked done. */
   overdue: boolean;
 }

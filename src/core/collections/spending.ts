@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import Papa from 'papaparse';
+import { maskNote } from '../analysis/secrets';
 import type { MonthSpending, Spending } from '../api';
 import { isoDay, periodAround } from '../calendar';
 import type { Core } from '../core';
@@ -8,6 +9,7 @@ import { groupBy, sumOf } from '../lists';
 import type { Period } from '../model';
 import { rowsOf } from '../store/bulk';
 import { dateChoice } from '../store/choices';
+import { SECRETS_COLUMN } from '../store/pages';
 import type { Db, ScreenshotRow } from '../store/schema';
 import { keyOf, matching, TOTAL } from '../store/shots';
 import { VISIBLE } from '../store/states';
@@ -71,11 +73,14 @@ export function createSpending(core: Core): Spending {
     async exportCsv({ date, title, amount, currency, note, file }) {
       core.requirePremium();
       const receipts = await rowsOf<
-        Pick<ScreenshotRow, 'created_at' | 'title' | 'total' | 'note' | 'name'>
+        Pick<ScreenshotRow, 'created_at' | 'title' | 'total' | 'note' | 'name'> & {
+          secrets: string;
+        }
       >(
         db,
         sql`
-          select created_at, title, ${TOTAL} as total, note, name from screenshots as s
+          select created_at, title, ${TOTAL} as total, note, name, ${SECRETS_COLUMN}
+          from screenshots as s
           where ${COUNTED} and ${matching({ category: 'receipt' })} order by s.key desc`,
       );
       const rows = [[date, title, amount, currency, note, file]];
@@ -86,7 +91,7 @@ export function createSpending(core: Core): Spending {
           receipt.title ?? '',
           units,
           code,
-          receipt.note,
+          receipt.note && maskNote(receipt.note, JSON.parse(receipt.secrets)),
           receipt.name,
         ]);
         if (rows.length % 500 === 0) await core.breathe();

@@ -1,12 +1,9 @@
-import { sql } from 'kysely';
-import type { AppOptions, NotificationTexts } from '../api';
+import type { AppOptions, NotificationTexts, Reminder } from '../api';
 import type { Core } from '../core';
 import type { Language } from '../model';
 import type { PlannedNotification } from '../ports';
-import { rowsOf } from '../store/bulk';
-import type { ReminderRow } from '../store/schema';
-import { VISIBLE } from '../store/states';
 import { coalesce } from '../turns';
+import { createReminderList } from './listed';
 
 export interface Notifier {
   /** Makes what the system holds and shows agree with the listed reminders. A second call changes nothing. */
@@ -39,6 +36,7 @@ function signature({ id, title, body, trigger, target }: PlannedNotification): s
 
 export function createNotifier(core: Core, options: AppOptions): Notifier {
   const { notifications, clock } = core.ports;
+  const listReminders = createReminderList(core);
   let spoken: { language: Language; texts: NotificationTexts } | undefined;
   let cancelTimer = (): void => undefined;
   let closed = false;
@@ -55,31 +53,21 @@ export function createNotifier(core: Core, options: AppOptions): Notifier {
   async function reconcile(): Promise<void> {
     const texts = await currentTexts();
     const now = clock.now();
-    const stored = await rowsOf<ReminderRow & { screenshotId: string }>(
-      core.db,
-      sql`
-        select r.*, s.id as screenshotId from reminders as r cross join screenshots as s using (key)
-        where ${VISIBLE} order by r.fire_at`,
-    );
-    const plan = ({
-      id,
-      note,
-      fire_at,
-      screenshotId,
-    }: (typeof stored)[number]): PlannedNotification => ({
+    const stored = await listReminders();
+    const plan = ({ id, maskedNote, fireAt, shot }: Reminder): PlannedNotification => ({
       id: REMINDER + id,
       title: texts.reminderTitle,
-      body: note || texts.reminderBody,
-      trigger: { at: fire_at },
-      target: { kind: 'reminder', reminderId: id, screenshotId },
+      body: maskedNote || texts.reminderBody,
+      trigger: { at: fireAt },
+      target: { kind: 'reminder', reminderId: id, screenshotId: shot.id },
     });
-    const upcoming = stored.filter((reminder) => reminder.fire_at > now);
+    const upcoming = stored.filter((reminder) => reminder.fireAt > now);
 
     // When one comes due the lists change, and there is room for another in the system's.
     cancelTimer();
     if (closed) return;
     if (upcoming[0]) {
-      const wait = Math.min(upcoming[0].fire_at - now, LONGEST_WAIT);
+      const wait = Math.min(upcoming[0].fireAt - now, LONGEST_WAIT);
       cancelTimer = clock.after(wait, () => core.changes.send(['reminders']));
     }
 
@@ -90,7 +78,7 @@ export function createNotifier(core: Core, options: AppOptions): Notifier {
       allowed ? notifications.capacity : 0,
     );
     // One that is due may still be on its way, as inexact alarms are.
-    const due = stored.filter((reminder) => reminder.fire_at <= now).map(plan);
+    const due = stored.filter((reminder) => reminder.fireAt <= now).map(plan);
     // One on show goes with its reminder, whether that was ended, moved, erased or hidden.
     for (const id of allowed ? await notifications.listShown() : [])
       if (id.startsWith(REMINDER) && !due.some((one) => one.id === id))

@@ -1,4 +1,4 @@
-import { DAY, HOUR, openWorld, START } from '../../../test/support/world';
+import { DAY, HOUR, openWorld, START, textOfFile } from '../../../test/support/world';
 
 test.each([
   ['No date at all', new Date(2027, 0, 14, 9)],
@@ -138,4 +138,16 @@ describe('a notification on show', () => {
     await settle();
     expect(scheduled()).toMatchObject([{ trigger: { at: START + DAY } }]);
   });
+});
+
+test('a secret in a note is masked in the notification, the list and the CSV', async () => {
+  const world = await openWorld({ a: 'Total $5.00\nPassword: tulip-9-Garden' }, { premium: true });
+  const [note, masked] = ['Try tulip-9-Garden, PIN 4821', 'Try ••••••••••••••, PIN ••••'];
+  await world.remind('a', HOUR, note);
+  await world.app.library.setNote('a', note).then(() => world.app.spending.exportCsv({}));
+  expect([world.scheduled(), await world.app.reminders.list()]).toMatchObject([
+    [{ body: masked }],
+    [{ note, maskedNote: masked }],
+  ]);
+  expect(await textOfFile(world.ports.handed.files[0])).toContain(masked);
 });

@@ -1,15 +1,14 @@
-import { sql } from 'kysely';
 import type { Delivery, ReminderDraft, Reminders, Undo } from '../api';
 import { shifted } from '../calendar';
 import type { Core } from '../core';
 import { MAX_NOTE_LENGTH } from '../limits';
 import type { NotificationResponse, NotificationTarget } from '../ports';
-import { insertRows, rowsOf } from '../store/bulk';
+import { insertRows } from '../store/bulk';
 import { dateChoice } from '../store/choices';
 import type { Db } from '../store/schema';
-import { keyOf, keysOf, SHOT_COLUMNS, toShot, type ShotRow } from '../store/shots';
-import { VISIBLE } from '../store/states';
+import { keyOf, keysOf } from '../store/shots';
 import { defaultReminderTime, tomorrowMorning } from './default-time';
+import { createReminderList } from './listed';
 import type { Notifier } from './notifier';
 
 type Stored = Required<ReminderDraft>;
@@ -81,22 +80,7 @@ export function createReminders(
     );
 
   return {
-    async list(screenshotId) {
-      const rows = await rowsOf<ShotRow & { reminderId: string; fireAt: number; note: string }>(
-        core.db,
-        sql`
-          select ${SHOT_COLUMNS}, r.id as reminderId, r.fire_at as fireAt, r.note
-          from reminders as r cross join screenshots as s using (key)
-          where ${VISIBLE} and s.id = coalesce(${screenshotId ?? null}, s.id) order by r.fire_at`,
-      );
-      return rows.map((row) => ({
-        id: row.reminderId,
-        shot: toShot(row),
-        fireAt: row.fireAt,
-        note: row.note,
-        overdue: row.fireAt <= clock.now(),
-      }));
-    },
+    list: createReminderList(core),
     defaultTime: (details) => defaultReminderTime(details, clock.now()),
     async save({ id = core.newId(), screenshotId, fireAt, note }) {
       if (!(fireAt > clock.now())) return { ok: false, error: 'in_the_past' };

@@ -7,6 +7,11 @@ import type { Db, PageRow } from './schema';
 
 export type PackedPage = Pick<PageRow, 'text' | 'lines' | 'codes'>;
 
+/** What `maskNote` needs to know of the screenshot `s`, as JSON. */
+export const SECRETS_COLUMN = sql.raw(`coalesce(
+  (select json_object('text', text, 'secrets', json(secrets)) from pages where pages.key = s.key and s.sensitive),
+  '{"text":"","secrets":[]}') as secrets`);
+
 /** A line is six numbers: start, end, x, y, width and height. */
 export const NUMBERS_A_LINE = 6;
 
