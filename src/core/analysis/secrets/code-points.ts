@@ -43,6 +43,10 @@ const MOST_FOR_CONTEXT = 8;
 const SAME_SENTENCE = 40;
 export const SAME_MESSAGE = 160;
 
+/** Bookings and offers mostly have letters in their codes. */
+const HAS_LETTERS = /[A-Za-z].*[A-Za-z]/;
+const LIKE_A_BOOKING = /^(?=.*[A-Z].*[A-Z])[A-Z\d]{6,12}$/;
+
 const possessives = wordsFor((words) => words.secrets.your);
 
 /** A code is announced, or set apart. A number with a noun after it counts something. */
@@ -66,8 +70,7 @@ function followsANoun(clues: Clues, value: Written): boolean {
 function contextPoints(clues: Clues, value: Written): number {
   const has = (role: Role): boolean => distanceTo(clues, value, role) <= SAME_MESSAGE;
   const inFavour = sumOf(CONTEXT_POINTS, ([role, points]) => (has(role) ? points : 0));
-  // Bookings and offers mostly have letters in their codes.
-  const against = has('otherTopic') ? (/[A-Za-z].*[A-Za-z]/.test(value.text) ? 7 : 3) : 0;
+  const against = has('otherTopic') ? (HAS_LETTERS.test(value.text) ? 7 : 3) : 0;
   return Math.min(inFavour, MOST_FOR_CONTEXT) - against;
 }
 
@@ -120,6 +123,10 @@ export function pointsWithLabel(clues: Clues, candidate: Candidate, role: CodeLa
       ? points
       : points + contextPoints(clues, candidate);
   if (namesAnotherCode(clues, candidate)) return NEVER;
+  // A "confirmation code" with letters names a booking, unless there is word of typing it in.
+  const isForTyping =
+    distanceTo(clues, candidate, 'signIn', 'secrecy', 'shortLived', 'enter') <= SAME_MESSAGE;
+  if (role === 'maybeOneTimeCode' && LIKE_A_BOOKING.test(text) && !isForTyping) return NEVER;
   return points + ownerPoints(clues, candidate) + contextPoints(clues, candidate);
 }
 

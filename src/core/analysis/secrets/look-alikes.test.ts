@@ -17,6 +17,7 @@ describe('what only looks like a secret', () => {
     Order #482913 has shipped
     Booking confirmation code: HMX42K9P
     Your confirmation code is QX7K2P. Flight UA 1204 departs at 9:40
+    Confirmation code HMX82KQ4 Check-in 3 PM
     Tracking code: 1Z999AA10123456784
     Error code: 0x80070005
     Process finished with exit code 1073
