@@ -1,6 +1,6 @@
 import { startWith } from '../acceptance/steps';
 import { expect, test } from './fixtures';
-import { button, doubleClick, holdKey, middleOf, pause } from './hasty-input';
+import { button, doubleClick, doubleEnter, holdKey, middleOf, pause } from './hasty-input';
 
 async function startInInbox(app, count) {
   await startWith(app);
@@ -72,7 +72,10 @@ test('a double click archives one Inbox row, and each of several is undone in tu
   await expect(button(page, 'Undo')).toHaveCount(0);
 });
 
-test('in Clear backlog a held key or a double click judges one card', async ({ app, page }) => {
+test('in Clear backlog a held key, a double click or a double Enter judges one card', async ({
+  app,
+  page,
+}) => {
   await startInInbox(app, 5);
   await app.press('Weekly review');
   await app.press('Clear backlog');
@@ -85,7 +88,10 @@ test('in Clear backlog a held key or a double click judges one card', async ({ a
   await app.seeText('3 to review');
   await page.keyboard.press('ArrowRight');
   await app.seeText('2 to review');
-  for (const count of [3, 4, 5]) {
+  await button(page, 'Archive').focus();
+  await doubleEnter(page, () => app.seeText('1 to review'));
+  await app.seeText('4 steps can be undone');
+  for (const count of [2, 3, 4, 5]) {
     await app.press('Undo');
     await app.seeText(`${count} to review`);
   }

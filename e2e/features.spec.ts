@@ -65,6 +65,9 @@ test('the Inbox takes swipes, and what was archived can be brought back', async 
     await page.mouse.up();
     await expect(shots).toHaveCount(left);
   }
+  await app.seeText('2 steps can be undone');
+  await app.press('Undo');
+  await expect(shots).toHaveText([/Corner Bakery/, /Plum/]);
   await app.press('Keep many at once');
   await app.press('Everything');
   await expectInbox(app, 0);

@@ -37,6 +37,21 @@ export async function doubleClick(page, point, change) {
   await pause(page, 500);
 }
 
+/** The same by keyboard, on the control that has the focus. */
+export async function doubleEnter(page, change) {
+  const browser = await page.context().newCDPSession(page);
+  const seconds = Date.now() / 1000;
+  const enter = { key: 'Enter', text: '\r', windowsVirtualKeyCode: 13 };
+  async function strike(timestamp) {
+    for (const type of ['keyDown', 'keyUp'])
+      await browser.send('Input.dispatchKeyEvent', { type, ...enter, timestamp });
+  }
+  await strike(seconds);
+  await change();
+  await strike(seconds + 0.15);
+  await pause(page, 500);
+}
+
 /** For about a second, with the repeats that a keyboard sends. */
 export async function holdKey(page, key) {
   for (let repeat = 0; repeat < 20; repeat++) {

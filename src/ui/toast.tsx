@@ -23,7 +23,7 @@ export function Toast({ message, hint, progress, children }: Props): ReactElemen
   const { inverseAccent } = useColors();
   const measured = progress !== undefined && progress.total > 0;
   return (
-    <Inline style={[styles.toast, measured && styles.wide]}>
+    <Inline style={[styles.toast, (measured || !!children) && styles.wide]}>
       {progress && <ActivityIndicator aria-hidden color={inverseAccent} style={styles.spinner} />}
       <Stack gap={measured ? 'sm' : 'xxs'} style={[layout.shrink, styles.words]}>
         <Text variant={hint ? 'label' : 'small'} color="onInverse">
@@ -66,8 +66,11 @@ const useStyles = themed((colors) =>
       columnGap: 0,
       paddingHorizontal: space.xs,
       borderRadius: radius.control,
+      borderWidth: 1,
+      borderColor: colors.inverseLine,
       backgroundColor: colors.inverse,
     },
+    // Whatever the message, its buttons stay where the finger is.
     wide: { width: '100%' },
     spinner: { marginLeft: space.md },
     words: { flexGrow: 1, padding: space.md },

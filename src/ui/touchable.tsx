@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -16,6 +16,9 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: ViewProps['style'];
 }
 
+/** A key that is struck again sooner than this was struck twice for one purpose. */
+const DOUBLE_STROKE_MS = 250;
+
 type KeyEvent = GestureResponderEvent & { key: string; repeat: boolean };
 
 /** Every control is one of these, so that none answers a double tap or a held key twice. */
@@ -28,14 +31,18 @@ export function Touchable({
   onPress,
   ...rest
 }: TouchableProps): ReactElement {
+  const lastStroke = useRef(-Infinity);
   const press = (event: GestureResponderEvent): void => {
     if (acceptPress(event, repeatable)) onPress?.(event);
   };
   const browserKeys: object = {
     onKeyDownCapture(event: KeyEvent) {
-      if (!event.repeat || (event.key !== 'Enter' && event.key !== ' ')) return;
-      event.preventDefault();
-      event.stopPropagation();
+      if (event.key !== 'Enter' && event.key !== ' ') return;
+      const isDouble = !repeatable && event.timeStamp - lastStroke.current < DOUBLE_STROKE_MS;
+      if (event.repeat || isDouble) {
+        event.preventDefault();
+        event.stopPropagation();
+      } else lastStroke.current = event.timeStamp;
     },
     // The space bar presses buttons only, and people expect it of toggles too.
     onKeyDown(event: KeyEvent) {

@@ -1,4 +1,4 @@
-import { cp } from 'node:fs/promises';
+import { cp, readdir } from 'node:fs/promises';
 import { createBrowserDriver, onScreen } from '../../acceptance/browser-driver';
 import { namePattern } from '../../acceptance/driver';
 import type { Language } from '@/core/model';
@@ -47,7 +47,6 @@ export async function tour(
   await visit('paywall', t('collections.travelPlans'));
   await visit('collections', t('premium.buy'));
   await visit('spending', t('collections.receiptsThisMonth'), 'common.back');
-  await visit('cleanup', t('cleanup.title'), 'common.back');
   await visit('archived', t('shelf.archived'), 'common.back');
 
   await visit('search-empty', t('tab.search'));
@@ -71,8 +70,21 @@ export async function tour(
   await visit('reminders', t('reminder.list'), 'common.back');
   await app.press(t('select.start'));
   await visit('selection', t('select.all'));
+  await app.press(t('common.more'));
+  await app.press(t('command.remove'));
+  await app.seeText(t('erasure.intro'));
+  await stop('remove');
+  await app.press(t('common.close'));
   await app.press(t('common.cancel'));
   await visit('settings', t('settings.title'));
   await visit('export', t('backup.export'), 'common.close');
   await visit('erase', t('erase.title'), 'common.close');
+  await app.press(t('common.back'));
+
+  const [sample] = await readdir(desk.folder);
+  await cp(`${desk.folder}/${sample}`, `${desk.folder}/Copy of ${sample}`);
+  await app.press(t('tab.collections'), 'tab');
+  await app.press(t('cleanup.title'));
+  await app.seeText(t('cleanup.duplicates'));
+  await stop('cleanup');
 }

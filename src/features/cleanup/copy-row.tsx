@@ -20,6 +20,7 @@ interface Props {
 export function CopyRow({ shot, kept, onKeep }: Props): ReactElement {
   const styles = useStyles();
   const { t, format } = useI18n();
+  const isLandscape = shot.width > shot.height;
   const pixels = `${shot.width} × ${shot.height}`;
   const taken = format.instant(shot.createdAt, 'dateTime');
   return (
@@ -30,7 +31,11 @@ export function CopyRow({ shot, kept, onKeep }: Props): ReactElement {
         onPress={() => openShot(shot.id)}
         style={styles.picture}
       >
-        <Thumbnail shot={shot} width={54} style={styles.picture}>
+        <Thumbnail
+          shot={shot}
+          width={isLandscape ? 76 : 60}
+          style={[styles.picture, isLandscape && styles.landscape]}
+        >
           <Stack style={styles.corner}>
             <Badge icon="expand" />
           </Stack>
@@ -46,10 +51,10 @@ export function CopyRow({ shot, kept, onKeep }: Props): ReactElement {
       >
         <Stack grow gap="xxs">
           <Inline gap="xs">
-            <Text variant="heading">{pixels}</Text>
+            <Text variant="label">{pixels}</Text>
             {shot.hasReminder && <Icon name="bell" color="accent" size={14} />}
           </Inline>
-          <Text variant="small" color="secondary">
+          <Text variant="caption" color="secondary">
             {taken}
           </Text>
           <Text variant="caption" color="secondary" numberOfLines={2}>
@@ -74,8 +79,9 @@ const useStyles = themed((colors) =>
     row: { padding: space.sm, borderRadius: radius.control },
     kept: { backgroundColor: colors.accentSoft },
     picture: { borderRadius: radius.picture - space.xxs },
+    landscape: { aspectRatio: 4 / 3 },
     corner: { position: 'absolute', right: space.xxs, bottom: space.xxs },
-    choice: { alignSelf: 'stretch', gap: space.sm, borderRadius: radius.picture },
-    mark: { minWidth: 60 },
+    choice: { alignSelf: 'stretch', gap: space.xs, borderRadius: radius.picture },
+    mark: { minWidth: 56 },
   }),
 );

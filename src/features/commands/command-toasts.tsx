@@ -25,8 +25,7 @@ export function CommandToasts(): ReactElement {
       {!covered && (
         <>
           {notice && <Toast message={notice.message} hint={notice.hint} />}
-          {slow && <Toast message={slow.label} progress={slow.progress} />}
-          <UndoToast />
+          {slow ? <Toast message={slow.label} progress={slow.progress} /> : <UndoToast />}
         </>
       )}
     </ToastStack>

@@ -66,14 +66,14 @@ export function useCommand(options: CommandOptions = {}): Command {
       const runName = repeatable ? nameOfItsOwn(name) : name;
       if (!board.begin(runName, label)) return false;
       const { era } = board.state();
-      let offeredUndo = false;
+      let confirmed = false;
       const job: Job = {
         onProgress: (done, total) => board.setProgress(runName, { done, total }),
         tell: board.setNotice,
         confirm(message, undo) {
           if (undo) board.offerUndo({ message, undo }, era);
           else board.setNotice({ kind: 'brief', message });
-          offeredUndo = undo !== undefined;
+          confirmed = true;
           device.haptic('success');
         },
       };
@@ -91,7 +91,7 @@ export function useCommand(options: CommandOptions = {}): Command {
         showFault(error);
         return false;
       } finally {
-        if (offeredUndo) void endOnceShown();
+        if (confirmed) void endOnceShown();
         else board.end(runName);
       }
     };

@@ -14,6 +14,7 @@ import { SelectableScreen, SelectButton } from '../shots/selectable-screen';
 import { ShotGrid } from '../shots/shot-grid';
 import { ShotRow } from '../shots/shot-row';
 import { SliceList } from '../shots/slice-list';
+import { useReadAgain } from '../shots/use-read-again';
 import { useSelection } from '../shots/use-selection';
 
 function Archive(): ReactElement {
@@ -63,16 +64,10 @@ function RemovedRow({ shot }: { shot: Shot }): ReactElement {
 
 function FailedRow({ shot }: { shot: Shot }): ReactElement {
   const { t } = useI18n();
-  const { run } = useCommand({ name: `read again ${shot.id}` });
-  const { indexing } = useApp();
+  const readAgain = useReadAgain(shot.id);
   return (
     <ShotRow shot={shot} text={t(`failure.${shot.failure ?? 'crashed'}`)}>
-      <Button
-        compact
-        kind="soft"
-        label={t('common.retry')}
-        onPress={() => run(() => indexing.readAgain([shot.id]))}
-      />
+      <Button compact kind="soft" label={t('common.retry')} onPress={readAgain} />
     </ShotRow>
   );
 }

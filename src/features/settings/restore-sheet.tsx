@@ -67,11 +67,8 @@ export function RestoreSheet({ file, onClose }: Props): ReactElement {
           error={refusal === 'wrong_passphrase' ? t('backup.wrong_passphrase', { name }) : null}
         />
       )}
-      {report ? (
-        <Button label={t('common.done')} onPress={onClose} />
-      ) : (
-        <Button busy={busy} label={t('backup.restore')} onPress={restore} />
-      )}
+      {report && <Button label={t('common.done')} onPress={onClose} />}
+      {!report && <Button disabled={busy} label={t('backup.restore')} onPress={restore} />}
     </Sheet>
   );
 }

@@ -8,10 +8,9 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/layout';
 import { Group, Row, Section } from '@/ui/row';
 import { HighlightedText, Text } from '@/ui/text';
-import { useCommand } from '../commands/use-command';
 import { useCopy } from '../commands/use-copy';
-import { useApp } from '../shell/app-context';
 import { Part } from '../shell/boundaries';
+import { useReadAgain } from '../shots/use-read-again';
 import { DetailRow } from './detail-row';
 import type { OpenShot } from './use-open-shot';
 
@@ -102,9 +101,7 @@ export function RecognizedText({ shot, matches }: OpenShot): ReactElement | null
 /** Why a screenshot has no text yet, or only that of an earlier reading, and the way on. */
 export function UnreadBanner({ shot }: { shot: ShotDetail }): ReactElement | null {
   const { t } = useI18n();
-  const { run } = useCommand();
-  const { indexing } = useApp();
-  const read = (): unknown => run(() => indexing.readAgain([shot.id]));
+  const read = useReadAgain(shot.id);
   const isIndexed = shot.indexState === 'indexed';
   if (isIndexed && !shot.failure) return null;
   if (shot.indexState === 'skipped_limit') {

@@ -6,13 +6,12 @@ import { layout } from '@/ui/layout';
 import { Group, Row } from '@/ui/row';
 import { Body } from '@/ui/screen';
 import { radius, size, space, useWide } from '@/ui/theme';
-import { useCommand } from '../commands/use-command';
-import { useApp } from '../shell/app-context';
 import { useLeave } from '../shell/back-header';
 import { Part } from '../shell/boundaries';
 import { ErasureRows } from '../shots/erasure-rows';
 import { ErasureSheet } from '../shots/erasure-warning';
 import { useErasure } from '../shots/use-erasure';
+import { useReadAgain } from '../shots/use-read-again';
 import { useShotCommands } from '../shots/use-shot-commands';
 import { Details, RecognizedText, Summary, UnreadBanner } from './findings';
 import { NoteField } from './note-field';
@@ -24,8 +23,7 @@ import type { OpenShot } from './use-open-shot';
 
 function Commands({ shot }: { shot: ShotDetail }): ReactElement {
   const { t } = useI18n();
-  const { run } = useCommand();
-  const { indexing } = useApp();
+  const readAgain = useReadAgain(shot.id);
   const leave = useLeave();
   const ids = [shot.id];
   const { archive, unarchive } = useShotCommands(ids);
@@ -33,11 +31,6 @@ function Commands({ shot }: { shot: ShotDetail }): ReactElement {
   const archiveAndLeave = async (): Promise<void> => {
     if (await archive()) leave();
   };
-  const readAgain = (): unknown =>
-    run(async ({ confirm }) => {
-      await indexing.readAgain(ids);
-      confirm(t('shot.readingAgain'));
-    });
   return (
     <>
       <Group>

@@ -29,7 +29,7 @@ interface Props {
 
 function Tile({ shot, width, selection }: Props): ReactElement {
   const icon =
-    STATE_ICONS[shot.indexState] ??
+    STATE_ICONS[shot.failure ? 'failed' : shot.indexState] ??
     (shot.category !== 'other' && CATEGORY_LOOKS[shot.category].icon);
   return (
     <Touchable

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { Holdings } from '@/core/api';
 import { useI18n } from '@/i18n';
+import { guardLastTap } from '@/ui/tap-guard';
 import { useCommand } from '../commands/use-command';
 import { useApp } from '../shell/app-context';
 
@@ -60,6 +61,8 @@ export function useErasure(ids: readonly string[], { onBegin, onDone }: Moments 
     void checking.run(async () => {
       const holdings = await library.holdings(ids);
       if (holdings.notes + holdings.reminders + holdings.organized === 0) return erase(kind);
+      // Counting may have taken a while, and the question's button must not meet a second tap.
+      guardLastTap();
       setQuestion({
         kind,
         holdings,
