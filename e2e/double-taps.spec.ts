@@ -1,4 +1,4 @@
-import { startWith } from '../acceptance/steps';
+import { onboard, startWith } from '../acceptance/steps';
 import { expect, test } from './fixtures';
 import { button, doubleClick, doubleEnter, holdKey, middleOf, pause } from './hasty-input';
 
@@ -45,11 +45,24 @@ test('a double click on a sheet’s Save does not reach Remove from index beneat
   await app.seeControl('Add reminder');
 });
 
-test('a double click opens a sheet and leaves it open', async ({ app, page }) => {
-  await startInInbox(app, 1);
-  const opener = await middleOf(button(page, 'Keep many at once'));
-  await doubleClick(page, opener, () => app.seeControl('Everything'));
+test('a double click opens a sheet and leaves it open, or closes it and flips no switch', async ({
+  app,
+  page,
+}) => {
+  await onboard(app);
+  await app.press('Settings');
+  const autoIndex = page.getByRole('switch', { name: 'Index automatically' });
+  const { x, y } = await middleOf(autoIndex);
+  await doubleClick(page, await middleOf(button(page, 'Language')), () => app.seeText('Deutsch'));
   await expect(page.getByRole('dialog')).toHaveCount(1);
+  await app.press('Close');
+
+  await app.press('Delete all indexed data');
+  await app.seeText('Type DELETE to confirm');
+  await page.mouse.dblclick(x, y);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await pause(page, 500);
+  await expect(autoIndex).toBeChecked();
 });
 
 test('a double click archives one Inbox row, and each of several is undone in turn', async ({

@@ -68,7 +68,7 @@ function follow(app: App, client: QueryClient, weight: keyof typeof REST_MS): Un
     gathering = gathered.size > 0;
     gathered.clear();
     if (!gathering) return;
-    // The core finishes a cancelled reading all the same, and two heavy ones would slow each other.
+    // An answer that took seconds is worth showing, even if it lacks the last few pictures.
     if (weight === 'heavy') await awaitAnswers(client, filters);
     const began = performance.now();
     await refresh(filters);

@@ -1,4 +1,5 @@
 import {
+  CancelledError,
   hashKey,
   keepPreviousData,
   useInfiniteQuery,
@@ -6,8 +7,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import type { App, Cursor, IndexStatus, Slice, SliceRequest, Topic } from '@/core/api';
+import { takeTurns } from '@/core/turns';
 import { useApp } from './app-context';
 import type { QueryTraits } from './query-client';
 
@@ -27,9 +29,13 @@ export function useData<Value>(
   { keepPrevious = false, heavy = false, enabled = true }: DataOptions = {},
 ): UseQueryResult<Value> {
   const app = useApp();
+  const [inTurn] = useState(takeTurns);
+  // The core finishes a reading that was cancelled, so quick changes would pile heavy ones up.
+  const readInTurn = (cancelled: AbortSignal): Promise<Value> =>
+    inTurn(() => (cancelled.aborted ? Promise.reject(new CancelledError()) : read(app)));
   return useQuery({
     queryKey,
-    queryFn: () => read(app),
+    queryFn: (context) => (heavy ? readInTurn(context.signal) : read(app)),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     meta: { topics, heavy } satisfies QueryTraits,
     enabled: useIsFocused() && enabled,
