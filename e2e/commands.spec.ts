@@ -97,7 +97,14 @@ test('an Undo outlives a message and a fault, but not Delete all', async ({
   await pressAll(app, 'Undo', 'Back');
   await expect(shots).toHaveCount(2);
 
-  await pressAll(app, RECIPE, 'Remove from index', 'Settings');
+  await pressAll(app, RECIPE, 'Remove from index', 'Select');
+  await expect(async () => {
+    const [undo, toolbar] = await Promise.all(
+      [button(page, 'Undo'), page.getByRole('toolbar')].map((part) => part.boundingBox()),
+    );
+    expect(undo.y + undo.height).toBeLessThan(toolbar.y);
+  }).toPass();
+  await pressAll(app, 'Cancel', 'Settings');
   await app.seeControl('Undo');
   // By keyboard: a click would wait for the toast that covers the row, and so outwait the Undo.
   await button(page, 'Delete all indexed data').press('Enter');

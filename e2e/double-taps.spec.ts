@@ -52,14 +52,14 @@ test('a double click opens a sheet and leaves it open, or closes it and flips no
   await onboard(app);
   await app.press('Settings');
   const autoIndex = page.getByRole('switch', { name: 'Index automatically' });
-  const { x, y } = await middleOf(autoIndex);
   await doubleClick(page, await middleOf(button(page, 'Language')), () => app.seeText('Deutsch'));
   await expect(page.getByRole('dialog')).toHaveCount(1);
   await app.press('Close');
 
   await app.press('Delete all indexed data');
   await app.seeText('Type DELETE to confirm');
-  await page.mouse.dblclick(x, y);
+  const { x, y } = await autoIndex.boundingBox();
+  await page.mouse.dblclick(x + 10, y + 10);
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await pause(page, 500);
   await expect(autoIndex).toBeChecked();

@@ -5,9 +5,7 @@ import { Inline, Stack, layout } from './layout';
 import { ProgressBar, type Progress } from './progress-bar';
 import { Text } from './text';
 import { radius, size, space, themed, useColors } from './theme';
-
-/** Clears the tab bar and the bars of buttons. */
-const LIFT = 88;
+import { useToastLift } from './toast-lift';
 
 interface Props {
   message: string;
@@ -43,7 +41,7 @@ export function Toast({ message, hint, progress, children }: Props): ReactElemen
 
 /** Toasts, one above the other, near the bottom of the window. */
 export function ToastStack({ children }: { children: ReactNode }): ReactElement {
-  const bottom = useSafeAreaInsets().bottom + LIFT;
+  const bottom = useSafeAreaInsets().bottom + useToastLift();
   return (
     <View role="status" style={[useStyles().stack, { bottom }]}>
       {children}

@@ -5,6 +5,7 @@ import { Icon, type IconName } from './icon';
 import { layout } from './layout';
 import { Text } from './text';
 import { size, space, themed } from './theme';
+import { useToastsAbove } from './toast-lift';
 import { Touchable } from './touchable';
 
 export interface Tool {
@@ -23,6 +24,7 @@ interface Props {
 export function Toolbar({ tools, disabled, atBottomEdge }: Props): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  useToastsAbove();
   return (
     <View role="toolbar" style={[styles.bar, atBottomEdge && { paddingBottom: bottom }]}>
       <View style={[layout.inline, layout.column]}>

@@ -38,11 +38,11 @@ export function Touchable({
   const browserKeys: object = {
     onKeyDownCapture(event: KeyEvent) {
       if (event.key !== 'Enter' && event.key !== ' ') return;
-      const isDouble = !repeatable && event.timeStamp - lastStroke.current < DOUBLE_STROKE_MS;
+      const isDouble = event.timeStamp - lastStroke.current < DOUBLE_STROKE_MS;
       if (event.repeat || isDouble) {
         event.preventDefault();
         event.stopPropagation();
-      } else lastStroke.current = event.timeStamp;
+      } else if (!repeatable) lastStroke.current = event.timeStamp;
     },
     // The space bar presses buttons only, and people expect it of toggles too.
     onKeyDown(event: KeyEvent) {
