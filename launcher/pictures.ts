@@ -1,18 +1,35 @@
 import { openAsBlob } from 'node:fs';
-import { access, constants } from 'node:fs/promises';
+import { access, constants, stat } from 'node:fs/promises';
 import { Hono } from 'hono';
 import { getMimeType } from 'hono/utils/mime';
 import { LRUCache } from 'lru-cache';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
+import { z } from 'zod';
 import { MAX_PIXELS } from '@/core/limits';
-import { locate } from './folder';
+import type { PictureView } from '@/core/ports';
+import { locate, stampOf } from './folder';
 
 const THUMBNAIL = { width: 400, height: 880 };
+
+/** JPEG's weights for red, green and blue. It keeps this sum sharp, and blurs the colours. */
+const LUMA: [number, number, number] = [0.299, 0.587, 0.114];
+
+const offset = z.coerce.number().int().min(0);
+const length = offset.min(1);
+const viewSchema = z.object({
+  toWidth: length,
+  toHeight: length,
+  x: offset,
+  y: offset,
+  width: length,
+  height: length,
+});
 
 // libvips would keep files open, and answer an edited one from its cache.
 sharp.cache(false);
 
-async function thumbnailOf(file: string): Promise<Uint8Array<ArrayBuffer>> {
+/** The upright picture and its size. */
+async function open(file: string): Promise<{ picture: Sharp; width: number; height: number }> {
   const picture = sharp(file, {
     autoOrient: true,
     limitInputPixels: MAX_PIXELS,
@@ -21,11 +38,41 @@ async function thumbnailOf(file: string): Promise<Uint8Array<ArrayBuffer>> {
   const { autoOrient: size, format } = await picture.metadata();
   // A drawing under a picture's name could pull in other files.
   if (format === 'svg') throw new Error('Not a screenshot.');
-  const isLong = size.height * THUMBNAIL.width > size.width * THUMBNAIL.height;
+  return { picture, ...size };
+}
+
+async function thumbnailOf(file: string): Promise<Uint8Array<ArrayBuffer>> {
+  const { picture, width, height } = await open(file);
+  const isLong = height * THUMBNAIL.width > width * THUMBNAIL.height;
   picture.resize(THUMBNAIL.width, isLong ? THUMBNAIL.height : null, { position: 'top' });
   return new Uint8Array(
     await picture.flatten({ background: '#c8c8c8' }).jpeg({ quality: 82 }).toBuffer(),
   );
+}
+
+export async function greyPixelsOf(
+  file: string,
+  view: PictureView,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const { picture, width, height } = await open(file);
+  // So the limit on a picture's pixels also holds for the answer.
+  if (view.width > width || view.height > height) throw new Error('A view cannot enlarge.');
+  const { x: left, y: top, ...extent } = view.region;
+  picture
+    .flatten({ background: 'white' })
+    .resize(view.width, view.height, { fit: 'fill', fastShrinkOnLoad: false })
+    .extract({ left, top, ...extent })
+    .recomb([LUMA, LUMA, LUMA])
+    .extractChannel(0);
+  return new Uint8Array(await picture.raw().toBuffer());
+}
+
+function viewIn(query: Record<string, string>): PictureView | null {
+  const numbers = viewSchema.safeParse(query).data;
+  if (!numbers) return null;
+  const { toWidth: width, toHeight: height, ...region } = numbers;
+  const fits = region.x + region.width <= width && region.y + region.height <= height;
+  return fits ? { width, height, region } : null;
 }
 
 async function isTooLarge(file: string): Promise<boolean> {
@@ -35,7 +82,7 @@ async function isTooLarge(file: string): Promise<boolean> {
   return size !== null && size.width * size.height > MAX_PIXELS;
 }
 
-/** Serves a folder's pictures, whole and small. */
+/** Serves a folder's pictures, whole, small, and as grey pixels. */
 export function pictureRoutes(folder: string): Hono<{ Variables: { file: string } }> {
   const thumbnails = new LRUCache<string, Uint8Array<ArrayBuffer>, string>({
     maxSize: 100_000_000,
@@ -56,6 +103,15 @@ export function pictureRoutes(folder: string): Hono<{ Variables: { file: string 
             'Content-Type': getMimeType(c.var.file.toLowerCase()) ?? '',
           }),
     )
+    .get('/grey', async (c) => {
+      const view = viewIn(c.req.query());
+      if (!view) return c.body(null, 400);
+      const pixels = await greyPixelsOf(c.var.file, view).catch(() => null);
+      if (!pixels) return c.body(null, 422);
+      // Checked after reading, so that a file written meanwhile is not taken for the one asked for.
+      if (stampOf(await stat(c.var.file)) !== c.req.query('version')) return c.body(null, 409);
+      return c.body(pixels, 200, { 'Content-Type': 'application/octet-stream' });
+    })
     .get('/thumbnail', (c) =>
       thumbnails.forceFetch(c.req.url, { context: c.var.file }).then(
         (bytes) => c.body(bytes, 200, { 'Content-Type': 'image/jpeg' }),

@@ -15,6 +15,7 @@ import { get } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import sharp from 'sharp';
 import { stampOf } from './folder';
 import { loadKeys } from './keys';
 import { startServer } from './server';
@@ -96,20 +97,63 @@ test.each([
   '',
 ])('does not serve %j', async (path) => {
   expect((await ask('pictures/full', { path })).status).toBe(404);
+  expect((await ask('pictures/grey', { path })).status).toBe(404);
+});
+
+describe('grey pixels', () => {
+  const VIEW = { toWidth: 20, toHeight: 10, x: 18, y: 9, width: 2, height: 1 };
+  const red = (width, height) =>
+    sharp({ create: { width, height, channels: 3, background: 'red' } })
+      .png({ compressionLevel: 1 })
+      .toBuffer();
+
+  async function greyOf(bytes, changes) {
+    const [path, file] = ['grey.png', join(folder, 'grey.png')];
+    writeFileSync(file, bytes);
+    const query = { path, version: stampOf(statSync(file)), ...VIEW, ...changes };
+    return ask('pictures/grey', query).finally(() => rmSync(file));
+  }
+
+  test('are the brightness of a region', async () => {
+    expect([...(await (await greyOf(await red(40, 20))).bytes())]).toEqual([76, 76]);
+  });
+
+  test.each([
+    [{ x: 19 }, 400],
+    [{ y: -1 }, 400],
+    [{ width: 0 }, 400],
+    [{ width: 1.5 }, 400],
+    [{ toWidth: 'wide' }, 400],
+    [{ toWidth: 41 }, 422],
+    [{ version: 'older' }, 409],
+  ])('are refused for %j', async (changes, status) => {
+    expect((await greyOf(await red(40, 20), changes)).status).toBe(status);
+  });
+
+  test('are refused for a drawing, a damaged file, and a picture of too many pixels', async () => {
+    const drawing = '<svg xmlns="http://www.w3.org/2000/svg" width="40" height="20"/>';
+    for (const bytes of [drawing, 'damaged', await red(10_001, 10_000)])
+      expect((await greyOf(bytes)).status).toBe(422);
+  });
 });
 
 test("the app's own files lead nowhere else", async () => {
   expect(await (await fetch(`${origin}/..%2fprivate%2fc.png`)).text()).toBe('app/index.html');
 });
 
-test.each(['folder', 'files', 'hashes', 'changes', 'pictures/full', 'pictures/thumbnail'])(
-  "%s needs this folder's key",
-  async (route) => {
-    const other = await loadKeys(join(home, 'config'), home);
-    for (const key of ['', other.key])
-      expect((await ask(route, { key, path: 'a.PNG' })).status).toBe(401);
-  },
-);
+test.each([
+  'folder',
+  'files',
+  'hashes',
+  'changes',
+  'pictures/full',
+  'pictures/thumbnail',
+  'pictures/grey',
+])("%s needs this folder's key", async (route) => {
+  const other = await loadKeys(join(home, 'config'), home);
+  for (const key of ['', other.key])
+    expect((await ask(route, { key, path: 'a.PNG' })).status).toBe(401);
+});
 
 test('the key lasts across launches, and only its owner can read the secret', async () => {
   expect(await loadKeys(join(home, 'config'), folder)).toEqual(keys);

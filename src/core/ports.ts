@@ -1,8 +1,15 @@
-import type { Asset, Instant, PictureRef, Recognition } from './model';
+import type { Asset, Frame, Instant, PictureRef, Recognition } from './model';
 
 export type Unsubscribe = () => void;
 
 export type PhotoAccess = 'undetermined' | 'denied' | 'limited' | 'all';
+
+/** An upright picture, shrunk to a size, and the part of the result that is wanted. In whole pixels. */
+export interface PictureView {
+  width: number;
+  height: number;
+  region: Frame;
+}
 
 export interface PhotoLibrary {
   /** The name of the watched folder; null for the phone's photo library. */
@@ -19,6 +26,14 @@ export interface PhotoLibrary {
   onChange(listener: () => void): Unsubscribe;
   pictureUri(picture: PictureRef, size: 'thumbnail' | 'full'): string;
   share(ids: readonly string[]): Promise<void>;
+  /**
+   * The brightness of each pixel in the region, row by row, as JPEG reckons it. Null when the picture
+   * cannot be read, would have to be downloaded, or is known to have another stamp by now. Rejects
+   * with a `Fault` when the whole library is out of reach.
+   */
+  greyPixels(picture: PictureRef, view: PictureView): Promise<Uint8Array | null>;
+  /** How many pixels one call of `greyPixels` can give without holding up the app. */
+  readonly affordablePixels: number;
   /**
    * Where pictures are files: each one's size, a dash, and a hash of its bytes. Null for one that
    * cannot be read, or has another stamp by now.

@@ -1,3 +1,5 @@
+import { stampOf } from '@/core/identity/fingerprint';
+
 // What the core relies on from each port. A device gives its `ports`, and ways to `take` and `discard`
 // a screenshot. Nothing here needs Node, so the same contracts run in a browser.
 const DAY = 86_400_000;
@@ -22,6 +24,30 @@ export const CONTRACTS = {
     same(await photos.list([]), [asset]);
     await discard(id);
     same([await photos.list([]), await photos.isGone(id)], [[], true]);
+  },
+
+  async "photo library's pixels"({ ports: { photos }, take, discard }, same) {
+    await photos.requestAccess();
+    const id = await take('Dark words on white');
+    const picture = { id, stamp: stampOf((await photos.list([]))[0]) };
+    const size = { width: 300, height: 200 };
+    const pixelsIn = (region) => photos.greyPixels(picture, { ...size, region });
+    const whole = await pixelsIn({ x: 0, y: 0, ...size });
+    same([whole.length, whole[0] > 245], [300 * 200, true]);
+
+    const region = { x: 20, y: 10, width: 100, height: 120 };
+    const part = await pixelsIn(region);
+    const inWhole = (at) => whole[(10 + Math.floor(at / 100)) * 300 + 20 + (at % 100)];
+    same(
+      [
+        part.length,
+        part.some((pixel) => pixel < 100),
+        part.every((pixel, at) => Math.abs(pixel - inWhole(at)) < 20),
+      ],
+      [100 * 120, true, true],
+    );
+    await discard(id);
+    same(await pixelsIn(region), null);
   },
 
   async recognizer({ ports: { photos, recognizer }, take, discard }, same) {

@@ -76,6 +76,26 @@ describe('photos', () => {
     expect(cachedFiles()).toHaveLength(0);
   });
 
+  const VIEW = { width: 108, height: 240, region: { x: 0, y: 0, width: 108, height: 240 } };
+  const pixelsOf = (more) => ports.photos.greyPixels({ id: takePicture('Hello', more) }, VIEW);
+
+  test('pixels are shrunk by at most half a step, and leave no copy', async () => {
+    await ports.photos.requestAccess();
+    expect(await pixelsOf()).toHaveLength(108 * 240);
+    expect(phone.shrinkings).toEqual([1.25, 2, 2, 2]);
+    expect(cachedFiles()).toHaveLength(0);
+  });
+
+  test('a picture of too many pixels is not opened for them', async () => {
+    await ports.photos.requestAccess();
+    expect([await pixelsOf({ height: 100_000 }), phone.opened.size]).toEqual([null, 0]);
+  });
+
+  onIos('an original in iCloud is not downloaded for its pixels', async () => {
+    await ports.photos.requestAccess();
+    expect([await pixelsOf({ inCloud: true }), phone.opened.size]).toEqual([null, 0]);
+  });
+
   onAndroid('the user can add a folder', async () => {
     takePicture('', { path: 'Pictures/Grabs' });
     expect([await list(), await ports.photos.otherFolders()]).toEqual([[], ['Grabs']]);

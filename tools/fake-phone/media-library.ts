@@ -42,7 +42,7 @@ export const NativeMediaLibraryModule = {
   },
 };
 
-export class NativeAsset implements Pick<Media.Asset, 'getHeight' | 'getShape'> {
+export class NativeAsset implements Pick<Media.Asset, 'getHeight' | 'getShape' | 'getIsInCloud'> {
   constructor(readonly id: string) {}
 
   async getShape(): Promise<Media.Shape> {
@@ -54,6 +54,11 @@ export class NativeAsset implements Pick<Media.Asset, 'getHeight' | 'getShape'> 
 
   async getHeight(): Promise<number> {
     return (await this.getShape()).height;
+  }
+
+  async getIsInCloud(): Promise<boolean> {
+    if (!IOS) throw coded('ERR_UNAVAILABLE');
+    return phone.pictures.get(this.id)?.inCloud ?? false;
   }
 
   static async delete(assets: NativeAsset[]): Promise<void> {

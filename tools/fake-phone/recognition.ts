@@ -4,13 +4,17 @@ import type { ImageManipulatorContext, ImageRef } from 'expo-image-manipulator';
 import { encode } from 'jpeg-js';
 import type { Tile } from '@/core/layout/tiles';
 import type { RecognizedLine } from '@/core/model';
+import type { PictureView } from '@/core/ports';
 import { MINIATURE, type ScreenshotReader } from '@/platform/screenshot-reader';
+import { printLines } from '../stand-ins/pixels';
 import { coded, phone, type Picture } from './state';
 import { cache } from './storage';
 
 const GREY = Array<number>(MINIATURE.width * MINIATURE.height * 4).fill(200);
 /** An engine shrinks a taller picture until its text is lost. */
 const TALLEST_LEGIBLE = 5000;
+/** Only ML Kit reads a copy of more pixels, and its fake needs none. */
+const LARGEST_DRAWN = 500_000;
 
 function open(id: string): Picture {
   const picture = phone.pictures.get(id);
@@ -55,22 +59,44 @@ function viewOf(uri: string): [Picture, Tile] {
   return copies.get(uri) ?? [open(uri), { top: 0, height: open(uri).height }];
 }
 
+function jpegOf(picture: Picture, view: PictureView): Uint8Array {
+  const grey = printLines(picture, view);
+  const data = new Uint8Array(4 * grey.length).map((_, at) => grey[at >> 2] ?? 0);
+  return encode({ ...view.region, data }, 95).data;
+}
+
 export function manipulate(id: string): ImageManipulatorContext {
-  const [picture, tile] = viewOf(id);
+  const picture = open(id);
+  const viewAt = ({ width, height }: Pick<Picture, 'width' | 'height'>): PictureView => ({
+    width,
+    height,
+    region: { x: 0, y: 0, width, height },
+  });
+  let view = viewAt(picture);
   const image: Pick<ImageRef, 'saveAsync' | 'release'> = {
     async saveAsync() {
-      const { uri } = await cache('ImageManipulator', encode({ ...MINIATURE, data: GREY }).data);
-      copies.set(uri, [picture, tile]);
-      return { uri, ...MINIATURE };
+      const { y: top, width, height } = view.region;
+      const { uri } = await cache(
+        'ImageManipulator',
+        jpegOf(picture, width * height > LARGEST_DRAWN ? viewAt(MINIATURE) : view),
+      );
+      copies.set(uri, [picture, { top, height }]);
+      return { uri, width, height };
     },
     release: () => undefined,
   };
   const context = {
-    crop({ originY, height }) {
-      Object.assign(tile, { top: originY, height });
+    crop({ originX: x, originY: y, width, height }) {
+      if (x + width > view.width || y + height > view.height) throw coded('ERR_IMAGE_INVALID_CROP');
+      view = { ...view, region: { x, y, width, height } };
       return context;
     },
-    resize: (_size) => context,
+    resize({ width, height }) {
+      const before = view;
+      view = viewAt({ width: width ?? view.width, height: height ?? view.height });
+      phone.shrinkings.push(before.width / view.width);
+      return context;
+    },
     renderAsync: async () => image,
     release(): void {},
   } as ImageManipulatorContext;

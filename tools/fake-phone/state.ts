@@ -37,6 +37,8 @@ function newPhone() {
     taken: 0,
     /** The pictures whose pixels anything asked for. */
     opened: new Set<string>(),
+    /** By what factor each resizing made a picture narrower. */
+    shrinkings: [] as number[],
     libraryChanges: createSignal(),
     access: 'undetermined' as PhotoAccess,
     /** What the user answers to the system's prompts. */

@@ -43,13 +43,14 @@ export function fileOf(bytes: Uint8Array, name = 'backup.json'): PickedFile {
 export function createStandIns(directory: string): StandIns {
   const foreground = createSignal<boolean>();
   const handed: StandIns['handed'] = { copied: [], opened: [], events: [], files: [] };
+  const recognizer = createRecognizerStandIn();
   const ports: StandIns = {
     handed,
     locale: 'en-US',
     clock,
     database: createNodeDatabase(directory),
-    photos: createPhotosStandIn(),
-    recognizer: createRecognizerStandIn(),
+    photos: createPhotosStandIn(recognizer.scenes),
+    recognizer,
     notifications: createNotificationsStandIn(),
     purchases: createPurchasesStandIn(),
     preferences: createPreferencesStandIn(),

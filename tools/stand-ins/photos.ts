@@ -1,6 +1,8 @@
 import type { Asset } from '@/core/model';
 import type { PhotoAccess, PhotoLibrary } from '@/core/ports';
 import { createSignal } from '@/core/signal';
+import { printLines } from './pixels';
+import { recognitionOf, type Scene } from './recognizer';
 
 export interface PhotosStandIn extends PhotoLibrary {
   assets: Map<string, Asset>;
@@ -9,16 +11,19 @@ export interface PhotosStandIn extends PhotoLibrary {
   selected: Set<string>;
   /** Makes listings reject. */
   broken: boolean;
+  /** What a picture really shows, where its scene is a misreading. */
+  truths: Map<string, Scene>;
   announce(): void;
 }
 
-export function createPhotosStandIn(): PhotosStandIn {
+export function createPhotosStandIn(scenes: ReadonlyMap<string, Scene>): PhotosStandIn {
   const changes = createSignal();
   const photos: PhotosStandIn = {
     assets: new Map(),
     access: 'all',
     selected: new Set(),
     broken: false,
+    truths: new Map(),
     announce: () => changes.send(),
     folderName: null,
     getAccess: async () => photos.access,
@@ -37,6 +42,12 @@ export function createPhotosStandIn(): PhotosStandIn {
     onChange: changes.listen,
     pictureUri: ({ id }) => `stand-in:${id}`,
     share: async () => undefined,
+    async greyPixels({ id }, view) {
+      const scene = photos.truths.get(id) ?? scenes.get(id);
+      if (scene === undefined || !photos.assets.has(id)) return null;
+      return printLines(typeof scene === 'string' ? recognitionOf(scene) : await scene(), view);
+    },
+    affordablePixels: 50_000,
     async deleteAssets(ids) {
       for (const id of ids) photos.assets.delete(id);
       return true;

@@ -1,12 +1,13 @@
 import type { PictureRef } from '@/core/model';
-import type { Unsubscribe } from '@/core/ports';
+import type { PictureView, Unsubscribe } from '@/core/ports';
 import type { FolderInfo, ListedFile } from './protocol';
-import { request } from './requests';
+import { fetchBytes, request } from './requests';
 
 export interface Launcher extends Omit<FolderInfo, 'key'> {
   list(): Promise<ListedFile[]>;
   pictureUrl(path: string, version: string, size: 'thumbnail' | 'full'): string;
   hashesOf(pictures: readonly PictureRef[]): Promise<(string | null)[]>;
+  greyPixels(picture: PictureRef, view: PictureView): Promise<Uint8Array | null>;
   isMissing(path: string): Promise<boolean>;
   /** Also when the launcher stops or returns. */
   onChange(listener: () => void): Unsubscribe;
@@ -30,8 +31,10 @@ export async function connectToLauncher(): Promise<Launcher> {
   window.onhashchange = () => location.hash.startsWith('#key=') && location.reload();
   const offer = new URLSearchParams(ownKeys().map((own) => ['key', own]));
   const { key, ...folder }: FolderInfo = await (await request(`/api/folder?${offer}`)).json();
-  const urlOf = (route: string, query: Record<string, string> = {}): string =>
-    `/api/${route}?${new URLSearchParams({ ...query, key })}`;
+  const urlOf = (route: string, query: Record<string, string | number> = {}): string => {
+    const fields = Object.entries({ ...query, key }).map(([name, value]) => [name, String(value)]);
+    return `/api/${route}?${new URLSearchParams(fields)}`;
+  };
   const pictureUrl: Launcher['pictureUrl'] = (path, version, size) =>
     urlOf(`pictures/${size}`, { path, version });
   return {
@@ -40,6 +43,10 @@ export async function connectToLauncher(): Promise<Launcher> {
     list: async () => (await request(urlOf('files'))).json(),
     hashesOf: async (pictures) =>
       (await request(urlOf('hashes'), { method: 'POST', body: JSON.stringify(pictures) })).json(),
+    async greyPixels({ id, stamp }, { width, height, region }) {
+      const query = { path: id, version: stamp, toWidth: width, toHeight: height, ...region };
+      return fetchBytes(urlOf('pictures/grey', query));
+    },
     isMissing: async (path) =>
       (await request(pictureUrl(path, '', 'full'), { method: 'HEAD' })).status === 404,
     onChange(listener) {

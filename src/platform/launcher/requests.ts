@@ -22,5 +22,11 @@ export async function fetchPicture(path: string): Promise<Blob> {
   return response.blob().catch(stopped);
 }
 
+/** Null when the launcher refuses. */
+export async function fetchBytes(path: string): Promise<Uint8Array | null> {
+  const response = await request(path);
+  return response.ok ? new Uint8Array(await response.arrayBuffer().catch(stopped)) : null;
+}
+
 export const fetchEngineFile: LoadFile = async (name) =>
   new Uint8Array(await (await request(`/engine/${name}`)).arrayBuffer().catch(stopped));

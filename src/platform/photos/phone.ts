@@ -8,6 +8,7 @@ import { createSignal } from '@/core/signal';
 import { isScreenshotFolder, listFolders } from './android-folders';
 import { captureTime } from './capture-time';
 import { copyOf } from './copies';
+import { AFFORDABLE_PIXELS, greyPixels } from './grey-pixels';
 
 const [ANDROID_11, ANDROID_14] = [30, 34];
 const isAndroidBefore = (level: number): boolean =>
@@ -100,6 +101,8 @@ export function createPhonePhotos(): PhotoLibrary {
     onChange: changes.listen,
     // expo-image decodes an asset at the size of its view.
     pictureUri: ({ id }) => id,
+    greyPixels,
+    affordablePixels: AFFORDABLE_PIXELS,
     async share(ids) {
       // The share sheet takes one file at a time.
       for (const id of ids)

@@ -1,3 +1,4 @@
+import { MAX_PIXELS } from '@/core/limits';
 import type { Asset } from '@/core/model';
 import type { PhotoAccess, PhotoLibrary, Preferences } from '@/core/ports';
 import { download } from '../files/web';
@@ -37,6 +38,8 @@ export function createWebPhotos(launcher: Launcher, preferences: Preferences): P
     list: async () => (await launcher.list()).map(assetOf),
     isGone: (id) => launcher.isMissing(id).catch(() => false),
     hashesOf: launcher.hashesOf,
+    greyPixels: launcher.greyPixels,
+    affordablePixels: MAX_PIXELS,
     onChange: launcher.onChange,
     pictureUri: ({ id, stamp }, size) => launcher.pictureUrl(id, stamp, size),
     async share(ids) {
