@@ -2,65 +2,93 @@ import { isSameFormat, isSameShape } from './format';
 import type { Profile } from './profile';
 import type { Rarity } from './rarity';
 
-/** Takes the screenshots in the order of capture, and names the likeliest copies among those so far. */
-export type CandidateFinder = (profile: Profile) => number[];
+/** What two screenshots have in common, from the surest sign of a copy to the weakest. */
+export const CLUES = ['bytes', 'all_words', 'rare_words'] as const;
+
+/** The keys of two screenshots that may be copies. */
+export interface Pair {
+  newer: number;
+  older: number;
+  clue: (typeof CLUES)[number];
+  /** Ranks the pairs of one clue: how many rare features they share. */
+  strength: number;
+}
+
+/** Takes the screenshots newest first, and pairs each with its likeliest copies among those so far. */
+export type PairFinder = (profile: Profile) => Pair[];
 
 /** These bound the work for one screenshot, however many share its template. */
 const LATEST_UNDER_A_HEADING = 6;
-const MOST_CANDIDATES = 3;
 const NEIGHBOURS = 3;
-/** The share of features in common. Each misread word costs two features. */
-const LEAST_RESEMBLANCE = 0.25;
+/** One rare word, such as an order number, makes a feature with the word on either side. */
+const FEWEST_RARE_FEATURES = 2;
+/** The visual hash has 8 by 16 cells. Its rim may be a window's shadow, which JPEG fills in. */
+const INNER_CELLS = Array.from(
+  { length: 6 * 14 },
+  (_, at) => 8 * (1 + Math.floor(at / 6)) + 1 + (at % 6),
+);
+const MOST_CHANGED_CELLS = 8;
+const SUREST = Number.MAX_SAFE_INTEGER;
 
-/** From 0 to 1, or 2 where the digests are equal. */
-function resemblance(one: Profile, other: Profile): number {
-  if (one.digest === other.digest) return 2;
-  if (one.capture !== undefined && one.capture === other.capture) return 1;
-  const { features } = other;
-  let shared = 0;
-  let at = 0;
-  one.features.forEach((feature) => {
-    while ((features[at] ?? Infinity) < feature) at++;
-    if (features[at] === feature) shared++;
+/** Ends at the first cell too many, which for unrelated pictures comes soon. */
+function lookAlike({ visualHash: one }: Profile, { visualHash: other }: Profile): boolean {
+  if (!one || !other || one === other) return true;
+  let changed = 0;
+  return INNER_CELLS.every((cell) => {
+    if (Math.abs(parseInt(one.charAt(cell), 16) - parseInt(other.charAt(cell), 16)) > 1) changed++;
+    return changed <= MOST_CHANGED_CELLS;
   });
-  return shared / Math.max(one.features.length, features.length, 1);
 }
 
 /** "Just now" becomes "1 min ago", which is one word more. */
 function mayBeCapturedAgain(one: Profile, other: Profile): boolean {
-  return isSameFormat(one, other) && Math.abs(one.features.length - other.features.length) <= 2;
+  return Math.abs(one.features.length - other.features.length) <= 2 && isSameFormat(one, other);
 }
 
 /**
- * An exact copy has the same digest, and a second capture follows the first. A resized copy shares
- * its name or even its rarest words, such as an order number, where two documents of one template
- * share only common ones.
+ * An exact copy has the same words, and a second capture follows the first. A resized copy is misread
+ * here and there, but still shares rare words, where two documents of one template share common ones.
  */
-export function createCandidateFinder(rarity: Rarity): CandidateFinder {
+export function createPairFinder(rarity: Rarity): PairFinder {
   const filed = new Map<number | string, Profile[]>();
   let neighbours: Profile[] = [];
 
-  /** Files a profile, and answers with those that were there before. */
-  function fileUnder(heading: number | string | undefined, profile: Profile): Profile[] {
-    if (heading === undefined) return [];
+  /** Files a profile, and answers with those that were there before, the latest first. */
+  function fileUnder(heading: number | string, profile: Profile): Profile[] {
     const others = filed.get(heading) ?? [];
     filed.set(heading, [profile].concat(others).slice(0, LATEST_UNDER_A_HEADING));
     return others;
   }
 
+  function pairOf(newer: Profile, older: Profile): Pair[] {
+    if (!isSameShape(newer, older) || !lookAlike(newer, older)) return [];
+    const keys = { newer: newer.key, older: older.key };
+    if (newer.digest === older.digest) return [{ ...keys, clue: 'all_words', strength: SUREST }];
+    const { length } = rarity.rareOf(older).filter((feature) => newer.features.includes(feature));
+    return length >= FEWEST_RARE_FEATURES
+      ? [{ ...keys, clue: 'rare_words', strength: length }]
+      : [];
+  }
+
   return (profile) => {
+    // The first of several equal files finds their other copies.
+    const [twin] = profile.fileHash ? fileUnder(profile.fileHash, profile) : [];
+    if (twin) return [{ newer: twin.key, older: profile.key, clue: 'bytes', strength: SUREST }];
+
     const exact = fileUnder(profile.digest, profile);
     const recaptured = neighbours.filter((other) => mayBeCapturedAgain(profile, other));
-    const resized = [profile.capture, ...rarity.rarestOf(profile)]
-      .flatMap((heading) => fileUnder(heading, profile))
-      .filter((other) => !isSameFormat(profile, other) && isSameShape(profile, other));
-    neighbours = [profile, ...neighbours].slice(0, NEIGHBOURS);
+    const resized = rarity
+      .rarestAcrossFormats(profile)
+      .flatMap((feature) => fileUnder(feature, profile))
+      .filter((other) => !isSameFormat(profile, other));
+    neighbours = [profile].concat(neighbours).slice(0, NEIGHBOURS);
 
-    return [...new Set([...exact, ...recaptured, ...resized])]
-      .map((other) => ({ key: other.key, score: resemblance(profile, other) }))
-      .filter(({ score }) => score >= LEAST_RESEMBLANCE)
-      .sort((one, other) => other.score - one.score)
-      .slice(0, MOST_CANDIDATES)
-      .map(({ key }) => key);
+    return [...new Set(exact.concat(recaptured, resized))].flatMap((other) =>
+      pairOf(other, profile),
+    );
   };
+}
+
+export function strongestFirst(one: Pair, other: Pair): number {
+  return other.strength - one.strength || other.older - one.older || one.newer - other.newer;
 }

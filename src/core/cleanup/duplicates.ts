@@ -8,16 +8,17 @@ import { listOf, rowsOf } from '../store/bulk';
 import { unpackPage, type PackedPage } from '../store/pages';
 import type { Db, Flag } from '../store/schema';
 import { CARED_FOR, countShots, SHOT_COLUMNS, toShot, type ShotRow } from '../store/shots';
-import { createCandidateFinder } from './candidates';
-import { fileTypeOf } from './copy-names';
-import { createGrouping, type Suspect } from './grouping';
+import { SEARCHABLE } from '../store/states';
+import { CLUES, createPairFinder, strongestFirst, type Pair } from './candidates';
+import { fileTypeOf } from './format';
+import { createGrouping } from './grouping';
 import type { Look } from './likeness';
-import { scaledLinesOf } from './places';
 import { profileOf, type Profile, type ProfileSource } from './profile';
 import { createRarity } from './rarity';
+import { steadyLinesOf } from './steady-lines';
 
-interface PictureRow extends Pick<Look, 'name' | 'folder' | 'width' | 'height' | 'hash'> {
-  key: number;
+interface LookRow extends PackedPage, Omit<Look, 'fileType' | 'lines' | 'codes'> {
+  name: string;
 }
 
 interface MemberRow extends ShotRow {
@@ -30,44 +31,42 @@ const STAGES = ['profiling', 'pairing', 'comparing'] as const;
 type Pause = (stage: (typeof STAGES)[number], share: number) => Promise<void>;
 
 const ROWS_A_STEP = 200;
-const SUSPECTS_A_STEP = 20;
-const READ = sql`${onShelf('library')} and +s.index_state = 'indexed'`;
-const PICTURE_COLUMNS = sql`s.key, s.name, s.folder, s.width, s.height, p.visual_hash as hash`;
+const PAIRS_A_STEP = 20;
+/** A clue's pairs come likeliest first. After this many in a row, the rest are not worth their pixels. */
+const MOST_REFUSALS = 50;
+const READ = sql`${onShelf('library')} and ${SEARCHABLE}`;
+const PICTURES = sql`screenshots as s cross join pages as p using (key) left join fingerprints as f using (key)`;
+const PICTURE_COLUMNS = sql`s.key, s.name, s.width, s.height, f.hash as fileHash`;
 
 async function loadProfiles(db: Db, beforeKey = Number.MAX_SAFE_INTEGER): Promise<Profile[]> {
   const rows = await rowsOf<ProfileSource>(
     db,
     sql`
-      select ${PICTURE_COLUMNS},
+      select ${PICTURE_COLUMNS}, p.visual_hash as visualHash,
         coalesce(substr(w.words, 1, instr(w.words, ${NOTE_MARK})), '') as foldedWords
-      from screenshots as s cross join pages as p using (key) left join search_words as w using (key)
+      from ${PICTURES} left join search_words as w using (key)
       where ${READ} and s.key < ${beforeKey} order by s.key desc limit ${ROWS_A_STEP}`,
   );
   return rows.map(profileOf);
 }
 
-function lookOf(row: PictureRow & PackedPage): Look {
+function lookOf(row: LookRow): Look {
   const page = unpackPage(row);
-  return {
-    ...row,
-    lines: scaledLinesOf(page, row),
-    codes: page.codes,
-    fileType: fileTypeOf(row.name),
-  };
+  const picture = { ...row, fileType: fileTypeOf(row.name) };
+  return { ...picture, lines: steadyLinesOf(page, picture), codes: page.codes };
 }
 
 async function loadLooks(db: Db, keys: readonly number[]): Promise<Map<number, Look>> {
-  const rows = await rowsOf<PictureRow & PackedPage>(
+  const rows = await rowsOf<LookRow>(
     db,
     sql`
-      select ${PICTURE_COLUMNS}, p.text, p.lines, p.codes
-      from screenshots as s cross join pages as p using (key) where s.key in ${listOf(keys)}`,
+      select ${PICTURE_COLUMNS}, s.asset_id as id, s.stamp, p.text, p.lines, p.codes
+      from ${PICTURES} where s.key in ${listOf(keys)}`,
   );
   return new Map(rows.map((row) => [row.key, lookOf(row)]));
 }
 
-/** Newest first. */
-async function findSuspects(db: Db, total: number, pause: Pause): Promise<Suspect[]> {
+async function proposePairs(db: Db, total: number, pause: Pause): Promise<Pair[]> {
   const rarity = createRarity();
   const profiles: Profile[] = [];
   for (let done = 0; done < total; done += ROWS_A_STEP) {
@@ -78,30 +77,37 @@ async function findSuspects(db: Db, total: number, pause: Pause): Promise<Suspec
     }
   }
 
-  const candidatesOf = createCandidateFinder(rarity);
-  const suspects: Suspect[] = [];
+  const pairsOf = createPairFinder(rarity);
+  const pairs: Pair[] = [];
   const steps = chunksOf(profiles, ROWS_A_STEP);
   for (const [done, step] of steps.entries()) {
     await pause('pairing', done / steps.length);
-    for (const profile of step) {
-      const candidates = candidatesOf(profile);
-      if (candidates.length > 0) suspects.push({ key: profile.key, candidates });
-    }
+    pairs.push(...step.flatMap(pairsOf));
   }
-  return suspects;
+  return pairs;
 }
 
 async function groupCopies(
-  db: Db,
-  suspects: readonly Suspect[],
+  { db, ports }: Core,
+  pairs: readonly Pair[],
   pause: Pause,
 ): Promise<number[][]> {
-  const grouping = createGrouping();
-  const steps = chunksOf(suspects, SUSPECTS_A_STEP);
-  for (const [done, step] of steps.entries()) {
-    await pause('comparing', done / steps.length);
-    const looks = await loadLooks(db, step.flatMap(grouping.keysNeededFor));
-    for (const suspect of step) grouping.place(suspect, looks);
+  const grouping = createGrouping(ports.photos);
+  let done = 0;
+  for (const clue of CLUES) {
+    const ranked = pairs.filter((pair) => pair.clue === clue).sort(strongestFirst);
+    let refusals = 0;
+    for (const step of chunksOf(ranked, PAIRS_A_STEP)) {
+      if (refusals >= MOST_REFUSALS) break;
+      await pause('comparing', done / pairs.length);
+      const looks = await loadLooks(db, step.flatMap(grouping.keysNeededFor));
+      for (const pair of step) {
+        const outcome = await grouping.join(pair, looks);
+        if (outcome === 'refused') refusals++;
+        if (outcome === 'joined') refusals = 0;
+      }
+      done += step.length;
+    }
   }
   return grouping.groups();
 }
@@ -143,7 +149,7 @@ export async function findDuplicates(
     onProgress?.(Math.floor((total * (STAGES.indexOf(stage) + share)) / STAGES.length), total);
     return core.breathe();
   };
-  const groups = await groupCopies(core.db, await findSuspects(core.db, total, pause), pause);
+  const groups = await groupCopies(core, await proposePairs(core.db, total, pause), pause);
   const members = await loadMembers(core, groups.flat());
   return groups.flatMap((keys): DuplicateGroup[] => {
     const rows = keys.flatMap((key) => members.get(key) ?? []);

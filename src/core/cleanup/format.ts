@@ -6,6 +6,11 @@ export interface Format {
   fileType: string;
 }
 
+export function fileTypeOf(name: string): string {
+  const extension = /\.(\w+)$/.exec(name)?.[1]?.toLowerCase() ?? '';
+  return extension === 'jpeg' ? 'jpg' : extension;
+}
+
 export function isSameFormat(one: Format, other: Format): boolean {
   return (
     one.width === other.width && one.height === other.height && one.fileType === other.fileType

@@ -1,15 +1,13 @@
-import { captureStampOf, fileTypeOf } from './copy-names';
-import type { Format } from './format';
-import { CELLS_A_HASH_ROW, hashBelowStatusBar } from './likeness';
+import { fileTypeOf, type Format } from './format';
 
 /** A screenshot in under a kilobyte, so that a whole library fits in memory without its text. */
 export interface Profile extends Format {
   key: number;
+  fileHash: string | null;
+  visualHash: string | null;
   /** One number for all of its words, and where they are few, for its visual hash too. */
   digest: number;
-  /** The date and time, or the running number, in its file's name. */
-  capture: string | undefined;
-  /** A number for each two words that follow each other, in rising order. */
+  /** A number for each two words that follow each other. */
   features: Int32Array;
 }
 
@@ -20,7 +18,8 @@ export interface ProfileSource {
   height: number;
   /** With a space or a bar before each word, and after the last. */
   foldedWords: string;
-  hash: string | null;
+  fileHash: string | null;
+  visualHash: string | null;
 }
 
 const MOST_FEATURES = 128;
@@ -29,7 +28,7 @@ const LITTLE_TEXT = 80;
 
 const FNV_PRIME = 0x01000193;
 const [SPACE, BAR] = [' '.charCodeAt(0), '|'.charCodeAt(0)];
-const HASH_ROW = new RegExp(`.{${CELLS_A_HASH_ROW}}`, 'g');
+const HASH_ROW = /.{8}/g;
 
 /** One plain loop, since it runs over every character of the library and a phone has no JIT. */
 function digestWords(words: string): Pick<Profile, 'digest' | 'features'> {
@@ -49,13 +48,26 @@ function digestWords(words: string): Pick<Profile, 'digest' | 'features'> {
     previousWord = word;
     word = 0;
   }
-  return { digest, features: new Int32Array(features).sort().slice(0, MOST_FEATURES) };
+  const all = new Int32Array(features);
+  // The lowest numbers are a sample in which a copy keeps the same features as its original.
+  return {
+    digest,
+    features: all.length > MOST_FEATURES ? all.sort().slice(0, MOST_FEATURES) : all,
+  };
 }
 
-export function profileOf({ key, name, width, height, foldedWords, hash }: ProfileSource): Profile {
-  const hashRows =
-    foldedWords.length < LITTLE_TEXT ? hashBelowStatusBar(hash).replace(HASH_ROW, '$& ') : '';
+/** The first row is left out, since it holds the status bar. */
+function rowsAsWords(visualHash: string | null): string {
+  const rows = visualHash?.match(HASH_ROW) ?? [];
+  return rows
+    .slice(1)
+    .map((row) => `${row} `)
+    .join('');
+}
+
+export function profileOf(source: ProfileSource): Profile {
+  const { key, name, width, height, foldedWords, fileHash, visualHash } = source;
+  const hashRows = foldedWords.length < LITTLE_TEXT ? rowsAsWords(visualHash) : '';
   const { digest, features } = digestWords(foldedWords + hashRows);
-  const [fileType, capture] = [fileTypeOf(name), captureStampOf(name)];
-  return { key, width, height, fileType, capture, digest, features };
+  return { key, width, height, fileType: fileTypeOf(name), fileHash, visualHash, digest, features };
 }

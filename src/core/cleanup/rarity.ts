@@ -3,10 +3,14 @@ import type { Profile } from './profile';
 export interface Rarity {
   /** To be called with every profile of the library first. */
   count(profile: Profile): void;
+  /** Those of a profile's features that few screenshots have. */
+  rareOf(profile: Profile): Int32Array;
   /** The rarest of a profile's features that a picture in another format has too. */
-  rarestOf(profile: Profile): number[];
+  rarestAcrossFormats(profile: Profile): number[];
 }
 
+/** A feature that more screenshots have belongs to a template. */
+const MOST_HOLDERS = 32;
 const RAREST = 4;
 /** Features are counted by these bits, in 4 MB. Two that share them only seem a little commoner. */
 const SLOT_BITS = 2 ** 22 - 1;
@@ -21,6 +25,8 @@ function markOf({ width, fileType }: Profile): number {
 export function createRarity(): Rarity {
   const counts = new Uint8ClampedArray(SLOT_BITS + 1);
   const formats = new Uint8Array(SLOT_BITS + 1);
+  const holdersOf = (feature: number): number => counts[feature & SLOT_BITS] ?? 0;
+  const isRare = (feature: number): boolean => holdersOf(feature) <= MOST_HOLDERS;
 
   return {
     count(profile) {
@@ -32,18 +38,14 @@ export function createRarity(): Rarity {
         formats[slot] = before === NO_FORMAT || before === mark ? mark : SEVERAL_FORMATS;
       });
     },
-    rarestOf({ features }) {
-      // With the count in the bits above the slot, the engine's own sort puts the rarest first.
-      const ranked: number[] = [];
-      features.forEach((feature) => {
-        const slot = feature & SLOT_BITS;
-        if (formats[slot] === SEVERAL_FORMATS)
-          ranked.push((counts[slot] ?? 0) * (SLOT_BITS + 1) + slot);
-      });
-      return Array.from(
-        new Int32Array(ranked).sort().subarray(0, RAREST),
-        (rank) => rank & SLOT_BITS,
+    rareOf: ({ features }) => features.filter(isRare),
+    rarestAcrossFormats({ features }) {
+      const shared = features.filter(
+        (feature) => formats[feature & SLOT_BITS] === SEVERAL_FORMATS && isRare(feature),
       );
+      // Ties go by the number, so that a copy picks the same features as its original.
+      shared.sort((one, other) => holdersOf(one) - holdersOf(other) || one - other);
+      return Array.from(shared.subarray(0, RAREST));
     },
   };
 }

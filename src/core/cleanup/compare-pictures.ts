@@ -1,0 +1,81 @@
+import type { PhotoLibrary, PictureView } from '../ports';
+import { isSameFormat, type Format } from './format';
+import type { Look } from './likeness';
+import { areSamePixels, REACH, type Tolerance } from './same-pixels';
+import { disputedLines, linesIn, tickingStrips, type SteadyLine } from './steady-lines';
+
+export type PixelSource = Pick<PhotoLibrary, 'greyPixels' | 'affordablePixels'>;
+
+export type Comparison = 'same' | 'different' | 'unavailable';
+
+/** Two captures of one screen have equal pixels. A phone hands them over as JPEG, with a little noise. */
+const CAPTURED_AGAIN: Tolerance = { anywhere: 2, byContrast: 0 };
+/** Resizers disagree about an edge, and the more so the sharper it is. */
+const SAVED_AGAIN: Tolerance = { anywhere: 7, byContrast: 0.15 };
+
+/** A changed clock stirs up the whole block that it lies in. */
+const JPEG_BLOCK = 8;
+/** Bounds how long a phone's screen stands still. */
+const PIXELS_A_BAND = 200_000;
+
+function wholeOf(size: Format, mostPixels: number): PictureView {
+  const scale = Math.min(1, Math.sqrt(mostPixels / (size.width * size.height)));
+  const [width, height] = [Math.ceil(size.width * scale), Math.ceil(size.height * scale)];
+  return { width, height, region: { x: 0, y: 0, width, height } };
+}
+
+/** They overlap by their rims. Those with the most disputed lines come first, to end early. */
+function bandsOf({ width, height }: Format, disputed: readonly SteadyLine[]): PictureView[] {
+  const step = Math.ceil(PIXELS_A_BAND / width);
+  const bands = Array.from({ length: Math.ceil(height / step) }, (_, index) => {
+    const y = index * step;
+    const end = Math.min(height, y + step + 2 * REACH);
+    const disputes = linesIn({ top: y / height, bottom: end / height }, disputed).length;
+    return { region: { x: 0, y, width, height: end - y }, disputes };
+  });
+  return bands
+    .sort((one, other) => other.disputes - one.disputes)
+    .map(({ region }) => ({ width, height, region }));
+}
+
+/** A shrunken whole shows a changed letter only where nothing else differs, as within one format. */
+function viewsOf(one: Look, other: Look, affordablePixels: number): PictureView[] {
+  const smaller = {
+    ...one,
+    width: Math.min(one.width, other.width),
+    height: Math.min(one.height, other.height),
+  };
+  const whole = wholeOf(smaller, affordablePixels);
+  if (whole.width === smaller.width || isSameFormat(one, other)) return [whole];
+  return [whole, ...bandsOf(smaller, disputedLines(one.lines, other.lines))];
+}
+
+/** Lays two pictures of one shape over each other, at the size of the smaller. */
+export async function comparePictures(
+  photos: PixelSource,
+  one: Look,
+  other: Look,
+): Promise<Comparison> {
+  const tolerance = isSameFormat(one, other) ? CAPTURED_AGAIN : SAVED_AGAIN;
+  const ticking = tickingStrips(one.lines, other.lines, one);
+  const spill = isSameFormat(one, other) && one.fileType === 'jpg' ? JPEG_BLOCK / one.height : 0;
+
+  for (const view of viewsOf(one, other, photos.affordablePixels)) {
+    const { height, region } = view;
+    const [ofOne, ofOther] = await Promise.all(
+      [one, other].map(({ id, stamp }) => photos.greyPixels({ id, stamp }, view)),
+    );
+    const expected = region.width * region.height;
+    if (ofOne?.length !== expected || ofOther?.length !== expected) return 'unavailable';
+
+    const margin = REACH + spill * height;
+    const ticks = (row: number): boolean =>
+      ticking.some(
+        ({ top, bottom }) =>
+          region.y + row >= top * height - margin && region.y + row < bottom * height + margin,
+      );
+    const overlay = { one: ofOne, other: ofOther, width: region.width };
+    if (!areSamePixels(overlay, tolerance, ticks)) return 'different';
+  }
+  return 'same';
+}

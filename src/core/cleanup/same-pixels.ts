@@ -1,0 +1,63 @@
+/** The same region of two pictures, as brightness from 0 to 255, row by row. */
+export interface Overlay {
+  one: Uint8Array;
+  other: Uint8Array;
+  width: number;
+}
+
+/** How far the brightness of a spot may differ. */
+export interface Tolerance {
+  anywhere: number;
+  /** Added for each step between the darkest and the brightest pixel around the spot. */
+  byContrast: number;
+}
+
+/** A spot is judged with the pixels this far around it, so a region's rim is not judged. */
+export const REACH = 2;
+
+/** Weighted 1-2-1 both ways. JPEG's ripples cancel out in it, and a stroke or a dot does not. */
+function meanAround(pixels: Uint8Array, at: number, width: number): number {
+  const rowAt = (middle: number): number =>
+    (pixels[middle - 1] ?? 0) + 2 * (pixels[middle] ?? 0) + (pixels[middle + 1] ?? 0);
+  return (rowAt(at - width) + 2 * rowAt(at) + rowAt(at + width)) / 16;
+}
+
+function contrastAround(pixels: Uint8Array, at: number, width: number): number {
+  let darkest = 255;
+  let brightest = 0;
+  for (let down = -REACH; down <= REACH; down++)
+    for (let across = -REACH; across <= REACH; across++) {
+      const pixel = pixels[at + down * width + across] ?? 0;
+      if (pixel < darkest) darkest = pixel;
+      if (pixel > brightest) brightest = pixel;
+    }
+  return brightest - darkest;
+}
+
+function differsAt({ one, other, width }: Overlay, at: number, tolerance: Tolerance): boolean {
+  const difference = Math.abs(meanAround(one, at, width) - meanAround(other, at, width));
+  if (difference <= tolerance.anywhere) return false;
+  const contrast = Math.max(contrastAround(one, at, width), contrastAround(other, at, width));
+  return difference > tolerance.anywhere + tolerance.byContrast * contrast;
+}
+
+/** One spot decides, since a decimal point would be lost in any average over the picture. */
+export function areSamePixels(
+  overlay: Overlay,
+  tolerance: Tolerance,
+  isIgnored: (row: number) => boolean,
+): boolean {
+  const { one, other, width } = overlay;
+  const { anywhere } = tolerance;
+  for (let row = REACH; row < one.length / width - REACH; row++) {
+    if (isIgnored(row)) continue;
+    const end = (row + 1) * width - REACH;
+    for (let at = row * width + REACH; at < end; at++) {
+      // Nearly every pixel ends here, without a call. A phone has no JIT.
+      const difference = (one[at] ?? 0) - (other[at] ?? 0);
+      if (difference <= anywhere && difference >= -anywhere) continue;
+      if (differsAt(overlay, at, tolerance)) return false;
+    }
+  }
+  return true;
+}
