@@ -42,7 +42,7 @@ function lookAlike({ visualHash: one }: Profile, { visualHash: other }: Profile)
 
 /** "Just now" becomes "1 min ago", which is one word more. */
 function mayBeCapturedAgain(one: Profile, other: Profile): boolean {
-  return Math.abs(one.features.length - other.features.length) <= 2 && isSameFormat(one, other);
+  return Math.abs(one.wordCount - other.wordCount) <= 2 && isSameFormat(one, other);
 }
 
 /**

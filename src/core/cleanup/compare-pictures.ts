@@ -1,20 +1,14 @@
 import type { PhotoLibrary, PictureView } from '../ports';
 import { isSameFormat, type Format } from './format';
 import type { Look } from './likeness';
-import { areSamePixels, REACH, type Tolerance } from './same-pixels';
-import { disputedLines, linesIn, tickingStrips, type SteadyLine } from './steady-lines';
+import { areSamePixels, REACH } from './same-pixels';
+import { disputedLines, linesIn, type SteadyLine } from './steady-lines';
+import { tolerancesFor } from './tolerances';
 
 export type PixelSource = Pick<PhotoLibrary, 'greyPixels' | 'affordablePixels'>;
 
 export type Comparison = 'same' | 'different' | 'unavailable';
 
-/** Two captures of one screen have equal pixels. A phone hands them over as JPEG, with a little noise. */
-const CAPTURED_AGAIN: Tolerance = { anywhere: 2, byContrast: 0 };
-/** Resizers disagree about an edge, and the more so the sharper it is. */
-const SAVED_AGAIN: Tolerance = { anywhere: 7, byContrast: 0.15 };
-
-/** A changed clock stirs up the whole block that it lies in. */
-const JPEG_BLOCK = 8;
 /** Bounds how long a phone's screen stands still. */
 const PIXELS_A_BAND = 200_000;
 
@@ -56,10 +50,7 @@ export async function comparePictures(
   one: Look,
   other: Look,
 ): Promise<Comparison> {
-  const tolerance = isSameFormat(one, other) ? CAPTURED_AGAIN : SAVED_AGAIN;
-  const ticking = tickingStrips(one.lines, other.lines, one);
-  const spill = isSameFormat(one, other) && one.fileType === 'jpg' ? JPEG_BLOCK / one.height : 0;
-
+  const toleranceAt = tolerancesFor(one, other);
   for (const view of viewsOf(one, other, photos.affordablePixels)) {
     const { height, region } = view;
     const [ofOne, ofOther] = await Promise.all(
@@ -68,14 +59,8 @@ export async function comparePictures(
     const expected = region.width * region.height;
     if (ofOne?.length !== expected || ofOther?.length !== expected) return 'unavailable';
 
-    const margin = REACH + spill * height;
-    const ticks = (row: number): boolean =>
-      ticking.some(
-        ({ top, bottom }) =>
-          region.y + row >= top * height - margin && region.y + row < bottom * height + margin,
-      );
     const overlay = { one: ofOne, other: ofOther, width: region.width };
-    if (!areSamePixels(overlay, tolerance, ticks)) return 'different';
+    if (!areSamePixels(overlay, (row) => toleranceAt(region.y + row, height))) return 'different';
   }
   return 'same';
 }

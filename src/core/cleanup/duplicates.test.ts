@@ -90,6 +90,24 @@ describe('pixels decide', () => {
     expect(groups.map((group) => group.length)).toEqual([2]);
   });
 
+  test.each([
+    ['large print that was misread', 0.5, 'Anne Miller', 1],
+    ['small print that was read alike', 0.175, 'Anna Miller', 1],
+    ['small print that was misread', 0.175, 'Anne Miller', 0],
+  ])(
+    'a slightly darker copy with %s, at %d as %s, makes %d groups',
+    async (_, scale, name, count) => {
+      const { groups, pixels } = await open({
+        large: PAYMENT,
+        small: resized(payment(777001, name), scale),
+      });
+      pixels.mockImplementation(async ({ id }, { region }) =>
+        new Uint8Array(region.width * region.height).fill(id === 'small' ? 194 : 200),
+      );
+      expect(await groups()).toHaveLength(count);
+    },
+  );
+
   test('pixels do not excuse another reading of tiny print', async () => {
     expect(
       await groupsOf(
@@ -168,6 +186,15 @@ describe('the work', () => {
     expect(picturesAsked(pixels).size).toBe(4);
   });
 
+  test('a number far down a long template is enough to pair each copy', async () => {
+    const terms = 'These terms hold for every payment\n'.repeat(5);
+    const page = (n) => terms + payment(480000 + (n % 20));
+    const scenes = many(40, (n) =>
+      n < 20 ? resized(page(n), 0.25) : resized(`B ${page(n)}`, 0.2),
+    );
+    expect(await groupsOf(scenes, many(40, page))).toHaveLength(20);
+  });
+
   test('no pixels are asked for when what is stored rules a pair out', async () => {
     const { groups, pixels } = await open({
       light: drawn(PAYMENT, { visualHash: 'f'.repeat(128) }),
@@ -205,6 +232,15 @@ describe('the work', () => {
     expect(shares).toEqual([...shares].sort());
     expect(shares.at(-1)).toBeGreaterThan(0.8);
   });
+});
+
+test('a window is found though its copy has the shadow around it filled in', async () => {
+  const framed = (rim) => `${rim.repeat(8)}${`${rim}eeeeee${rim}`.repeat(14)}${rim.repeat(8)}`;
+  const scenes = {
+    large: drawn(PAYMENT, { visualHash: framed('0') }),
+    small: drawn(PAYMENT, { visualHash: framed('f'), scale: 0.5 }),
+  };
+  expect(await groupsOf(scenes)).toEqual([['large', 'small']]);
 });
 
 test('a resized photo without text is found by its look, and the larger one is kept', async () => {

@@ -4,8 +4,8 @@ export interface Rarity {
   /** To be called with every profile of the library first. */
   count(profile: Profile): void;
   /** Those of a profile's features that few screenshots have. */
-  rareOf(profile: Profile): Int32Array;
-  /** The rarest of a profile's features that a picture in another format has too. */
+  rareOf(profile: Profile): number[];
+  /** A number for each of the rarest features that a picture in another format has too. */
   rarestAcrossFormats(profile: Profile): number[];
 }
 
@@ -26,26 +26,30 @@ export function createRarity(): Rarity {
   const counts = new Uint8ClampedArray(SLOT_BITS + 1);
   const formats = new Uint8Array(SLOT_BITS + 1);
   const holdersOf = (feature: number): number => counts[feature & SLOT_BITS] ?? 0;
-  const isRare = (feature: number): boolean => holdersOf(feature) <= MOST_HOLDERS;
 
+  // The two loops run over every word of the library, so they make no calls: a phone has no JIT.
   return {
     count(profile) {
+      const { features } = profile;
       const mark = markOf(profile);
-      profile.features.forEach((feature) => {
-        const slot = feature & SLOT_BITS;
+      for (let at = features.length - 1; at >= 0; at--) {
+        const slot = (features[at] ?? 0) & SLOT_BITS;
         const before = formats[slot];
         counts[slot] = (counts[slot] ?? 0) + 1;
-        formats[slot] = before === NO_FORMAT || before === mark ? mark : SEVERAL_FORMATS;
-      });
+        if (before !== mark) formats[slot] = before === NO_FORMAT ? mark : SEVERAL_FORMATS;
+      }
     },
-    rareOf: ({ features }) => features.filter(isRare),
+    rareOf: ({ features }) => features.filter((feature) => holdersOf(feature) <= MOST_HOLDERS),
     rarestAcrossFormats({ features }) {
-      const shared = features.filter(
-        (feature) => formats[feature & SLOT_BITS] === SEVERAL_FORMATS && isRare(feature),
-      );
-      // Ties go by the number, so that a copy picks the same features as its original.
-      shared.sort((one, other) => holdersOf(one) - holdersOf(other) || one - other);
-      return Array.from(shared.subarray(0, RAREST));
+      // With the count in the bits above the slot, the engine's own sort puts the rarest first.
+      const ranked: number[] = [];
+      for (let at = features.length - 1; at >= 0; at--) {
+        const slot = (features[at] ?? 0) & SLOT_BITS;
+        if (formats[slot] !== SEVERAL_FORMATS) continue;
+        const holders = counts[slot] ?? 0;
+        if (holders <= MOST_HOLDERS) ranked.push(holders * (SLOT_BITS + 1) + slot);
+      }
+      return Array.from(new Int32Array(ranked).sort().subarray(0, RAREST));
     },
   };
 }

@@ -42,15 +42,11 @@ function differsAt({ one, other, width }: Overlay, at: number, tolerance: Tolera
 }
 
 /** One spot decides, since a decimal point would be lost in any average over the picture. */
-export function areSamePixels(
-  overlay: Overlay,
-  tolerance: Tolerance,
-  isIgnored: (row: number) => boolean,
-): boolean {
+export function areSamePixels(overlay: Overlay, toleranceIn: (row: number) => Tolerance): boolean {
   const { one, other, width } = overlay;
-  const { anywhere } = tolerance;
   for (let row = REACH; row < one.length / width - REACH; row++) {
-    if (isIgnored(row)) continue;
+    const tolerance = toleranceIn(row);
+    const { anywhere } = tolerance;
     const end = (row + 1) * width - REACH;
     for (let at = row * width + REACH; at < end; at++) {
       // Nearly every pixel ends here, without a call. A phone has no JIT.
