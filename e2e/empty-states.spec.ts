@@ -40,8 +40,8 @@ test('lists of unread screenshots say so, and Clean up fills as they are read', 
   await app.press('Settings');
   await page.getByRole('switch', { name: 'Index automatically' }).click();
   await app.press('Back');
-  await app.takeScreenshot(RECIPE);
-  await app.takeScreenshot(RECIPE);
+  for (const copy of Array(2).fill(`${RECIPE}\nBake for 40 minutes`))
+    await app.takeScreenshot(copy);
   await app.seeText('0 of 2 indexed');
   await findNothing(app, 'plum', 'Automatic indexing is off');
   await app.press('Inbox', 'tab');
