@@ -25,7 +25,7 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement 
     <>
       <ShotRow
         shot={reminder.shot}
-        text={reminder.note}
+        text={reminder.maskedNote}
         caption={format.instant(reminder.fireAt, 'dateTime')}
       >
         {reminder.overdue ? (
