@@ -8,7 +8,6 @@ import { MAX_PIXELS, MAX_TEXT_LENGTH } from '../limits';
 import { sumOf } from '../lists';
 import type { Recognition } from '../model';
 import { updateSearchIndex } from '../search/search-index';
-import { CHOICE_TOPICS } from '../steps';
 import { saveLook } from '../store/fingerprints';
 import { dropPages, packPage, saveAnalysis } from '../store/pages';
 import { beginAttempt, markFailed, markRead, refundAttempt, type Job } from '../store/states';
@@ -72,9 +71,9 @@ async function save(core: Core, job: Job, recognition: Recognition): Promise<voi
     await updateSearchIndex(tx, [key]);
     return !job.again && reuniteByLook(tx, key, text);
   });
-  if (!job.again && !reunited) return;
-  core.changes.send(CHOICE_TOPICS);
-  await core.checkpoint();
+  if (reunited) core.changes.send(['reminders']);
+  // The old text has gone, or the picture has turned out to be a removed one.
+  if (job.again || reunited) await core.checkpoint();
 }
 
 async function fail(core: Core, job: Job, code: FailureCode): Promise<void> {
