@@ -51,6 +51,7 @@ export async function comparePictures(
   other: Look,
 ): Promise<Comparison> {
   const toleranceAt = tolerancesFor(one, other);
+  let isBlank = true;
   for (const view of viewsOf(one, other, photos.affordablePixels)) {
     const { height, region } = view;
     const [ofOne, ofOther] = await Promise.all(
@@ -61,6 +62,8 @@ export async function comparePictures(
 
     const overlay = { one: ofOne, other: ofOther, width: region.width };
     if (!areSamePixels(overlay, (row) => toleranceAt(region.y + row, height))) return 'different';
+    isBlank &&= ofOne.every((pixel) => pixel === ofOne[0]);
   }
-  return 'same';
+  // White text on a transparent ground vanishes when it is laid on white.
+  return isBlank && one.lines.length > 0 ? 'unavailable' : 'same';
 }

@@ -61,6 +61,17 @@ describe('pixels decide', () => {
     expect(await groups()).toEqual([['second', 'first']]);
   });
 
+  test('text that came out blank, as white on a transparent ground does, proves nothing', async () => {
+    const { groups, pixels } = await open({
+      anna: PAYMENT,
+      anne: resized(payment(777001, 'Anne')),
+    });
+    pixels.mockImplementation(async (_, { region }) =>
+      new Uint8Array(region.width * region.height).fill(255),
+    );
+    expect(await groups()).toEqual([]);
+  });
+
   test('equal files are copies without their pixels', async () => {
     const { groups, pixels } = await open(
       { 'a.png': PAYMENT, 'b.png': PAYMENT },
@@ -102,7 +113,7 @@ describe('pixels decide', () => {
         small: resized(payment(777001, name), scale),
       });
       pixels.mockImplementation(async ({ id }, { region }) =>
-        new Uint8Array(region.width * region.height).fill(id === 'small' ? 194 : 200),
+        new Uint8Array(region.width * region.height).fill(id === 'small' ? 194 : 200, 1),
       );
       expect(await groups()).toHaveLength(count);
     },
@@ -145,6 +156,25 @@ describe('a screen that was captured again', () => {
   ])('is another at any size when "%s" has become "%s"', async (one, other) => {
     for (const scale of [1, 0.5])
       expect(await groupsOf({ first: post(one), second: resized(post(other), scale) })).toEqual([]);
+  });
+
+  test.each([
+    ['jpg', 1],
+    ['png', 0],
+  ])('with a speck just under its age, as %s, makes %d groups', async (type, count) => {
+    const { world, groups } = await open(
+      {},
+      {
+        second: drawn(post('6 min ago'), {
+          more: [{ text: 'ÿ', frame: { x: 40, y: 244, width: 4, height: 2 } }],
+        }),
+      },
+    );
+    world.ports.photos.affordablePixels = Infinity;
+    world.ports.put('first', post('5 min ago'), { name: `first.${type}` });
+    world.ports.put('second', post('6 min ago'), { name: `second.${type}` });
+    await world.sync();
+    expect(await groups()).toHaveLength(count);
   });
 
   test('is another when a name beside an unchanged age was misread', async () => {

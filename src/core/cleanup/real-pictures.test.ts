@@ -32,10 +32,10 @@ async function byCanvas(picture, scale) {
   return canvas.encode('jpeg', 70);
 }
 
-function withGreyDot(picture) {
+function withGreyDot(picture, left) {
   const input = { create: { width: 4, height: 4, channels: 3, background: '#999' } };
   return sharp(picture)
-    .composite([{ input, left: 500, top: 1500 }])
+    .composite([{ input, left, top: 1500 }])
     .toBuffer();
 }
 
@@ -61,13 +61,15 @@ async function groupsOf(readings, affordablePixels = MAX_PIXELS) {
 let passes;
 beforeAll(async () => {
   const anna = await drawPass();
+  // Each JPEG has its own size, so that only pixels can keep it from the others.
   passes = await read({
     'anna.png': anna,
-    'marked.png': await withGreyDot(anna),
+    'marked.png': await withGreyDot(anna, 500),
     'refund.png': await drawPass({ fare: '-$42.50' }),
-    'seat.jpg': await byCanvas(await drawPass({ seat: '18A' }), 0.8),
-    'comma.jpg': await bySharp(await drawPass({ fare: '$42,50' }), 780),
-    'anne.jpg': await bySharp(await drawPass({ name: 'Anne Miller' }), 600, 'mitchell'),
+    'seat.jpg': await byCanvas(await drawPass({ seat: '18A' }), 0.7),
+    'comma.jpg': await bySharp(await drawPass({ fare: '$42,50' }), 860),
+    'anne.jpg': await bySharp(await drawPass({ name: 'Anne Miller' }), 520, 'mitchell'),
+    'dotted.jpg': await bySharp(await withGreyDot(anna, 300), 900),
     'soft.jpg': await bySharp(anna, 600, 'mitchell'),
     'sent.jpg': await byCanvas(anna, 0.8),
     'converted.jpg': await bySharp(anna),
