@@ -50,7 +50,7 @@ export async function comparePictures(
   one: Look,
   other: Look,
 ): Promise<Comparison> {
-  const toleranceAt = tolerancesFor(one, other);
+  const stretchesOf = tolerancesFor(one, other);
   let isBlank = true;
   for (const view of viewsOf(one, other, photos.affordablePixels)) {
     const { height, region } = view;
@@ -61,7 +61,7 @@ export async function comparePictures(
     if (ofOne?.length !== expected || ofOther?.length !== expected) return 'unavailable';
 
     const overlay = { one: ofOne, other: ofOther, width: region.width };
-    if (!areSamePixels(overlay, (row) => toleranceAt(region.y + row, height))) return 'different';
+    if (!areSamePixels(overlay, (row) => stretchesOf(region.y + row, height))) return 'different';
     isBlank &&= ofOne.every((pixel) => pixel === ofOne[0]);
   }
   // White text on a transparent ground vanishes when it is laid on white.

@@ -102,22 +102,34 @@ describe('pixels decide', () => {
   });
 
   test.each([
-    ['large print that was misread', 0.5, 'Anne Miller', 1],
-    ['small print that was read alike', 0.175, 'Anna Miller', 1],
-    ['small print that was misread', 0.175, 'Anne Miller', 0],
+    ['Anna Miller', 10, 1],
+    ['Anna Miller', 7, 0],
+    ['김민수', 10, 0],
   ])(
-    'a slightly darker copy with %s, at %d as %s, makes %d groups',
-    async (_, scale, name, count) => {
-      const { groups, pixels } = await open({
-        large: PAYMENT,
-        small: resized(payment(777001, name), scale),
-      });
+    'a slightly darker copy that shows %s %d pixels high makes %d groups',
+    async (name, height, count) => {
+      const text = payment(777001, name);
+      const { groups, pixels } = await open({ large: text, small: resized(text, height / 40) });
       pixels.mockImplementation(async ({ id }, { region }) =>
         new Uint8Array(region.width * region.height).fill(id === 'small' ? 194 : 200, 1),
       );
       expect(await groups()).toHaveLength(count);
     },
   );
+
+  test.each([
+    [10, 1],
+    [7, 0],
+  ])('a faint mark far from print %d pixels high makes %d groups', async (height, count) => {
+    const { groups, pixels } = await open({ large: PAYMENT, small: resized(PAYMENT, height / 40) });
+    pixels.mockImplementation(async ({ id }, { region }) =>
+      new Uint8Array(region.width * region.height).fill(
+        id === 'small' ? 192 : 200,
+        -9 * region.width,
+      ),
+    );
+    expect(await groups()).toHaveLength(count);
+  });
 
   test('pixels do not excuse another reading of tiny print', async () => {
     expect(

@@ -11,21 +11,25 @@ export interface Rarity {
 
 /** A feature that more screenshots have belongs to a template. */
 const MOST_HOLDERS = 32;
-const RAREST = 4;
+const RAREST = 8;
 /** Features are counted by these bits, in 4 MB. Two that share them only seem a little commoner. */
 const SLOT_BITS = 2 ** 22 - 1;
 const [NO_FORMAT, SEVERAL_FORMATS] = [0, 255];
-
-/** From 1 to 251. Two formats seldom get the same mark, and then a copy may be missed. */
-function markOf({ width, fileType }: Profile): number {
-  return 1 + ((2 * width + Number(fileType === 'png')) % 251);
-}
 
 /** Counts how many screenshots have each feature, in memory that does not grow with the library. */
 export function createRarity(): Rarity {
   const counts = new Uint8ClampedArray(SLOT_BITS + 1);
   const formats = new Uint8Array(SLOT_BITS + 1);
   const holdersOf = (feature: number): number => counts[feature & SLOT_BITS] ?? 0;
+
+  const marks = new Map<string, number>();
+  /** From 1 to 254, in turn. In a library with more formats two may share one, and a copy be missed. */
+  function markOf({ width, fileType }: Profile): number {
+    const format = width + fileType;
+    const mark = marks.get(format) ?? 1 + (marks.size % (SEVERAL_FORMATS - 1));
+    marks.set(format, mark);
+    return mark;
+  }
 
   // The two loops run over every word of the library, so they make no calls: a phone has no JIT.
   return {

@@ -12,6 +12,13 @@ export interface Tolerance {
   byContrast: number;
 }
 
+/** A part of a row that must agree. Its ends are shares of the width. */
+export interface Stretch {
+  left: number;
+  right: number;
+  tolerance: Tolerance;
+}
+
 /** A spot is judged with the pixels this far around it, so a region's rim is not judged. */
 export const REACH = 2;
 
@@ -41,19 +48,23 @@ function differsAt({ one, other, width }: Overlay, at: number, tolerance: Tolera
   return difference > tolerance.anywhere + tolerance.byContrast * contrast;
 }
 
-/** One spot decides, since a decimal point would be lost in any average over the picture. */
-export function areSamePixels(overlay: Overlay, toleranceIn: (row: number) => Tolerance): boolean {
+function differsIn(overlay: Overlay, row: number, { left, right, tolerance }: Stretch): boolean {
   const { one, other, width } = overlay;
-  for (let row = REACH; row < one.length / width - REACH; row++) {
-    const tolerance = toleranceIn(row);
-    const { anywhere } = tolerance;
-    const end = (row + 1) * width - REACH;
-    for (let at = row * width + REACH; at < end; at++) {
-      // Nearly every pixel ends here, without a call. A phone has no JIT.
-      const difference = (one[at] ?? 0) - (other[at] ?? 0);
-      if (difference <= anywhere && difference >= -anywhere) continue;
-      if (differsAt(overlay, at, tolerance)) return false;
-    }
+  const { anywhere } = tolerance;
+  const start = row * width + Math.max(REACH, Math.floor(left * width));
+  const end = row * width + Math.min(width - REACH, Math.ceil(right * width));
+  for (let at = start; at < end; at++) {
+    // Nearly every pixel ends here, without a call. A phone has no JIT.
+    const difference = (one[at] ?? 0) - (other[at] ?? 0);
+    if (difference <= anywhere && difference >= -anywhere) continue;
+    if (differsAt(overlay, at, tolerance)) return true;
   }
+  return false;
+}
+
+/** One spot decides, since a decimal point would be lost in any average over the picture. */
+export function areSamePixels(overlay: Overlay, stretchesOf: (row: number) => Stretch[]): boolean {
+  for (let row = REACH; row < overlay.one.length / overlay.width - REACH; row++)
+    if (stretchesOf(row).some((stretch) => differsIn(overlay, row, stretch))) return false;
   return true;
 }

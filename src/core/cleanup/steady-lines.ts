@@ -10,6 +10,9 @@ export interface Strip {
 }
 
 export interface SteadyLine extends Strip {
+  /** Shares of the width, with room on either side for a sign that was not read. */
+  left: number;
+  right: number;
   text: string;
   /** Without what changes by itself: the clock, the battery, or an age such as "5 min ago". */
   steadyText: string;
@@ -33,7 +36,9 @@ export function steadyLinesOf(page: Page, format: Format): SteadyLine[] {
       const text = page.text.slice(start, end);
       const [top, bottom] = [frame.y / format.height, (frame.y + frame.height) / format.height];
       const steady = bottom <= bar.bottom ? text.replace(CLOCK_OR_BATTERY, '') : withoutAges(text);
-      return { text, steadyText: steady.trim(), top, bottom };
+      const left = (frame.x - frame.height) / format.width;
+      const right = (frame.x + frame.width + frame.height) / format.width;
+      return { text, steadyText: steady.trim(), top, bottom, left, right };
     });
 }
 
