@@ -33,7 +33,7 @@ async function byCanvas(picture, scale) {
 }
 
 function withGreyDot(picture, left) {
-  const input = { create: { width: 4, height: 4, channels: 3, background: '#999' } };
+  const input = { create: { width: 4, height: 4, channels: 3, background: '#c4c4c4' } };
   return sharp(picture)
     .composite([{ input, left, top: 1500 }])
     .toBuffer();
