@@ -89,6 +89,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/core/**'],
+    ignores: [...TESTS, 'src/core/store/{states/*,schema,migrations}.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...['TemplateElement[value.raw=', 'Literal[value=', 'Identifier[name='].map((node) => ({
+          selector: `${node}/\\b(index_state|reread|attempts|absence|absent_at)\\b/]`,
+          message: "A screenshot's states belong to store/states.",
+        })),
+      ],
+    },
+  },
+  {
     files: ['src/features/**', 'src/ui/**'],
     ignores: [...TESTS, 'src/ui/theme/**'],
     rules: {
