@@ -1,5 +1,6 @@
-import { openAsBlob } from 'node:fs';
+import { createReadStream } from 'node:fs';
 import { access, constants, stat } from 'node:fs/promises';
+import { Readable } from 'node:stream';
 import { Hono } from 'hono';
 import { getMimeType } from 'hono/utils/mime';
 import { LRUCache } from 'lru-cache';
@@ -99,7 +100,7 @@ export function pictureRoutes(folder: string): Hono<{ Variables: { file: string 
     .get('/full', async (c) =>
       (await isTooLarge(c.var.file))
         ? c.body(null, 413)
-        : c.body((await openAsBlob(c.var.file)).stream(), 200, {
+        : c.body(Readable.toWeb(createReadStream(c.var.file)) as ReadableStream, 200, {
             'Content-Type': getMimeType(c.var.file.toLowerCase()) ?? '',
           }),
     )
