@@ -32,8 +32,9 @@ export async function finishErasing(core: Core, onProgress?: OnProgress): Promis
 export type Step = (work: (tx: Db) => Promise<void>) => Promise<void>;
 
 /**
- * Runs long work as many short transactions, with the screen drawing in between. Afterwards no
- * file holds any text that it deleted. `erasures` is about how many texts it takes from the index.
+ * Runs long work as many short transactions, with the screen drawing in between. Lists hear of it
+ * once, at the end. Afterwards no file holds any text that it deleted.
+ * `erasures` is about how many texts it takes from the index.
  */
 export async function workInSteps(
   core: Core,
@@ -44,7 +45,7 @@ export async function workInSteps(
     erasures > 1 && erasures * SWEPT_FOR_ONE > (await countShots(core.db, sql`true`));
   try {
     await work(async (write) => {
-      await core.write(['indexed'], (tx) =>
+      await core.write([], (tx) =>
         deferred ? withErasingDeferred(tx, () => write(tx)) : write(tx),
       );
       await core.breathe();

@@ -12,8 +12,11 @@ import { settleVocabulary } from './vocabulary';
  */
 
 const PAGES_A_STEP = 200;
+const USUAL = { 'secure-delete': 1, automerge: 4, crisismerge: 16, hashsize: 2 ** 20 };
+/** A step writes one segment and merges none, since the sweep would do that again. */
+const DEFERRING = { 'secure-delete': 0, automerge: 0, crisismerge: 128, hashsize: 2 ** 24 };
 
-async function tell(tx: Db, command: 'secure-delete' | 'merge', value: number): Promise<void> {
+async function tell(tx: Db, command: string, value: number): Promise<void> {
   await sql`
     insert into search_terms (search_terms, rank)
     values (${command}, cast(${value} as integer))`.execute(tx);
@@ -32,9 +35,9 @@ export async function isErasingDeferred(db: Db): Promise<boolean> {
 /** The terms that this work deletes stay in the file until a sweep. */
 export async function withErasingDeferred(tx: Db, work: () => Promise<void>): Promise<void> {
   await sql`update library set unswept = unswept + 1`.execute(tx);
-  await tell(tx, 'secure-delete', 0);
+  for (const [name, value] of Object.entries(DEFERRING)) await tell(tx, name, value);
   await work();
-  await tell(tx, 'secure-delete', 1);
+  for (const [name, value] of Object.entries(USUAL)) await tell(tx, name, value);
 }
 
 /** False when nothing was left to merge. */
