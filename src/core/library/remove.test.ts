@@ -103,3 +103,18 @@ test('it is known beforehand what a removal would erase', async () => {
     { notes: 0, reminders: 0, organized: 0 },
   ]);
 });
+
+test('sweep after sweep leaves no trace, whatever shape the index is in', async () => {
+  const world = await openWorld(many(20), { premium: true });
+  for (let round = 0; round < 80; round++) {
+    const ids = Array.from(
+      { length: round % 16 ? 2 + (round % 7) : 130 },
+      (_, n) => `${round}-${n}`,
+    );
+    for (const id of ids) world.ports.put(id, `Zqxjanzibar quokka wvkyzq${id}`);
+    await world.sync();
+    await world.app.library.remove(ids);
+    expect([round, traces(world)]).toEqual([round, []]);
+  }
+  expect(await world.find('picture')).toHaveLength(20);
+});

@@ -32,12 +32,31 @@ export async function isErasingDeferred(db: Db): Promise<boolean> {
   return (await numberFrom(db, setting)) === 0;
 }
 
-/** The terms that this work deletes stay in the file until a sweep. */
-export async function withErasingDeferred(tx: Db, work: () => Promise<void>): Promise<void> {
-  await sql`update library set unswept = unswept + 1`.execute(tx);
+async function deferring(tx: Db, work: () => Promise<void>): Promise<void> {
   for (const [name, value] of Object.entries(DEFERRING)) await tell(tx, name, value);
   await work();
   for (const [name, value] of Object.entries(USUAL)) await tell(tx, name, value);
+}
+
+/** The terms that this work deletes stay in the file until a sweep. */
+export async function withErasingDeferred(tx: Db, work: () => Promise<void>): Promise<void> {
+  await sql`update library set unswept = unswept + 1`.execute(tx);
+  await deferring(tx, work);
+}
+
+/**
+ * A negative number starts a merge of everything. FTS5 drops the marks of deleted terms only in a
+ * merge into its top level, and it moves the segments up there only if they lie on several levels.
+ * So a first merge is begun, a dummy row makes a segment beneath it, and the real merge follows.
+ */
+async function beginMerge(tx: Db): Promise<void> {
+  const dummy = sql.raw(`${Number.MIN_SAFE_INTEGER}, 'z'`);
+  await tell(tx, 'merge', -1);
+  await sql`insert into search_terms (rowid, terms) values (${dummy})`.execute(tx);
+  await sql`insert into search_terms (search_terms, rowid, terms) values ('delete', ${dummy})`.execute(
+    tx,
+  );
+  await tell(tx, 'merge', -1);
 }
 
 /** False when nothing was left to merge. */
@@ -53,8 +72,7 @@ export async function sweep({ db, write, breathe }: Core, onProgress?: OnProgres
   const due = await numberFrom(db, 'select unswept from library');
   if (due === 0) return;
   const pages = 1 + (await numberFrom(db, 'select count(*) from search_terms_idx'));
-  // A negative number starts a merge of everything.
-  await write([], (tx) => tell(tx, 'merge', -1));
+  await write([], (tx) => deferring(tx, () => beginMerge(tx)));
   let done = 0;
   for (const step of [mergeSome, settleVocabulary]) {
     while (await write([], step)) {
