@@ -90,7 +90,7 @@ module.exports = defineConfig([
   },
   {
     files: ['src/core/**'],
-    ignores: [...TESTS, 'src/core/store/{states/*,schema,migrations}.ts'],
+    ignores: [...TESTS, 'src/core/store/{states/*,schema,migrations}.ts', 'src/core/vocabulary/**'],
     rules: {
       'no-restricted-syntax': [
         'error',

@@ -59,8 +59,10 @@ const BY_FILE: Record<string, Row[]> = {
     ['A failed restore leaves indexing stopped', 'restoring = true;', 'await hold.change(() => null);', LATER],
   ],
   'backup/write': [['Hidden text is not exported', '${VISIBLE} and', '', 'backup/elsewhere']],
-  'reminders/notifier': [
+  'reminders/listed': [
     ['A hidden screenshot does not remind', 'where ${VISIBLE}', '', PURGE],
+  ],
+  'reminders/notifier': [
     ['A notification goes with its reminder', 'await notifications.listShown()', '[]', 'reminders/reminders'],
   ],
   'reminders/reminders': [
@@ -71,6 +73,9 @@ const BY_FILE: Record<string, Row[]> = {
   ],
   'search/search-index': [
     ['Restored text is searched only once its secrets are known', 'and screenshots.rules_version > 0', '', 'backup/elsewhere'],
+  ],
+  'search/sweep': [
+    ['The sweep merges into the top level', 'beginMerge(tx))', "tell(tx, 'merge', -1))", 'library/remove'],
   ],
   steps: [['A long removal sweeps the index', 'await sweep(core, onProgress);', '', 'library/remove']],
 };
