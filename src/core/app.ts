@@ -65,7 +65,7 @@ export async function openApp(ports: Ports, options: AppOptions): Promise<App> {
   ];
   await adoptDrafts(core);
   catchUp();
-  core.detach(core.alone(() => core.breathe().then(() => finishErasing(core))));
+  core.detach(core.alone(() => core.breathe().then(() => finishErasing(core, { erasures: 0 }))));
 
   return {
     library: createLibrary(core),

@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import type { OnProgress, Topic } from './api';
 import type { Core } from './core';
+import { faultCodeOf } from './faults';
 import { chunksOf } from './lists';
 import { sweep, withErasingDeferred } from './search/sweep';
+import { compact } from './store/compact';
 import type { Db } from './store/schema';
 import { countShots } from './store/shots';
 
@@ -23,10 +25,16 @@ export function stage(onProgress: OnProgress | undefined, index: number, of: num
   return (done, total) => onProgress?.(index * total + Math.min(done, total), of * total);
 }
 
-/** Takes from the files whatever a long erasure left there, also one that an earlier run began. */
-export async function finishErasing(core: Core, onProgress?: OnProgress): Promise<void> {
-  await sweep(core, onProgress);
-  await core.checkpoint();
+interface Erasing {
+  /** About how many texts are taken from the index. */
+  erasures: number;
+  onSweep?: OnProgress;
+}
+
+/** Takes from the files whatever an erasure left there, also one that an earlier run began. */
+export async function finishErasing(core: Core, { erasures, onSweep }: Erasing): Promise<void> {
+  await sweep(core, onSweep);
+  await compact(core.db, erasures).finally(core.checkpoint);
 }
 
 export type Step = (work: (tx: Db) => Promise<void>) => Promise<void>;
@@ -34,11 +42,10 @@ export type Step = (work: (tx: Db) => Promise<void>) => Promise<void>;
 /**
  * Runs long work as many short transactions, with the screen drawing in between. Lists hear of it
  * once, at the end. Afterwards no file holds any text that it deleted.
- * `erasures` is about how many texts it takes from the index.
  */
 export async function workInSteps(
   core: Core,
-  { erasures, onSweep }: { erasures: number; onSweep?: OnProgress },
+  { erasures, onSweep }: Erasing,
   work: (step: Step) => Promise<void>,
 ): Promise<void> {
   const deferred =
@@ -52,7 +59,10 @@ export async function workInSteps(
     });
   } finally {
     core.changes.send(CHOICE_TOPICS);
-    await finishErasing(core, onSweep);
+    // A full disk here must not cost the user the Undo. The next start sweeps again.
+    await finishErasing(core, { erasures, onSweep }).catch((error: unknown) =>
+      core.log.add({ event: 'fault', code: faultCodeOf(error) }),
+    );
   }
 }
 

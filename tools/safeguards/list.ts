@@ -77,7 +77,10 @@ const BY_FILE: Record<string, Row[]> = {
   'search/sweep': [
     ['The sweep merges into the top level', 'beginMerge(tx))', "tell(tx, 'merge', -1))", 'library/remove'],
   ],
-  steps: [['A long removal sweeps the index', 'await sweep(core, onProgress);', '', 'library/remove']],
+  steps: [
+    ['A long removal sweeps the index', 'await sweep(core, onSweep);', '', 'library/remove'],
+    ['A removal writes the file anew', 'compact(core.db, erasures)', 'compact(core.db, 0)', 'library/remove'],
+  ],
 };
 
 export const SAFEGUARDS: Safeguard[] = Object.entries(BY_FILE).flatMap(([file, rows]) =>
