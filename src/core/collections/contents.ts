@@ -5,7 +5,8 @@ import type { Core } from '../core';
 import type { Instant } from '../model';
 import { createMatcher } from '../search/matcher';
 import { isSearchable, parseQuery } from '../search/query';
-import { countShots, listShots, matching, shotsByKey, type Where } from '../store/shots';
+import type { Where } from '../store/bulk';
+import { countShots, listShots, matching, shotsByKey } from '../store/shots';
 import { VISIBLE } from '../store/states';
 import { isMemberOf } from './members';
 

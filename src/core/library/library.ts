@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { Filter, Holdings, Library, Shelf } from '../api';
 import type { Core } from '../core';
-import { listOf, rowsOf } from '../store/bulk';
-import { countShots, listShots, matching, type Where } from '../store/shots';
+import { listOf, rowsOf, type Where } from '../store/bulk';
+import { countShots, listShots, matching } from '../store/shots';
 import { FAILED, INDEXED, PRESENT, REMOVED, VISIBLE } from '../store/states';
 import { draftNote, setNote } from './notes';
 import { assetIdsOf, deleteFromPhotos } from './photos';

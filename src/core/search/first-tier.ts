@@ -1,9 +1,9 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Filter } from '../api';
 import { sumOf } from '../lists';
-import { rowsOf } from '../store/bulk';
+import { rowsOf, type Where } from '../store/bulk';
 import type { Db } from '../store/schema';
-import { matching, type Where } from '../store/shots';
+import { matching } from '../store/shots';
 import { VISIBLE } from '../store/states';
 import { allOf, anyOf, HIGHEST_COUNT, type Condition } from './index-terms';
 import type { Term } from './query';

@@ -1,15 +1,8 @@
 import { sql } from 'kysely';
 import type { Hit, Search } from '../api';
 import type { Core } from '../core';
-import { listOf, rowsOf } from '../store/bulk';
-import {
-  listShots,
-  matching,
-  SHOT_COLUMNS,
-  toShot,
-  type ShotRow,
-  type Where,
-} from '../store/shots';
+import { listOf, rowsOf, type Where } from '../store/bulk';
+import { listShots, matching, SHOT_COLUMNS, toShot, type ShotRow } from '../store/shots';
 import { VISIBLE } from '../store/states';
 import { suggestFilters } from '../suggest/suggest-filters';
 import { createMatcher } from './matcher';

@@ -7,8 +7,6 @@ import { firstKeyAt } from './keys';
 import type { Db, Flag } from './schema';
 import { INDEXED, REMOVED, STATE_COLUMNS } from './states';
 
-export type { Where };
-
 export type ShotRow = Omit<Shot, 'picture' | 'sensitive' | 'hasReminder' | 'total'> & {
   key: number;
   assetId: string;
