@@ -9,6 +9,9 @@ export type Unit = 'day' | 'week' | 'month' | 'year';
 const localTime = (time: Instant): DateTimeMaybeValid =>
   DateTime.fromMillis(time, { locale: 'en' });
 
+/** Transfers between phones and file systems drop the fraction of a second. */
+export const secondOf = (time: Instant): number => Math.floor(time / 1000);
+
 export function shifted(time: Instant, by: DurationLike): Instant {
   return localTime(time).plus(by).toMillis();
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { OnProgress, RestoreReport } from '../api';
+import { secondOf } from '../calendar';
 import type { Core } from '../core';
-import { secondOf } from '../identity/fingerprint';
 import { matchPictures, type Sought } from '../identity/match';
 import { AT_A_RESTORE } from '../identity/rules';
 import { adopt, isDatedLate } from '../indexing/adopt';

@@ -1,3 +1,4 @@
+import { secondOf } from '../calendar';
 import { hashDistance } from '../layout/visual-hash';
 import type { Asset, Fingerprint, Instant, Look } from '../model';
 import { sharedWords, wordSet } from '../text/similarity';
@@ -23,9 +24,6 @@ const hex = (value: number, digits: number): string => value.toString(16).padSta
 export function shortHash(text: string): string {
   return hex(hash32(text), 8) + hex(hash32(text, 0x5bd1e995), 8);
 }
-
-/** Transfers between phones and file systems drop the fraction of a second. */
-export const secondOf = (time: Instant): number => Math.floor(time / 1000);
 
 /** A file's hash starts with its size, so most files can be ruled out unread. */
 export const sizeIn = (hash: string): number => parseInt(hash, 10);

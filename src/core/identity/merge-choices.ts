@@ -1,5 +1,5 @@
+import { secondOf } from '../calendar';
 import type { Choices, Instant } from '../model';
-import { secondOf } from './fingerprint';
 
 export const NO_CHOICES: Choices = {
   note: '',

@@ -1,5 +1,6 @@
+import { secondOf } from '../calendar';
 import type { Fingerprint, Instant } from '../model';
-import { likenessOf, secondOf, seemsEditOf } from './fingerprint';
+import { likenessOf, seemsEditOf } from './fingerprint';
 import type { Rule } from './match';
 
 type Holds = NonNullable<Rule['holds']>;

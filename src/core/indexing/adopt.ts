@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { secondOf } from '../calendar';
 import { mergeChoices } from '../identity/merge-choices';
 import type { Choices, Fingerprint } from '../model';
 import { updateSearchIndex } from '../search/search-index';
@@ -19,9 +20,7 @@ export interface Adoption extends Belongings {
 export function isDatedLate(picture: Fingerprint, original: Fingerprint): boolean {
   const isCopy = Boolean(picture.hash ?? original.hash) || picture.name === original.name;
   return (
-    isCopy &&
-    original.createdAt > 0 &&
-    firstKeyAt(original.createdAt) < firstKeyAt(picture.createdAt)
+    isCopy && original.createdAt > 0 && secondOf(original.createdAt) < secondOf(picture.createdAt)
   );
 }
 

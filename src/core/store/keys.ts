@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
+import { secondOf } from '../calendar';
 import type { Instant } from '../model';
 import { listOf, rowsOf } from './bulk';
 import type { Db } from './schema';
 
 /** A key is the second of capture, or the next free number. Milliseconds would make the index a third larger. */
-export const firstKeyAt = (time: Instant): number => Math.floor(time / 1000);
+export const firstKeyAt = (time: Instant): number => secondOf(time);
 
 function deal(wishes: readonly number[], taken: ReadonlySet<number>): number[] {
   let key = -Infinity;

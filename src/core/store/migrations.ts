@@ -1,3 +1,4 @@
+import { secondOf } from '../calendar';
 import { Fault } from '../faults';
 import type { Instant } from '../model';
 import type { SqlConnection } from '../ports';
@@ -83,7 +84,7 @@ const version2 = (now: Instant): string[] => [
     primary key (key, subject)
   ) strict, without rowid`,
   // Dated in seconds, as `datedAsVersion1` explains.
-  `insert into choice_dates select key, subject, ${Math.floor(now / 1000)} from (
+  `insert into choice_dates select key, subject, ${secondOf(now)} from (
     select key, 'note:1' as subject from screenshots where note != ''
     union all select key, 'category' from screenshots where manual_category is not null
     union all select key, 'reviewState' from screenshots where review_state != 'unreviewed'
