@@ -1,6 +1,6 @@
 /** @type {Detox.DetoxConfig} */
 module.exports = {
-  testRunner: { args: { $0: 'jest', config: 'acceptance/device/jest.config.js' } },
+  testRunner: { args: { $0: 'jest', config: 'test/acceptance/device/jest.config.js' } },
   configurations: {
     android: {
       device: { type: 'android.emulator', device: { avdName: process.env.AVD ?? 'Pixel' } },

@@ -1,29 +1,8 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
-const LAYERS = ['app', 'root', 'features', 'ui', 'i18n', 'core', 'platform'];
-
-/** Lets a layer import itself and the named layers, and no other. */
-function layer(name, allowed, more = {}) {
-  const others = LAYERS.filter((other) => other !== name && !allowed.includes(other));
-  const direction = {
-    regex: `^@/(${others.join('|')})(/|$)`,
-    message: `src/${name} may import only: ${allowed.join(', ') || 'itself'}.`,
-  };
-  const relative = { regex: '^\\.\\./\\.\\./', message: 'Import from another folder through @/.' };
-  return {
-    files: [`src/${name}/**`],
-    ignores: TESTS,
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        { paths: more.paths ?? [], patterns: [direction, relative, ...(more.patterns ?? [])] },
-      ],
-    },
-  };
-}
+const TESTS = ['test/**'];
 
 const NETWORK = [
   'fetch',
@@ -51,6 +30,18 @@ module.exports = defineConfig([
     },
   },
   {
+    settings: { 'import/internal-regex': '^@(test|tools)?/' },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc' },
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: {
@@ -61,7 +52,7 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**', 'modules/**'],
-    ignores: [...TESTS, 'src/platform/launcher/**'],
+    ignores: ['src/hosts/{browser/launcher,node}/**'],
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', ...networkGlobals],
@@ -76,7 +67,6 @@ module.exports = defineConfig([
   },
   {
     files: ['src/core/**'],
-    ignores: TESTS,
     rules: {
       'no-restricted-globals': [
         'error',
@@ -90,7 +80,7 @@ module.exports = defineConfig([
   },
   {
     files: ['src/core/**'],
-    ignores: [...TESTS, 'src/core/store/{states/*,schema,migrations}.ts', 'src/core/vocabulary/**'],
+    ignores: ['src/core/store/{states/*,schema,migrations}.ts', 'src/core/rules/languages/**'],
     rules: {
       'no-restricted-syntax': [
         'error',
@@ -103,7 +93,7 @@ module.exports = defineConfig([
   },
   {
     files: ['src/features/**', 'src/ui/**'],
-    ignores: [...TESTS, 'src/ui/theme/**'],
+    ignores: ['src/ui/theme/**'],
     rules: {
       'no-restricted-syntax': [
         'error',
@@ -115,25 +105,17 @@ module.exports = defineConfig([
       ],
     },
   },
-  layer('app', ['features', 'root']),
-  layer('features', ['core', 'ui', 'i18n'], {
-    paths: [
-      {
-        name: 'react-native',
-        importNames: ['Text', 'TextInput', 'Button', 'Alert'],
-        message: 'Use the primitives in src/ui.',
-      },
-    ],
-  }),
-  layer('ui', []),
-  layer('i18n', ['core']),
-  layer('platform', ['core']),
-  layer('core', [], {
-    patterns: [
-      {
-        regex: '^(react|expo|@expo/|@react-native|node:)',
-        message: 'The core is plain TypeScript.',
-      },
-    ],
-  }),
+  {
+    files: ['src/features/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Text', 'TextInput', 'Button', 'Alert'],
+          message: 'Use the primitives in src/ui.',
+        },
+      ],
+    },
+  },
 ]);

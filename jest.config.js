@@ -1,16 +1,16 @@
 const common = {
   modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache|bench)/'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@(test|tools)/(.*)$': '<rootDir>/$1/$2' },
 };
 const ES_MODULES_ONLY =
   'kysely|opencc-js|@exodus|@noble|fast-check|pure-rand|chokidar|readdirp|@shopify/flash-list';
 
-/** Plain TypeScript on Node: the core, the launcher and the web's recogniser. */
+/** Plain TypeScript on Node: the core and the desktop's host. */
 const unit = {
   ...common,
   displayName: 'unit',
   testEnvironment: '<rootDir>/test/support/environment.js',
-  testMatch: ['<rootDir>/{src,launcher,tools,test}/**/*.test.ts'],
+  testMatch: ['<rootDir>/test/**/*.test.ts'],
   testPathIgnorePatterns: ['/test/(phone|release)/'],
   transform: { '\\.m?[jt]s$': '@swc/jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES_ONLY})/)`],
@@ -41,7 +41,7 @@ function phone(platform) {
       ...common.moduleNameMapper,
       '^lucide-react-native/icons/(.*)':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-      '/NativeMediaLibraryModule(\\.js)?$': '<rootDir>/tools/fake-phone/media-library.ts',
+      '/NativeMediaLibraryModule(\\.js)?$': '<rootDir>/test/fakes/phone/media-library.ts',
     },
     transformIgnorePatterns: [packages.replace('(?!(', `(?!(${ES_MODULES_ONLY}|`), ...others],
   };

@@ -1,13 +1,13 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { chromiumOptions } from './tools/browser/chromium';
-import { PHONE } from './tools/browser/desk';
+import { chromiumOptions } from './test/desk/chromium';
+import { PHONE } from './test/desk/desk';
 
 // Finds or installs the browser once, before the workers start.
 process.env.CHROMIUM_PATH = chromiumOptions().executablePath;
 
 export default defineConfig({
-  testDir: 'e2e',
+  testDir: 'test/browser',
   fullyParallel: true,
   forbidOnly: true,
   workers: Math.min(3, availableParallelism()),

@@ -1,1 +1,1 @@
-export { RootLayout as default } from '@/root/root-layout';
+export { RootLayout as default } from '@/features/shell/root';

@@ -1,4 +1,4 @@
-import type { Language } from '@/core/model';
+import type { Language } from '@/core/api/model';
 import type { StringsWithoutSingular } from './keys';
 import { de } from './strings/de';
 import { en } from './strings/en';

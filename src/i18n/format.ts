@@ -1,5 +1,5 @@
-import { minorDigits } from '@/core/details/money';
-import type { Instant, Language, Money } from '@/core/model';
+import type { Instant, Language, Money } from '@/core/api/model';
+import { minorDigits } from '@/core/rules/details/money';
 
 const DATE_STYLES = {
   date: { year: 'numeric', month: 'short', day: 'numeric' },

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import type { Language } from '@/core/model';
+import type { Language } from '@/core/api/model';
 import { declareLanguage } from './declare-language';
 import { createFormats, type Formats } from './format';
 import type { Translate } from './keys';

@@ -1,5 +1,5 @@
 import type { NotificationTexts } from '@/core/api';
-import type { Language } from '@/core/model';
+import type { Language } from '@/core/api/model';
 import { createTranslate } from './translate';
 
 export function notificationTexts(language: Language): NotificationTexts {

@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import type { Language } from '@/core/model';
+import type { Language } from '@/core/api/model';
 import { CATALOG } from './catalog';
 import type { Key, Translate } from './keys';
 

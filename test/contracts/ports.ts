@@ -1,4 +1,4 @@
-import { stampOf } from '@/core/identity/fingerprint';
+import { stampOf } from '@/core/rules/identity/fingerprint';
 
 // What the core relies on from each port. A device gives its `ports`, and ways to `take` and `discard`
 // a screenshot. Nothing here needs Node, so the same contracts run in a browser.

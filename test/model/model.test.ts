@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { FREE_LIMIT } from '@/core/api';
-import { stampOf } from '@/core/identity/fingerprint';
-import { indexTerms } from '@/core/search/index-terms';
-import { foldWords } from '@/core/text/words';
+import { stampOf } from '@/core/rules/identity/fingerprint';
+import { indexTerms } from '@/core/rules/search/index-terms';
+import { foldWords } from '@/core/rules/text/words';
 import { createWorld } from '../support/world';
 import { perform, steps } from './commands';
 import { widen } from './library-commands';

@@ -1,10 +1,10 @@
 import { readdirSync } from 'node:fs';
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Linking, Platform } from 'react-native';
-import { composePage } from '@/core/layout/compose-page';
-import { createPorts } from '@/root/ports';
-import { tap } from '../../tools/fake-phone/notifications';
-import { IOS, phone, takePicture } from '../../tools/fake-phone/state';
+import { composePage } from '@/core/rules/layout/compose-page';
+import { createPorts } from '@/hosts/phone/host';
+import { tap } from '@test/fakes/phone/notifications';
+import { IOS, phone, takePicture } from '@test/fakes/phone/state';
 import { CONTRACTS, runContract } from '../contracts/ports';
 
 const [onIos, onAndroid] = IOS ? [test, () => {}] : [() => {}, test];

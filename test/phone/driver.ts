@@ -1,9 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { namePattern } from '../../acceptance/driver';
-import { delivered, tap } from '../../tools/fake-phone/notifications';
-import { IOS, phone, takePicture } from '../../tools/fake-phone/state';
+import { namePattern } from '@test/acceptance/driver';
+import { delivered, tap } from '@test/fakes/phone/notifications';
+import { IOS, phone, takePicture } from '@test/fakes/phone/state';
 
 /** The router runs on fake timers, so this is time that passes at once. */
 const eventually = (check) =>

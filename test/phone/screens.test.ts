@@ -2,13 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { AppState } from 'react-native';
-import { openApp } from '@/core/app';
-import { SCENARIOS } from '../../acceptance/scenarios';
-import { expectInbox, findNothing, onboard, remind, startWith } from '../../acceptance/steps';
-import { IOS, phone, takePicture } from '../../tools/fake-phone/state';
+import { openApp } from '@/core/services/open-app';
+import { SCENARIOS } from '@test/acceptance/scenarios';
+import { expectInbox, findNothing, onboard, remind, startWith } from '@test/acceptance/steps';
+import { IOS, phone, takePicture } from '@test/fakes/phone/state';
 import { driver as app, newSpot, tapAt } from './driver';
 
-jest.mock('@/core/app', () => ({ openApp: jest.fn(jest.requireActual('@/core/app').openApp) }));
+jest.mock('@/core/services/open-app', () => ({
+  openApp: jest.fn(jest.requireActual('@/core/services/open-app').openApp),
+}));
 
 const moveApp = (state) =>
   act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));

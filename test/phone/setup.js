@@ -1,6 +1,6 @@
 require('react-native-gesture-handler/jestSetup');
 
-const mockFake = (name) => require(`../../tools/fake-phone/${name}`);
+const mockFake = (name) => require(`../fakes/phone/${name}`);
 
 jest.mock('expo-file-system', () => mockFake('storage').fileSystem);
 jest.mock('expo-sqlite', () => mockFake('storage').sqlite);
@@ -28,8 +28,8 @@ jest.mock('expo-notifications', () => ({
   ...require('../../node_modules/expo-notifications/src/NotificationChannelManager.types'),
   ...mockFake('notifications').notifications,
 }));
-jest.mock('@/platform/screenshot-reader', () => ({
-  ...jest.requireActual('@/platform/screenshot-reader'),
+jest.mock('@/hosts/phone/adapters/screenshot-reader', () => ({
+  ...jest.requireActual('@/hosts/phone/adapters/screenshot-reader'),
   screenshotReader: () =>
     mockFake('state').IOS ? mockFake('recognition').screenshotReader : undefined,
 }));

@@ -12,7 +12,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
-import { expo } from '../../tools/build/expo';
+import { expo } from '@tools/build/expo';
 
 /** Prebuilding writes into the project, so it gets a copy. */
 const project = mkdtempSync(join(tmpdir(), 'screenshot-search-release-'));

@@ -1,4 +1,4 @@
-import { analyze } from '@/core/analysis/analyze';
+import { analyze } from '@/core/rules/analysis/analyze';
 
 /** A Wednesday. */
 export const TAKEN_AT = new Date(2027, 0, 6, 12).getTime();

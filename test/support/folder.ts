@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { assetOf } from '@/platform/photos/web';
+import { assetOf } from '@/hosts/browser/adapters/photos';
 
 /** No two folders share an inode. */
 let inodes = 0;

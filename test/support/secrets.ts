@@ -1,4 +1,4 @@
-import { maskSecrets } from '@/core/analysis/secrets';
+import { maskSecrets } from '@/core/rules/secrets';
 import { analysisOf } from './analysis';
 
 /** Reads a table with a text on each line. `⏎` is a line break, and `⟦…⟧` marks a secret. */

@@ -1,9 +1,9 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { openApp } from '@/core/app';
+import { openApp } from '@/core/services/open-app';
 import { notificationTexts } from '@/i18n/notification-texts';
-import { createStandIns } from '../../tools/stand-ins';
+import { createStandIns } from '@test/fakes/ports';
 import { createFolder } from './folder';
 
 export const [MINUTE, HOUR, DAY] = [60_000, 3_600_000, 86_400_000];

@@ -1,8 +1,8 @@
 import { globSync } from 'node:fs';
 import { copyFile, mkdir, rm, writeFile } from 'node:fs/promises';
 import { build } from 'esbuild';
+import { ENGINE_FILES, loadFromPackages } from '@/hosts/node/reader/engine-files';
 import { dependencies } from '../../package.json';
-import { ENGINE_FILES, loadFromPackages } from '../recognizer/engine-files';
 import { drawSamples } from '../samples';
 import { expo } from './expo';
 import { sourcesInMap, writeLicenses } from './licenses';
@@ -16,9 +16,9 @@ async function buildWeb(): Promise<void> {
   const { metafile } = await build({
     metafile: true,
     entryPoints: {
-      'workers/reader': 'src/platform/recognizer/reader.worker.ts',
-      'workers/sqlite': 'src/platform/database/sqlite.worker.ts',
-      notifications: 'src/platform/notifications/service.worker.ts',
+      'workers/reader': 'src/hosts/browser/adapters/reader.worker.ts',
+      'workers/sqlite': 'src/hosts/browser/adapters/sqlite.worker.ts',
+      notifications: 'src/hosts/browser/adapters/notifications.worker.ts',
     },
     outdir: WEB,
     bundle: true,
@@ -46,7 +46,7 @@ async function buildWeb(): Promise<void> {
 async function buildLauncher(): Promise<void> {
   const { metafile } = await build({
     metafile: true,
-    entryPoints: ['launcher/main.ts'],
+    entryPoints: ['src/hosts/node/cli/main.ts'],
     outfile: 'dist/launcher.mjs',
     bundle: true,
     platform: 'node',
@@ -61,17 +61,9 @@ async function buildLauncher(): Promise<void> {
 void Promise.all([
   step(
     WEB,
-    [
-      '{src,assets,public,tools/build,tools/recognizer}/**/*.*',
-      '{app,metro}.config.*',
-      'package-lock.json',
-    ],
+    ['{src,assets,public,tools/build}/**/*.*', '{app,metro}.config.*', 'package-lock.json'],
     buildWeb,
   ),
-  step(
-    'dist/launcher.mjs',
-    ['{launcher,src/core,tools/build}/*.ts', 'package*.json'],
-    buildLauncher,
-  ),
+  step('dist/launcher.mjs', ['{src,tools/build}/**/*.ts', 'package*.json'], buildLauncher),
   step('dist/samples', ['tools/samples/*.ts'], () => drawSamples('dist/samples')),
 ]);

@@ -1,8 +1,8 @@
-import { maskSecrets } from '@/core/analysis/secrets';
 import type { App, Shot } from '@/core/api';
-import { formatMoney } from '@/core/details/money';
-import type { Secret } from '@/core/model';
-import type { SqlConnection } from '@/core/ports';
+import type { Secret } from '@/core/api/model';
+import type { SqlConnection } from '@/core/api/ports';
+import { formatMoney } from '@/core/rules/details/money';
+import { maskSecrets } from '@/core/rules/secrets';
 
 const EVERYTHING = { limit: 1e6 };
 

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { openApp } from '@/core/app';
-import { LANGUAGES, type Recognition } from '@/core/model';
-import { takeTurns } from '@/core/turns';
+import { LANGUAGES, type Recognition } from '@/core/api/model';
+import { takeTurns } from '@/core/rules/turns';
+import { openApp } from '@/core/services/open-app';
+import { createFileReader } from '@/hosts/node/reader/file-reader';
 import { notificationTexts } from '@/i18n/notification-texts';
-import { createFileReader } from '../recognizer/file-reader';
-import { createStandIns } from '../stand-ins';
-import { recognitionOf } from '../stand-ins/recognizer';
+import { createStandIns } from '@test/fakes/ports';
+import { recognitionOf } from '@test/fakes/ports/recognizer';
 import { describePicture, describeSearch } from './answers';
 
 /** The interface's language. */

@@ -1,7 +1,7 @@
-import type { Result } from '../faults';
-import type { Instant, Language } from '../model';
-import type { PickedFile, Plan, Product, PurchaseOutcome } from '../ports';
+import type { Result } from './faults';
 import type { OnProgress } from './library';
+import type { Instant, Language } from './model';
+import type { PickedFile, Plan, Product, PurchaseOutcome } from './ports';
 
 export const FREE_LIMIT = 200;
 

@@ -1,6 +1,6 @@
-import type { Result } from '../faults';
-import type { Instant, Money } from '../model';
+import type { Result } from './faults';
 import type { Filter, OnProgress, Shot, Slice, SliceRequest, Undo } from './library';
+import type { Instant, Money } from './model';
 
 export const SMART_COLLECTIONS = ['receiptsThisMonth', 'travelPlans', 'savedLinks'] as const;
 export type SmartKey = (typeof SMART_COLLECTIONS)[number];

@@ -1,8 +1,8 @@
-import type { Detail, Language } from '../model';
-import type { NotificationLabels, Ports, Unsubscribe } from '../ports';
 import type { Backup, Diagnostics, Premium, SettingsStore } from './account';
 import type { Cleanup, Collections, Spending } from './collections';
 import type { Indexing, Library } from './library';
+import type { Detail, Language } from './model';
+import type { NotificationLabels, Ports, Unsubscribe } from './ports';
 import type { Reminders, Review } from './reminders';
 import type { Search } from './search';
 

@@ -1,4 +1,4 @@
-import type { FailureCode, FaultCode } from '../faults';
+import type { FailureCode, FaultCode } from './faults';
 import type {
   Category,
   Detail,
@@ -10,8 +10,8 @@ import type {
   PictureRef,
   PlacedLine,
   ReviewState,
-} from '../model';
-import type { PhotoAccess } from '../ports';
+} from './model';
+import type { PhotoAccess } from './ports';
 
 /** Puts back what a command changed. */
 export type Undo = (onProgress?: OnProgress) => Promise<void>;

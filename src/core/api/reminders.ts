@@ -1,7 +1,7 @@
-import type { Result } from '../faults';
-import type { Category, Detail, Instant, Period } from '../model';
-import type { NotificationPermission, NotificationTarget, Unsubscribe } from '../ports';
+import type { Result } from './faults';
 import type { Shot, Undo } from './library';
+import type { Category, Detail, Instant, Period } from './model';
+import type { NotificationPermission, NotificationTarget, Unsubscribe } from './ports';
 
 export interface Reminder {
   id: string;

@@ -1,5 +1,5 @@
-import type { Language, Span } from '../model';
 import type { Filter, Shot, Slice, SliceRequest } from './library';
+import type { Language, Span } from './model';
 
 /** Words that start with the query's; matches inside a word or code; typos and misread letters. */
 export type Tier = 'prefix' | 'inside' | 'near';

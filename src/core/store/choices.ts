@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
-import type { Choices, Instant } from '../model';
-import { forgetSearchesOf } from '../search/recent';
-import { updateSearchIndex } from '../search/search-index';
+import type { Choices, Instant } from '@/core/api/model';
 import { insertRows, listOf, rowsOf, updateRows, type Where } from './bulk';
 import { dropPages } from './pages';
 import type { Db } from './schema';
+import { forgetSearchesOf } from './search-index/recent';
+import { updateSearchIndex } from './search-index/search-index';
 import { CARED_FOR } from './shots';
 import { markBroughtBack, markRemoved, REMOVED } from './states';
 

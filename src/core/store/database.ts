@@ -7,9 +7,9 @@ import {
   type DatabaseConnection,
   type Driver,
 } from 'kysely';
-import { Fault } from '../faults';
-import type { Clock, DatabaseFile, SqlConnection, SqlValue } from '../ports';
-import { takeTurns } from '../turns';
+import { Fault } from '@/core/api/faults';
+import type { Clock, DatabaseFile, SqlConnection, SqlValue } from '@/core/api/ports';
+import { takeTurns } from '@/core/rules/turns';
 import { migrate } from './migrations';
 import type { Db } from './schema';
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Choices, Instant } from '../model';
+import type { Choices, Instant } from '@/core/api/model';
 import { listOf, rowsOf } from './bulk';
 import { CHOICES, dateChoice, saveChoices, type Subject } from './choices';
 import type { Db } from './schema';

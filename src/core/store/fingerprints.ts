@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { chunksOf } from '../lists';
-import type { Fingerprint, Instant, Look } from '../model';
+import type { Fingerprint, Instant, Look } from '@/core/api/model';
+import { chunksOf } from '@/core/rules/lists';
 import { listOf, rowsOf, type Where } from './bulk';
 import type { Db, Flag } from './schema';
 import { PRESENT, REMOVED } from './states';

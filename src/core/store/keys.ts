@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { secondOf } from '../calendar';
-import type { Instant } from '../model';
+import type { Instant } from '@/core/api/model';
+import { secondOf } from '@/core/rules/calendar';
 import { listOf, rowsOf } from './bulk';
 import type { Db } from './schema';
 

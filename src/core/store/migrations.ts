@@ -1,7 +1,7 @@
-import { secondOf } from '../calendar';
-import { Fault } from '../faults';
-import type { Instant } from '../model';
-import type { SqlConnection } from '../ports';
+import { Fault } from '@/core/api/faults';
+import type { Instant } from '@/core/api/model';
+import type { SqlConnection } from '@/core/api/ports';
+import { secondOf } from '@/core/rules/calendar';
 
 const OF_A_SCREENSHOT = 'references screenshots (key) on delete cascade on update cascade';
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { RULES_VERSION } from '../analysis/version';
-import { chunksOf } from '../lists';
-import type { Analysis, Page, PlacedLine } from '../model';
+import type { Analysis, Page, PlacedLine } from '@/core/api/model';
+import { RULES_VERSION } from '@/core/rules/analysis/version';
+import { chunksOf } from '@/core/rules/lists';
 import { insertRows, listOf, updateRows } from './bulk';
 import type { Db, PageRow } from './schema';
 

@@ -1,5 +1,5 @@
 import type { Generated, Kysely } from 'kysely';
-import type { FailureCode } from '../faults';
+import type { FailureCode } from '@/core/api/faults';
 import type {
   Category,
   CleanupMark,
@@ -9,7 +9,7 @@ import type {
   Instant,
   Language,
   ReviewState,
-} from '../model';
+} from '@/core/api/model';
 
 export type Flag = 0 | 1;
 

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
+import { Fault } from '@/core/api/faults';
+import { parseMoney } from '@/core/rules/details/money';
 import type { Filter, Shot, Slice, SliceRequest } from '../api';
-import { parseMoney } from '../details/money';
-import { Fault } from '../faults';
 import { listOf, rowsOf, type Where } from './bulk';
 import { firstKeyAt } from './keys';
 import type { Db, Flag } from './schema';

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { shortHash, sizeIn } from '../identity/fingerprint';
-import type { Sought } from '../identity/match';
-import { mergeChoices } from '../identity/merge-choices';
-import type { Choices, Fingerprint, Instant } from '../model';
+import type { Choices, Fingerprint, Instant } from '@/core/api/model';
+import { shortHash, sizeIn } from '@/core/rules/identity/fingerprint';
+import type { Sought } from '@/core/rules/identity/match';
+import { mergeChoices } from '@/core/rules/identity/merge-choices';
 import { insertRows, listOf, rowsOf } from './bulk';
 import { FINGERPRINT_COLUMNS } from './fingerprints';
 import type { Db, UnclaimedRow } from './schema';

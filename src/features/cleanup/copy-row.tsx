@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Shot } from '@/core/api';
+import { openShot } from '@/features/shared/tiles/open-shot';
+import { Badge, Thumbnail, Tick } from '@/features/shared/tiles/thumbnail';
 import { useI18n } from '@/i18n';
 import { Icon } from '@/ui/icon';
 import { Inline, Stack, layout } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { radius, space, themed } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { openShot } from '../shots/open-shot';
-import { Badge, Thumbnail, Tick } from '../shots/thumbnail';
 
 interface Props {
   shot: Shot;

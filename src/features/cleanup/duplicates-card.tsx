@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { titleOf } from '@/features/shared/tiles/describe';
 import { useI18n } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
 import { Card, Inline, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, useWide } from '@/ui/theme';
-import { titleOf } from '../shots/describe';
 import { CopyRow } from './copy-row';
 import { copiesOf, useCleanupCommands, type Decisions } from './use-cleanup-commands';
 import type { Suggestion } from './use-suggestions';

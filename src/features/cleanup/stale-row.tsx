@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { ErasureSheet } from '@/features/shared/organizing/erasure-warning';
+import { useErasure } from '@/features/shared/organizing/use-erasure';
+import { ShotRow } from '@/features/shared/tiles/shot-row';
 import { useI18n } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { Inline } from '@/ui/layout';
-import { ErasureSheet } from '../shots/erasure-warning';
-import { ShotRow } from '../shots/shot-row';
-import { useErasure } from '../shots/use-erasure';
 import { useCleanupCommands, type Decisions } from './use-cleanup-commands';
 import type { Suggestion } from './use-suggestions';
 

@@ -1,7 +1,7 @@
 import type { Copies, DuplicateGroup } from '@/core/api';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
-import { useCommand } from '../commands/use-command';
-import { useApp } from '../shell/app-context';
 import type { Suggestion } from './use-suggestions';
 
 export interface CleanupCommands {

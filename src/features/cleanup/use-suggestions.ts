@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { DuplicateGroup, StaleShot } from '@/core/api';
+import { useData, useIndexStatus } from '@/features/shared/data/use-data';
 import type { Progress } from '@/ui/progress-bar';
-import { useData, useIndexStatus } from '../shell/use-data';
 
 export type Suggestion = { key: string } & (
   ({ kind: 'duplicates' } & DuplicateGroup) | ({ kind: 'stale' } & StaleShot)

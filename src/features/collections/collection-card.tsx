@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Collection } from '@/core/api';
+import { nameOf } from '@/features/shared/data/use-collections';
+import { Thumbnail } from '@/features/shared/tiles/thumbnail';
 import { useI18n } from '@/i18n';
 import { Icon, type IconName } from '@/ui/icon';
 import { Inline, Stack, layout } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { PHONE_SHAPE, radius, space, themed } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { Thumbnail } from '../shots/thumbnail';
-import { nameOf } from './use-collections';
 
 const ICONS = {
   receiptsThisMonth: 'receipt',

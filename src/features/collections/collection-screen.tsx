@@ -1,24 +1,24 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import type { Collection } from '@/core/api';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp } from '@/features/shared/data/app-context';
+import { COLLECTION_TOPICS, nameOf, useCollections } from '@/features/shared/data/use-collections';
+import { useSlices } from '@/features/shared/data/use-data';
+import { useSelection } from '@/features/shared/data/use-selection';
+import { BackHeader, useLeave } from '@/features/shared/frame/back-header';
+import { Awaiting } from '@/features/shared/frame/fault-state';
+import { EmptyList } from '@/features/shared/index-state/empty-list';
+import { SelectableScreen, SelectButton } from '@/features/shared/lists/selectable-screen';
+import { ShotGrid } from '@/features/shared/lists/shot-grid';
 import { useI18n } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Group, Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
-import { useCommand } from '../commands/use-command';
-import { EmptyList } from '../index-state/empty-list';
-import { useApp } from '../shell/app-context';
-import { BackHeader, useLeave } from '../shell/back-header';
-import { Awaiting } from '../shell/fault-state';
-import { useSlices } from '../shell/use-data';
-import { SelectableScreen, SelectButton } from '../shots/selectable-screen';
-import { ShotGrid } from '../shots/shot-grid';
-import { useSelection } from '../shots/use-selection';
-import { NameForm } from './name-form';
+import { NameForm } from '@/features/shared/organizing/name-form';
 import { SpendingCard } from './spending-card';
-import { COLLECTION_TOPICS, nameOf, useCollections } from './use-collections';
 
 function CollectionMenu({ id, name }: { id: string; name: string }): ReactElement {
   const { t } = useI18n();

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useApp } from '@/features/shared/data/app-context';
+import { useCollections } from '@/features/shared/data/use-collections';
+import { Part } from '@/features/shared/frame/boundaries';
+import { Awaiting } from '@/features/shared/frame/fault-state';
+import { NameForm } from '@/features/shared/organizing/name-form';
 import { useI18n } from '@/i18n';
 import { Group, Row, Section } from '@/ui/row';
 import { Body, Header, Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
-import { useApp } from '../shell/app-context';
-import { Part } from '../shell/boundaries';
-import { Awaiting } from '../shell/fault-state';
 import { CollectionCard } from './collection-card';
-import { NameForm } from './name-form';
-import { useCollections } from './use-collections';
 
 export function CollectionsScreen(): ReactElement {
   const { t } = useI18n();

@@ -1,5 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp } from '@/features/shared/data/app-context';
+import { COLLECTION_TOPICS } from '@/features/shared/data/use-collections';
+import { useData } from '@/features/shared/data/use-data';
 import { useI18n } from '@/i18n';
 import { BarChart, type Bar } from '@/ui/bar-chart';
 import { Button } from '@/ui/button';
@@ -7,10 +11,6 @@ import { Chip } from '@/ui/chip';
 import { Card, Inline, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { size } from '@/ui/theme';
-import { useCommand } from '../commands/use-command';
-import { useApp } from '../shell/app-context';
-import { useData } from '../shell/use-data';
-import { COLLECTION_TOPICS } from './use-collections';
 
 const MONTHS = 6;
 

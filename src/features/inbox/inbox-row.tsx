@@ -5,16 +5,16 @@ import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Shot } from '@/core/api';
+import { useApp } from '@/features/shared/data/app-context';
+import type { Selection } from '@/features/shared/data/use-selection';
+import { useShotCommands } from '@/features/shared/organizing/use-shot-commands';
+import { openShot } from '@/features/shared/tiles/open-shot';
+import { ShotRow } from '@/features/shared/tiles/shot-row';
 import { useI18n } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { layout } from '@/ui/layout';
 import { radius, space, themed } from '@/ui/theme';
-import { useApp } from '../shell/app-context';
-import { openShot } from '../shots/open-shot';
-import { ShotRow } from '../shots/shot-row';
-import type { Selection } from '../shots/use-selection';
-import { useShotCommands } from '../shots/use-shot-commands';
 
 const SWIPE_DISTANCE = 96;
 

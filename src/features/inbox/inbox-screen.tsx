@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useSlices } from '@/features/shared/data/use-data';
+import { useInboxCount } from '@/features/shared/data/use-inbox-count';
+import { useSelection } from '@/features/shared/data/use-selection';
+import { EmptyList } from '@/features/shared/index-state/empty-list';
+import { SelectableScreen, SelectButton } from '@/features/shared/lists/selectable-screen';
+import { SliceList } from '@/features/shared/lists/slice-list';
 import { useI18n } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { Group, Row } from '@/ui/row';
 import { Header } from '@/ui/screen';
-import { EmptyList } from '../index-state/empty-list';
-import { useSlices } from '../shell/use-data';
-import { SelectableScreen, SelectButton } from '../shots/selectable-screen';
-import { SliceList } from '../shots/slice-list';
-import { useSelection } from '../shots/use-selection';
 import { InboxRow } from './inbox-row';
 import { KeepManySheet } from './keep-many-sheet';
-import { useInboxCount } from './use-inbox-count';
 
 export function InboxScreen(): ReactElement {
   const { t } = useI18n();

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { Category } from '@/core/model';
+import type { Category } from '@/core/api/model';
+import { SHOT_TOPICS, useData } from '@/features/shared/data/use-data';
+import { Awaiting } from '@/features/shared/frame/fault-state';
+import { EmptyList } from '@/features/shared/index-state/empty-list';
+import { CATEGORY_LOOKS } from '@/features/shared/tiles/categories';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
-import { EmptyList } from '../index-state/empty-list';
-import { Awaiting } from '../shell/fault-state';
-import { SHOT_TOPICS, useData } from '../shell/use-data';
-import { CATEGORY_LOOKS } from '../shots/categories';
 
 export function EmptyLibrary({ category }: { category?: Category }): ReactElement {
   const { t } = useI18n();

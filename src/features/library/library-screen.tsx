@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { CATEGORIES, type Category } from '@/core/model';
+import { CATEGORIES, type Category } from '@/core/api/model';
+import { useIndexStatus, useSlices } from '@/features/shared/data/use-data';
+import { useSelection } from '@/features/shared/data/use-selection';
+import { emptyCauseOf } from '@/features/shared/index-state/empty-cause';
+import { IndexBanners } from '@/features/shared/index-state/index-banners';
+import { PermissionNeeded } from '@/features/shared/index-state/permission-needed';
+import { SelectableScreen, SelectButton } from '@/features/shared/lists/selectable-screen';
+import { ShotGrid } from '@/features/shared/lists/shot-grid';
+import { CATEGORY_LOOKS } from '@/features/shared/tiles/categories';
 import { useI18n } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Body, Header } from '@/ui/screen';
-import { emptyCauseOf } from '../index-state/empty-cause';
-import { IndexBanners } from '../index-state/index-banners';
-import { PermissionNeeded } from '../index-state/permission-needed';
 import { DueBanner } from '../reminders/due-banner';
-import { useIndexStatus, useSlices } from '../shell/use-data';
-import { CATEGORY_LOOKS } from '../shots/categories';
-import { SelectableScreen, SelectButton } from '../shots/selectable-screen';
-import { ShotGrid } from '../shots/shot-grid';
-import { useSelection } from '../shots/use-selection';
 import { EmptyLibrary } from './empty-library';
 
 export function LibraryScreen(): ReactElement {

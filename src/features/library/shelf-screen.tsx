@@ -1,21 +1,21 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Shot } from '@/core/api';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp } from '@/features/shared/data/app-context';
+import { useSlices } from '@/features/shared/data/use-data';
+import { useSelection } from '@/features/shared/data/use-selection';
+import { BackHeader } from '@/features/shared/frame/back-header';
+import { NotFoundScreen } from '@/features/shared/frame/not-found-screen';
+import { EmptyList } from '@/features/shared/index-state/empty-list';
+import { SelectableScreen, SelectButton } from '@/features/shared/lists/selectable-screen';
+import { ShotGrid } from '@/features/shared/lists/shot-grid';
+import { SliceList } from '@/features/shared/lists/slice-list';
+import { useReadAgain } from '@/features/shared/organizing/use-read-again';
+import { ShotRow } from '@/features/shared/tiles/shot-row';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
-import { useCommand } from '../commands/use-command';
-import { EmptyList } from '../index-state/empty-list';
-import { useApp } from '../shell/app-context';
-import { BackHeader } from '../shell/back-header';
-import { NotFoundScreen } from '../shell/not-found-screen';
-import { useSlices } from '../shell/use-data';
-import { SelectableScreen, SelectButton } from '../shots/selectable-screen';
-import { ShotGrid } from '../shots/shot-grid';
-import { ShotRow } from '../shots/shot-row';
-import { SliceList } from '../shots/slice-list';
-import { useReadAgain } from '../shots/use-read-again';
-import { useSelection } from '../shots/use-selection';
 
 function Archive(): ReactElement {
   const { t } = useI18n();

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Inline, Stack, layout } from '@/ui/layout';
 import { Body, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { radius, space, themed } from '@/ui/theme';
-import { useCommand } from '../commands/use-command';
-import { useApp } from '../shell/app-context';
 import { Illustration } from './illustrations';
 
 const STEPS = [

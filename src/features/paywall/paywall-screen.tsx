@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FREE_LIMIT } from '@/core/api';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp, useEntitlement } from '@/features/shared/data/app-context';
+import { BackHeader } from '@/features/shared/frame/back-header';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -9,9 +12,6 @@ import { Body, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { size } from '@/ui/theme';
 import { Viewfinder } from '@/ui/viewfinder';
-import { useCommand } from '../commands/use-command';
-import { useApp, useEntitlement } from '../shell/app-context';
-import { BackHeader } from '../shell/back-header';
 import { Plans } from './plans';
 
 const BENEFITS = [

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import type { Plan } from '@/core/ports';
+import type { Plan } from '@/core/api/ports';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp } from '@/features/shared/data/app-context';
+import { useData } from '@/features/shared/data/use-data';
+import { useLeave } from '@/features/shared/frame/back-header';
+import { Awaiting } from '@/features/shared/frame/fault-state';
 import { useI18n } from '@/i18n';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
 import { Group, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
-import { useCommand } from '../commands/use-command';
-import { useApp } from '../shell/app-context';
-import { useLeave } from '../shell/back-header';
-import { Awaiting } from '../shell/fault-state';
-import { useData } from '../shell/use-data';
 
 export function Plans(): ReactElement {
   const { t } = useI18n();

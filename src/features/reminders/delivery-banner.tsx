@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp } from '@/features/shared/data/app-context';
+import { useData } from '@/features/shared/data/use-data';
 import { useI18n } from '@/i18n';
 import { Banner } from '@/ui/banner';
-import { useCommand } from '../commands/use-command';
-import { useApp } from '../shell/app-context';
-import { useData } from '../shell/use-data';
 
 /** Says so when the system would not deliver a reminder, or not on time. */
 export function DeliveryBanner(): ReactElement | null {

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import type { Reminder, Snooze } from '@/core/api';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp } from '@/features/shared/data/app-context';
+import { ShotRow } from '@/features/shared/tiles/shot-row';
 import { useI18n } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { Group, Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
-import { useCommand } from '../commands/use-command';
-import { useApp } from '../shell/app-context';
-import { ShotRow } from '../shots/shot-row';
 import { ReminderSheet } from './reminder-sheet';
 
 const SNOOZES: readonly Snooze[] = ['hour', 'tomorrow'];

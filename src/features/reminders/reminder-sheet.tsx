@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import type { Reminder } from '@/core/api';
-import { MAX_NOTE_LENGTH } from '@/core/limits';
-import type { Detail } from '@/core/model';
+import { MAX_NOTE_LENGTH } from '@/core/api/limits';
+import type { Detail } from '@/core/api/model';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/date-field';
@@ -9,8 +11,6 @@ import { Field } from '@/ui/field';
 import { Inline, Stack } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { useCommand } from '../commands/use-command';
-import { useApp } from '../shell/app-context';
 
 interface Props {
   screenshotId: string;

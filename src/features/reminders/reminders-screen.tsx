@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import type { Reminder } from '@/core/api';
+import { BackHeader } from '@/features/shared/frame/back-header';
+import { EmptyList } from '@/features/shared/index-state/empty-list';
+import { SliceList } from '@/features/shared/lists/slice-list';
 import { useI18n } from '@/i18n';
 import { ListHeading } from '@/ui/row';
 import { Screen } from '@/ui/screen';
-import { EmptyList } from '../index-state/empty-list';
-import { BackHeader } from '../shell/back-header';
-import { SliceList } from '../shots/slice-list';
 import { DeliveryBanner } from './delivery-banner';
 import { ReminderRow } from './reminder-row';
 import { useReminders } from './use-reminders';

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Reminder } from '@/core/api';
-import { useData } from '../shell/use-data';
+import { useData } from '@/features/shared/data/use-data';
 
 export function useReminders(screenshotId?: string): UseQueryResult<Reminder[]> {
   return useData(

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Week } from '@/core/api';
-import { CATEGORIES } from '@/core/model';
+import { CATEGORIES } from '@/core/api/model';
+import { CATEGORY_LOOKS } from '@/features/shared/tiles/categories';
 import { useI18n } from '@/i18n';
 import { BarChart, type Bar } from '@/ui/bar-chart';
 import { Card, Inline } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { radius, space, useColors } from '@/ui/theme';
-import { CATEGORY_LOOKS } from '../shots/categories';
 
 export function WeekChart({ week }: { week: Week }): ReactElement {
   const { t, format } = useI18n();

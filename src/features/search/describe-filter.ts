@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import type { Filter } from '@/core/api';
-import { minorDigits } from '@/core/details/money';
-import type { Period } from '@/core/model';
+import type { Period } from '@/core/api/model';
+import { minorDigits } from '@/core/rules/details/money';
 import type { I18n } from '@/i18n';
 
 export function describePeriod({ from, to }: Period, { t, format }: I18n): string {

@@ -1,9 +1,9 @@
 import { memo, useState, type ReactElement } from 'react';
 import type { Filter } from '@/core/api';
+import { CategoryChoices } from '@/features/shared/organizing/category-choices';
 import { useI18n } from '@/i18n';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Sheet } from '@/ui/sheet';
-import { CategoryChoices } from '../shots/category-choices';
 import { describeAmount, describePeriod } from './describe-filter';
 import { PeriodSheet } from './period-sheet';
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import type { SavedSearch } from '@/core/api';
+import { useApp } from '@/features/shared/data/app-context';
+import { SHOT_TOPICS, useData, useIndexStatus } from '@/features/shared/data/use-data';
+import { Awaiting } from '@/features/shared/frame/fault-state';
+import { isPartial } from '@/features/shared/index-state/empty-cause';
+import { EmptyList } from '@/features/shared/index-state/empty-list';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { isPartial } from '../index-state/empty-cause';
-import { EmptyList } from '../index-state/empty-list';
-import { useApp } from '../shell/app-context';
-import { Awaiting } from '../shell/fault-state';
-import { SHOT_TOPICS, useData, useIndexStatus } from '../shell/use-data';
 import { describeFilter } from './describe-filter';
 
 interface Props {

@@ -1,13 +1,13 @@
 import { DateTime } from 'luxon';
 import { useState, type ReactElement } from 'react';
-import type { Instant, Period } from '@/core/model';
+import type { Instant, Period } from '@/core/api/model';
+import { useApp } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/date-field';
 import { Inline, Stack } from '@/ui/layout';
 import { Group, Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
-import { useApp } from '../shell/app-context';
 
 /** The whole local days from one instant to the other, in either order. */
 function daysBetween(one: Instant, other: Instant): Period {

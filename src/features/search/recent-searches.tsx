@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp } from '@/features/shared/data/app-context';
+import { useData } from '@/features/shared/data/use-data';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Stack, layout } from '@/ui/layout';
 import { Group, Row, Section } from '@/ui/row';
-import { useCommand } from '../commands/use-command';
-import { useApp } from '../shell/app-context';
-import { useData } from '../shell/use-data';
 
 export function RecentSearches({ onChoose }: { onChoose(query: string): void }): ReactElement {
   const { t } = useI18n();

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { fold } from '@/core/text/fold';
+import { fold } from '@/core/rules/text/fold';
+import { useBoard } from '@/features/shared/commands/board-context';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { useBoard } from '../commands/board-context';
-import { useCommand } from '../commands/use-command';
-import { useApp } from '../shell/app-context';
 
 export function EraseSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useI18n();

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { useCommand } from '../commands/use-command';
-import { useApp } from '../shell/app-context';
 
 export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useI18n();

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import type { Settings } from '@/core/api';
-import { LANGUAGES } from '@/core/model';
+import { LANGUAGES } from '@/core/api/model';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp, useSettings } from '@/features/shared/data/app-context';
+import { useData, useIndexStatus } from '@/features/shared/data/use-data';
+import { Awaiting } from '@/features/shared/frame/fault-state';
 import { LANGUAGE_NAMES, useI18n } from '@/i18n';
 import { Group, Row, Section, SwitchRow } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { useCommand } from '../commands/use-command';
 import { DeliveryBanner } from '../reminders/delivery-banner';
-import { useApp, useSettings } from '../shell/app-context';
-import { Awaiting } from '../shell/fault-state';
-import { useData, useIndexStatus } from '../shell/use-data';
 import { useUpdateSettings } from './use-update-settings';
 
 function FolderChoices(): ReactElement {

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp, useSettings } from '@/features/shared/data/app-context';
+import { useData } from '@/features/shared/data/use-data';
+import { Awaiting } from '@/features/shared/frame/fault-state';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/layout';
 import { Group, Row, Section, SwitchRow } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { useCommand } from '../commands/use-command';
-import { useApp, useSettings } from '../shell/app-context';
-import { Awaiting } from '../shell/fault-state';
-import { useData } from '../shell/use-data';
 import { useUpdateSettings } from './use-update-settings';
 
 function Log(): ReactElement {

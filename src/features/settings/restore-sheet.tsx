@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import type { PickedFile } from '@/core/ports';
+import type { PickedFile } from '@/core/api/ports';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { useCommand } from '../commands/use-command';
-import { useApp } from '../shell/app-context';
 import { describeRestore, type RestoreOutcome } from './describe-restore';
 
 interface Props {

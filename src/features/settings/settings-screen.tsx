@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FREE_LIMIT } from '@/core/api';
-import type { PickedFile } from '@/core/ports';
+import type { PickedFile } from '@/core/api/ports';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp, useEntitlement } from '@/features/shared/data/app-context';
+import { BackHeader } from '@/features/shared/frame/back-header';
 import { useI18n } from '@/i18n';
 import { Group, Row, Section } from '@/ui/row';
 import { Body, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { useCommand } from '../commands/use-command';
-import { useApp, useEntitlement } from '../shell/app-context';
-import { BackHeader } from '../shell/back-header';
 import { EraseSheet } from './erase-sheet';
 import { ExportSheet } from './export-sheet';
 import { GeneralSection } from './general-section';

@@ -1,6 +1,6 @@
 import type { Settings } from '@/core/api';
-import { useCommand } from '../commands/use-command';
-import { useApp } from '../shell/app-context';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp } from '@/features/shared/data/app-context';
 
 export function useUpdateSettings(): (change: Partial<Settings>) => Promise<boolean> {
   const { settings } = useApp();

@@ -1,9 +1,9 @@
 import { DefaultTheme, router, Stack, ThemeProvider } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { useApp, useSettings } from '@/features/shared/data/app-context';
+import { BrokenScreen } from '@/features/shared/frame/boundaries';
+import { openShot } from '@/features/shared/tiles/open-shot';
 import { useColors } from '@/ui/theme';
-import { openShot } from '../shots/open-shot';
-import { useApp, useSettings } from './app-context';
-import { BrokenScreen } from './boundaries';
 
 export function Navigator(): ReactElement {
   const app = useApp();

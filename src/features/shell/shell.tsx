@@ -9,19 +9,19 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { App } from '@/core/api';
+import { BoardContext } from '@/features/shared/commands/board-context';
+import { createCommandBoard } from '@/features/shared/commands/command-board';
+import { CommandToasts } from '@/features/shared/commands/command-toasts';
+import { SheetStatus } from '@/features/shared/commands/sheet-status';
+import { AppContext } from '@/features/shared/data/app-context';
+import { createQueryClient, followChanges } from '@/features/shared/data/query-client';
 import { I18nProvider, useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { ChromeContext } from '@/ui/chrome';
 import { EmptyState } from '@/ui/empty-state';
 import { layout } from '@/ui/layout';
 import { Body, Screen } from '@/ui/screen';
-import { BoardContext } from '../commands/board-context';
-import { createCommandBoard } from '../commands/command-board';
-import { CommandToasts } from '../commands/command-toasts';
-import { SheetStatus } from '../commands/sheet-status';
-import { AppContext } from './app-context';
 import { Navigator } from './navigator';
-import { createQueryClient, followChanges } from './query-client';
 import { useAppLock } from './use-app-lock';
 
 function Lockable(): ReactElement {

@@ -1,11 +1,11 @@
 import { router, useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { useInboxCount } from '@/features/shared/data/use-inbox-count';
 import { useI18n } from '@/i18n';
 import { TabBar, type Tab } from '@/ui/tab-bar';
 import { useWide } from '@/ui/theme';
 import { useKeys } from '@/ui/use-keys';
-import { useInboxCount } from '../inbox/use-inbox-count';
 
 const TABS = [
   { route: 'index', name: 'library' },

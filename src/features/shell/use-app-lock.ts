@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp, useSettings } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
-import { useCommand } from '../commands/use-command';
-import { useApp, useSettings } from './app-context';
 
 /** Locks at the start and whenever the app leaves the foreground, if the user asked for that. */
 export function useAppLock(): { locked: boolean; unlock(): void } {

@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import type { Detail } from '@/core/model';
+import type { Detail } from '@/core/api/model';
 import type { Formats } from '@/i18n/format';
 
 /** Null for what only looks like an address, such as `http://192.168.x.1`. */

@@ -2,17 +2,17 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Action, ShotDetail } from '@/core/api';
-import type { Detail, DetailKind } from '@/core/model';
+import type { Detail, DetailKind } from '@/core/api/model';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp } from '@/features/shared/data/app-context';
+import { titleOf } from '@/features/shared/tiles/describe';
 import { useI18n } from '@/i18n';
 import { Chip } from '@/ui/chip';
 import { Icon, type IconName } from '@/ui/icon';
 import { Inline, Stack, layout } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { useCommand } from '../commands/use-command';
 import { ReminderSheet } from '../reminders/reminder-sheet';
-import { useApp } from '../shell/app-context';
-import { titleOf } from '../shots/describe';
 import { hostOf, valueOf } from './describe-detail';
 
 const KIND_ICONS: Record<DetailKind, IconName> = {

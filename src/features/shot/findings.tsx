@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import type { ShotDetail } from '@/core/api';
-import type { Detail } from '@/core/model';
+import type { Detail } from '@/core/api/model';
+import { useCopy } from '@/features/shared/commands/use-copy';
+import { Part } from '@/features/shared/frame/boundaries';
+import { useReadAgain } from '@/features/shared/organizing/use-read-again';
 import { useI18n } from '@/i18n';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/layout';
 import { Group, Row, Section } from '@/ui/row';
 import { HighlightedText, Text } from '@/ui/text';
-import { useCopy } from '../commands/use-copy';
-import { Part } from '../shell/boundaries';
-import { useReadAgain } from '../shots/use-read-again';
 import { DetailRow } from './detail-row';
 import type { OpenShot } from './use-open-shot';
 

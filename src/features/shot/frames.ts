@@ -1,4 +1,4 @@
-import type { Frame, Page, PlacedLine, Span } from '@/core/model';
+import type { Frame, Page, PlacedLine, Span } from '@/core/api/model';
 
 const WIDE = /[\u1100-\u11ff\u2e80-\ud7a3\uff01-\uff60]/;
 const NARROW = /[\s!'(),./:;Ifijlrt|]/;

@@ -2,13 +2,13 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ShotDetail } from '@/core/api';
-import type { Frame, Span } from '@/core/model';
+import type { Frame, Span } from '@/core/api/model';
+import { titleOf } from '@/features/shared/tiles/describe';
+import { usePicture } from '@/features/shared/tiles/use-picture';
 import { useI18n } from '@/i18n';
 import { Icon } from '@/ui/icon';
 import { layout } from '@/ui/layout';
 import { PHONE_SHAPE, radius, themed } from '@/ui/theme';
-import { titleOf } from '../shots/describe';
-import { usePicture } from '../shots/use-picture';
 import { framesOf } from './frames';
 
 /** Width over height. A picture that was never read may not know its size. */

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import type { ShotDetail } from '@/core/api';
-import { MAX_NOTE_LENGTH } from '@/core/limits';
+import { MAX_NOTE_LENGTH } from '@/core/api/limits';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
 import { Field } from '@/ui/field';
 import { Section } from '@/ui/row';
-import { useCommand } from '../commands/use-command';
-import { useApp } from '../shell/app-context';
 import { holdPageUntil } from './hold-page';
 
 const PAUSE_MS = 600;

@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import type { Reminder, ShotDetail } from '@/core/api';
+import { useEntitlement } from '@/features/shared/data/app-context';
+import { CategoryChoices } from '@/features/shared/organizing/category-choices';
+import { CollectionChoices } from '@/features/shared/organizing/collection-choices';
+import { useShotCommands } from '@/features/shared/organizing/use-shot-commands';
+import { CATEGORY_LOOKS } from '@/features/shared/tiles/categories';
 import { useI18n } from '@/i18n';
 import { Group, Row, Section } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
-import { CollectionChoices } from '../collections/collection-choices';
 import { DeliveryBanner } from '../reminders/delivery-banner';
 import { ReminderSheet } from '../reminders/reminder-sheet';
 import { useReminders } from '../reminders/use-reminders';
-import { useEntitlement } from '../shell/app-context';
-import { CATEGORY_LOOKS } from '../shots/categories';
-import { CategoryChoices } from '../shots/category-choices';
-import { useShotCommands } from '../shots/use-shot-commands';
 import { TotalSheet } from './total-sheet';
 
 /** What the user sets on a screenshot: reminders, category, collections and a receipt's total. */

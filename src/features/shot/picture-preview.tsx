@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { toParameter } from '@/features/shared/tiles/open-shot';
 import { useI18n } from '@/i18n';
 import { Icon } from '@/ui/icon';
 import { radius, size, space, themed } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { toParameter } from '../shots/open-shot';
 import { framesOf } from './frames';
 import { MarkedPicture, shapeOf } from './marked-picture';
 import type { OpenShot } from './use-open-shot';

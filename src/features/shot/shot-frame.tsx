@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { useIndexStatus } from '@/features/shared/data/use-data';
+import { BackHeader } from '@/features/shared/frame/back-header';
+import { Awaiting } from '@/features/shared/frame/fault-state';
+import { CauseState } from '@/features/shared/index-state/cause-state';
+import { emptyCauseOf } from '@/features/shared/index-state/empty-cause';
+import { useShotCommands } from '@/features/shared/organizing/use-shot-commands';
+import { titleOf } from '@/features/shared/tiles/describe';
 import { useI18n } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Body, Screen } from '@/ui/screen';
-import { CauseState } from '../index-state/cause-state';
-import { emptyCauseOf } from '../index-state/empty-cause';
-import { BackHeader } from '../shell/back-header';
-import { Awaiting } from '../shell/fault-state';
-import { useIndexStatus } from '../shell/use-data';
-import { titleOf } from '../shots/describe';
-import { useShotCommands } from '../shots/use-shot-commands';
 import { useOpenShot, type OpenShot } from './use-open-shot';
 
 function Gone(): ReactElement {

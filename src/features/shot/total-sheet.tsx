@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import type { ShotDetail } from '@/core/api';
-import { formatMoney } from '@/core/details/money';
+import { formatMoney } from '@/core/rules/details/money';
+import { useCommand } from '@/features/shared/commands/use-command';
+import { useApp } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
-import { useCommand } from '../commands/use-command';
-import { useApp } from '../shell/app-context';
 
 export function TotalSheet({ shot, onClose }: { shot: ShotDetail; onClose(): void }): ReactElement {
   const { t } = useI18n();

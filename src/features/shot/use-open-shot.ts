@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ShotDetail } from '@/core/api';
-import type { Span } from '@/core/model';
-import { SHOT_TOPICS, useData } from '../shell/use-data';
-import { fromParameter, queryFor } from '../shots/open-shot';
+import type { Span } from '@/core/api/model';
+import { SHOT_TOPICS, useData } from '@/features/shared/data/use-data';
+import { fromParameter, queryFor } from '@/features/shared/tiles/open-shot';
 
 export interface OpenShot {
   shot: ShotDetail;

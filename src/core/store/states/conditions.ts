@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { IndexStatus } from '@/core/api';
-import { sumOf } from '@/core/lists';
-import type { IndexState } from '@/core/model';
+import type { IndexState } from '@/core/api/model';
+import { sumOf } from '@/core/rules/lists';
 import { rowsOf, type Where } from '../bulk';
 import type { Db, ScreenshotRow } from '../schema';
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Instant } from '@/core/model';
+import type { Instant } from '@/core/api/model';
 import { listOf, rowsOf, type Where } from '../bulk';
 import type { Db, ScreenshotRow } from '../schema';
 import { LOST } from './conditions';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import type { FailureCode } from '@/core/faults';
-import type { Asset, IndexState, Instant } from '@/core/model';
+import type { FailureCode } from '@/core/api/faults';
+import type { Asset, IndexState, Instant } from '@/core/api/model';
 import { listOf, rowsOf, type Where } from '../bulk';
 import type { Db, Flag } from '../schema';
 import { EDITED, INDEXED, PRESENT, REMOVED } from './conditions';

@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+import type { ShotDetail } from '@/core/api';
+import { rowsOf } from '@/core/store/bulk';
+import { unpackPage } from '@/core/store/pages';
+import type { ScreenshotRow } from '@/core/store/schema';
+import { SHOT_COLUMNS, toShot, type ShotRow } from '@/core/store/shots';
+import { VISIBLE } from '@/core/store/states';
+import type { Core } from '../shared/core';
+
+type Row = ShotRow &
+  Pick<ScreenshotRow, 'language' | 'auto_category' | 'manual_category' | 'manual_total' | 'note'>;
+
+export async function getShotDetail({ db, premium }: Core, id: string): Promise<ShotDetail | null> {
+  // One loan of the connection, so that the details belong to the text.
+  return db.connection().execute(async (held) => {
+    const [row] = await rowsOf<Row>(
+      held,
+      sql`
+        select ${SHOT_COLUMNS}, language, auto_category, manual_category, manual_total, note
+        from screenshots as s where s.id = ${id} and ${VISIBLE}`,
+    );
+    if (!row) return null;
+    const page = await held
+      .selectFrom('pages')
+      .selectAll()
+      .where('key', '=', row.key)
+      .executeTakeFirst();
+    const details = await held
+      .selectFrom('details')
+      .selectAll()
+      .where('key', '=', row.key)
+      .orderBy('position')
+      .execute();
+    const { text, lines } = page ? unpackPage(page) : { text: '', lines: [] };
+    const summary = page?.summary ? { text: page.summary } : null;
+    return {
+      ...toShot(row),
+      text,
+      lines,
+      language: row.language,
+      details: details.map(({ kind, start, end, normalized, is_total }) => ({
+        kind,
+        raw: text.slice(start, end),
+        normalized,
+        start,
+        end,
+        ...(is_total === 1 && { isTotal: true }),
+      })),
+      summary: summary && !premium.current().isPremium ? 'locked' : summary,
+      autoCategory: row.auto_category,
+      categoryManual: row.manual_category !== null,
+      totalManual: row.manual_total !== null,
+      note: row.note,
+    };
+  });
+}

@@ -1,6 +1,0 @@
-import { useData } from '../shell/use-data';
-
-export function useInboxCount(): number | undefined {
-  return useData(['inbox count'], ['screenshots', 'indexed'], (app) => app.library.count('inbox'))
-    .data;
-}

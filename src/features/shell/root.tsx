@@ -1,0 +1,61 @@
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { preferredLanguage } from '@/core/rules/locale';
+import { StartAfreshContext } from '@/features/shared/data/app-context';
+import { FaultState } from '@/features/shared/frame/fault-state';
+import { commonDevice } from '@/hosts/shared/expo-device';
+import { I18nProvider } from '@/i18n';
+import { Boundary } from '@/ui/boundary';
+import { layout } from '@/ui/layout';
+import { Body, Screen } from '@/ui/screen';
+import { TapShield } from '@/ui/tap-shield';
+import { SchemeProvider } from '@/ui/theme';
+import { Shell } from './shell';
+import { useOpenApp } from './use-open-app';
+
+void preventAutoHideAsync();
+
+/** For an app that did not open, or broke as a whole. The user's settings may be out of reach. */
+function BrokenApp({ error, retry }: { error: unknown; retry(): void }): ReactElement {
+  const locales = commonDevice.locales();
+  return (
+    <I18nProvider language={preferredLanguage(locales)} deviceLocales={locales}>
+      <SchemeProvider>
+        <Screen>
+          <Body centered>
+            <FaultState error={error} onRetry={retry} />
+          </Body>
+        </Screen>
+      </SchemeProvider>
+    </I18nProvider>
+  );
+}
+
+export function RootLayout(): ReactElement {
+  const { outcome, open, startAfresh } = useOpenApp();
+  useEffect(() => {
+    if (outcome) hide();
+  }, [outcome]);
+  return (
+    <GestureHandlerRootView style={layout.grow}>
+      <StatusBar style="auto" />
+      <SchemeProvider>
+        <StartAfreshContext value={startAfresh}>
+          {!outcome && <Screen>{null}</Screen>}
+          {outcome &&
+            ('app' in outcome ? (
+              // Inside the layout, so that the open app and its hold on the database outlive a crash.
+              <Boundary fallback={(error, retry) => <BrokenApp error={error} retry={retry} />}>
+                <Shell app={outcome.app} />
+              </Boundary>
+            ) : (
+              <BrokenApp error={outcome.error} retry={open} />
+            ))}
+        </StartAfreshContext>
+      </SchemeProvider>
+      <TapShield />
+    </GestureHandlerRootView>
+  );
+}

@@ -1,9 +1,0 @@
-import type { Clock } from '@/core/ports';
-
-export const clock: Clock = {
-  now: () => Date.now(),
-  after(milliseconds, callback) {
-    const timer = setTimeout(callback, milliseconds);
-    return () => clearTimeout(timer);
-  },
-};
