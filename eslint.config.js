@@ -52,7 +52,11 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**', 'modules/**'],
-    ignores: ['src/hosts/{browser/launcher,node}/**'],
+    ignores: [
+      'src/hosts/node/**',
+      'src/hosts/shared/admission.ts',
+      'src/hosts/browser/adapters/share.ts',
+    ],
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', ...networkGlobals],

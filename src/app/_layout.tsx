@@ -1,1 +1,1 @@
-export { RootLayout as default } from '@/features/shell/root';
+export { RootLayout as default } from '@/hosts/root-layout';

@@ -2,7 +2,7 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect as baseExpect, type Locator } from '@playwright/test';
 import { DateTime } from 'luxon';
-import { NOTIFICATIONS_LOCK } from '@/hosts/browser/adapters/notifications';
+import { NOTIFICATIONS_LOCK } from '@/hosts/browser/adapters/tray';
 import type { Desk } from '@test/desk/desk';
 import { drawText } from '@tools/samples/text-picture';
 import { namePattern, type Driver, type Role } from './driver';
@@ -19,7 +19,7 @@ export function onScreen(locator: Locator): Locator {
   return locator.and(locator.page().locator(':not([inert] *)')).filter({ visible: true });
 }
 
-export function createBrowserDriver({ page, context, folder, address }: Desk): Driver {
+export function createBrowserDriver({ page, context, folder, address, passTime }: Desk): Driver {
   let taken = 0;
   let saved = Buffer.alloc(0);
   const drop = (picture: Buffer): Promise<void> =>
@@ -69,7 +69,7 @@ export function createBrowserDriver({ page, context, folder, address }: Desk): D
       );
       await context.addInitScript("Object.defineProperty(navigator, 'onLine', { value: false })");
     },
-    wait: (minutes) => page.clock.fastForward(minutes * 60_000),
+    wait: (minutes) => passTime(minutes * 60_000),
     expectNotifications: (bodies) => expect.poll(notifications).toEqual(bodies),
     tapNotification: () => context.serviceWorkers()[0]!.evaluate(CLICK_NOTIFICATION),
     async saveFile(steps) {

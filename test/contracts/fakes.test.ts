@@ -2,9 +2,9 @@ import { mkdtempSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createStandIns } from '@test/fakes/ports';
-import { CONTRACTS, runContract } from './ports';
+import { PORT_CONTRACTS, runContract } from './ports';
 
-test.each(Object.keys(CONTRACTS))('the stand-in keeps the contract of the %s', async (name) => {
+test.each(PORT_CONTRACTS)('the stand-in keeps the contract of the %s', async (name) => {
   const ports = createStandIns(mkdtempSync(join(tmpdir(), 'contract-')));
   ports.photos.access = 'undetermined';
   const { found, expected } = await runContract(name, {

@@ -1,7 +1,7 @@
 import { stampOf } from '@/core/rules/identity/fingerprint';
 
 // What the core relies on from each port. A device gives its `ports`, and ways to `take` and `discard`
-// a screenshot. Nothing here needs Node, so the same contracts run in a browser.
+// a screenshot.
 const DAY = 86_400_000;
 const options = () => ({ locale: 'en-US', signal: new AbortController().signal, onProgress() {} });
 const byId = (a, b) => (a.id < b.id ? -1 : 1);
@@ -154,19 +154,22 @@ export const CONTRACTS = {
     );
   },
 
-  async files({ ports: { files } }, same) {
-    await files.save('two.bin', 'application/octet-stream', [
-      Uint8Array.of(0, 1),
-      Uint8Array.of(255),
-    ]);
-    const picked = await files.pick();
+  async files({ device }, same) {
+    await device.saveFile({
+      name: 'two.bin',
+      mimeType: 'application/octet-stream',
+      fill: (write) => write(Uint8Array.of(0, 1)).then(() => write(Uint8Array.of(255))),
+    });
+    const picked = await device.pickFile();
     same(
       [picked.size, [...(await picked.read(0, 2))], [...(await picked.read(1, 9))]],
       [3, [0, 1], [1, 255]],
     );
-    await files.clearCaches();
   },
 };
+
+/** Those of the core's ports. Files belong to the device that shows the screens. */
+export const PORT_CONTRACTS = Object.keys(CONTRACTS).filter((name) => name !== 'files');
 
 /** Runs a contract, and answers with what it found and what it expected, as plain data. */
 export async function runContract(name, device) {

@@ -8,16 +8,20 @@ import {
   type Page,
 } from '@playwright/test';
 import { chromiumOptions } from './chromium';
-import { runLauncher } from './launcher';
+import { environmentIn, runLauncher } from './launcher';
 
 /** An empty folder, the launcher on it, and a browser that has never seen the app. */
 export interface Desk {
   folder: string;
+  /** The user's home, which holds the library. */
+  home: string;
   /** The browser's files. */
   profile: string;
   address: URL;
   context: BrowserContext;
   page: Page;
+  /** Moves the page's clock and the launcher's. */
+  passTime(milliseconds: number): Promise<void>;
   stopLauncher(): Promise<void>;
   /** On the same port. Answers with the address to open. */
   startLauncher(folder?: string): Promise<URL>;
@@ -31,7 +35,7 @@ export async function openDesk(options: BrowserContextOptions = {}): Promise<Des
   const home = await mkdtemp(join(tmpdir(), 'screenshot-search-'));
   const [folder, profile] = [join(home, 'Screenshots'), join(home, 'profile')];
   await mkdir(folder);
-  let launcher = await runLauncher(folder, home);
+  let launcher = await runLauncher([folder, '--port', '0'], environmentIn(home));
   const { address } = launcher;
   const context = await chromium.launchPersistentContext(profile, {
     ...chromiumOptions(),
@@ -44,13 +48,18 @@ export async function openDesk(options: BrowserContextOptions = {}): Promise<Des
   context.setDefaultTimeout(45_000);
   return {
     folder,
+    home,
     profile,
     address,
     context,
     page: context.pages()[0]!,
+    async passTime(milliseconds) {
+      await context.clock.fastForward(milliseconds);
+      await launcher.passTime(milliseconds);
+    },
     stopLauncher: () => launcher.stop(),
     startLauncher: async (other = folder) =>
-      (launcher = await runLauncher(other, home, address.port)).address,
+      (launcher = await runLauncher([other, '--port', address.port], environmentIn(home))).address,
     async close() {
       // The browser goes first, or a request still under way would fail in the page.
       await context.close().finally(() => launcher.stop());

@@ -4,28 +4,44 @@ import { createInterface } from 'node:readline';
 
 export interface RunningLauncher {
   address: URL;
-  stop(): Promise<void>;
+  pid: number;
+  passTime(milliseconds: number): Promise<void>;
+  stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
-/** Runs the built launcher as a user would, with `home` for its secret. */
+/** Keeps a launcher's files in `home`, and its notifications off the tester's own desktop. */
+export function environmentIn(home: string): NodeJS.ProcessEnv {
+  const places = ['HOME', 'XDG_CONFIG_HOME', 'XDG_DATA_HOME', 'APPDATA', 'LOCALAPPDATA'];
+  return {
+    ...process.env,
+    ...Object.fromEntries(places.map((name) => [name, home])),
+    DBUS_SESSION_BUS_ADDRESS: '',
+  };
+}
+
+/** Runs the built launcher as a user would. */
 export async function runLauncher(
-  folder: string,
-  home: string,
-  port = '0',
+  args: readonly string[],
+  env: NodeJS.ProcessEnv,
 ): Promise<RunningLauncher> {
   const child = spawn(
     process.execPath,
-    ['dist/launcher.mjs', folder, '--port', port, '--no-open'],
-    {
-      env: { ...process.env, HOME: home, XDG_CONFIG_HOME: home, APPDATA: home },
-      stdio: ['ignore', 'pipe', 'inherit'],
-    },
+    ['--require', './test/desk/movable-clock.cjs', 'dist/launcher.mjs', ...args, '--no-open'],
+    { env, stdio: ['ignore', 'pipe', 'inherit', 'ipc'] },
   );
   const exited = once(child, 'exit');
-  for await (const line of createInterface(child.stdout)) {
+  for await (const line of createInterface(child.stdout!)) {
     const address = /http:\S+/.exec(line)?.[0];
-    if (address)
-      return { address: new URL(address), stop: async () => void (child.kill() && (await exited)) };
+    if (!address) continue;
+    return {
+      address: new URL(address),
+      pid: child.pid!,
+      async passTime(milliseconds) {
+        child.send(milliseconds);
+        await once(child, 'message');
+      },
+      stop: async (signal) => void (child.kill(signal) && (await exited)),
+    };
   }
   throw new Error('The launcher printed no address.');
 }

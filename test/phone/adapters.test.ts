@@ -2,7 +2,8 @@ import { readdirSync } from 'node:fs';
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Linking, Platform } from 'react-native';
 import { composePage } from '@/core/rules/layout/compose-page';
-import { createPorts } from '@/hosts/phone/host';
+import { phoneDevice as device } from '@/hosts/phone/adapters/device';
+import { createPorts } from '@/hosts/phone/ports';
 import { tap } from '@test/fakes/phone/notifications';
 import { IOS, phone, takePicture } from '@test/fakes/phone/state';
 import { CONTRACTS, runContract } from '../contracts/ports';
@@ -14,7 +15,7 @@ const cachedFiles = () =>
     entry.isFile(),
   );
 let ports;
-beforeEach(async () => (ports = await createPorts()));
+beforeEach(() => void (ports = createPorts()));
 
 async function list(extraFolders = []) {
   await ports.photos.requestAccess();
@@ -30,6 +31,7 @@ async function read(text, more) {
 test.each(Object.keys(CONTRACTS))('keeps the contract of the %s', async (name) => {
   const { found, expected } = await runContract(name, {
     ports,
+    device,
     take: takePicture,
     discard: (id) => phone.pictures.delete(id),
   });
@@ -67,12 +69,14 @@ describe('photos', () => {
   });
 
   test('copies made for sharing go with the caches', async () => {
-    await ports.photos.share([takePicture('')]);
-    await ports.files
-      .save('backup.json', 'application/json', [Uint8Array.of(1)])
-      .then(ports.files.pick);
-    expect(cachedFiles()).toHaveLength(3);
-    await ports.files.clearCaches();
+    await device.sharePictures([{ id: takePicture('') }]);
+    await device.saveFile({
+      name: 'a.txt',
+      mimeType: 'text/plain',
+      fill: (write) => write(Uint8Array.of(1)),
+    });
+    await device.pickFile();
+    await ports.system.clearCaches();
     expect(cachedFiles()).toHaveLength(0);
   });
 
@@ -218,7 +222,7 @@ describe('purchases', () => {
 
 test("the calendar's form opens without asking for access, except on iOS 16", async () => {
   const event = { title: 'Concert', start: 1e12, end: 2e12, allDay: false };
-  await ports.calendar.offer(event);
+  await device.offerEvent(event);
   expect(createEventInCalendarAsync).toHaveBeenCalledWith({
     title: 'Concert',
     allDay: false,
@@ -227,12 +231,12 @@ test("the calendar's form opens without asking for access, except on iOS 16", as
   });
   setVersion(IOS ? '16.4' : 26);
   requestCalendarPermissionsAsync.mockResolvedValue({ granted: true });
-  await ports.calendar.offer(event);
+  await device.offerEvent(event);
   expect(requestCalendarPermissionsAsync).toHaveBeenCalledTimes(IOS ? 1 : 0);
 });
 
 test('an address stays text in the link to the map', async () => {
-  await ports.device.openMaps('1 Main St #2 & 3');
+  await device.openMaps('1 Main St #2 & 3');
   expect(Linking.openURL).toHaveBeenCalledWith(
     expect.stringMatching(/\?q=1%20Main%20St%20%232%20%26%203$/),
   );

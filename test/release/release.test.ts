@@ -178,12 +178,12 @@ describe('iOS', () => {
 });
 
 test.each(['ios', 'android'])(
-  'the %s bundle holds the phone adapters, and no stand-in, web engine or analytics',
+  'the %s bundle holds the phone adapters, and no fake, desktop code or analytics',
   (platform) => {
     const { sources } = JSON.parse(read(`export/_expo/static/js/${platform}/*.map`));
-    expect(sources).toContainEqual(expect.stringMatching('src/platform/purchases/phone.ts'));
+    expect(sources).toContainEqual(expect.stringMatching('src/hosts/phone/adapters/purchases.ts'));
     const unwanted =
-      /^\/(tools|test|acceptance)\/|local-store|platform\/launcher|\/web\.ts|recognizer\/engine|tesseract|onnx|sqlite-wasm|zxing|\banalytics|sentry|firebase|amplitude|mixpanel|posthog|bugsnag|expo-insights|expo-updates/i;
+      /^\/(tools|test)\/|hosts\/(node|browser)|capnweb|tesseract|onnx|zxing|\banalytics|sentry|firebase|amplitude|mixpanel|posthog|bugsnag|expo-insights|expo-updates/i;
     expect(sources.filter((source) => unwanted.test(source))).toEqual([]);
     expect(
       filesOf('export/**').filter((file) => !file.includes('_expo') && statSync(file).size > 1e6),
@@ -196,6 +196,6 @@ test('lint refuses a network call anywhere but in the launcher client', () => {
     execFileSync('node_modules/.bin/eslint', ['--stdin', '--stdin-filename', file], {
       input: "void fetch('/');\n",
     });
-  expect(lint('src/platform/launcher/example.ts')).not.toThrow();
-  expect(lint('src/platform/photos/example.ts')).toThrow();
+  expect(lint('src/hosts/shared/admission.ts')).not.toThrow();
+  expect(lint('src/hosts/phone/adapters/example.ts')).toThrow();
 });

@@ -58,8 +58,8 @@ const BY_FILE: Record<string, Row[]> = {
   ],
   'services/indexing/indexer': [
     ['Removals outlive Delete all', 'await removals.putBack();', '', PURGE],
-    ['A reload blames no picture', "away.get() ? 'left' : 'crashed'", "'crashed'", 'store/states/reading'],
-    ['Read again reads one picture', '[...askedFor] :', '(askedFor.size ? undefined : []) :', 'store/states/reading'],
+    ['A reload blames no picture', "away.get() ? 'left' : 'crashed'", "'crashed'", 'services/indexing/reading'],
+    ['Read again reads one picture', '[...askedFor] :', '(askedFor.size ? undefined : []) :', 'services/indexing/reading'],
     ['A failed restore leaves indexing stopped', 'restoring = true;', 'await hold.change(() => null);', LATER],
   ],
   'services/backup/write': [['Hidden text is not exported', '${VISIBLE} and', '', 'services/backup/elsewhere']],

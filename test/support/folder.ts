@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { assetOf } from '@/hosts/browser/adapters/photos';
+import { assetOf } from '@/hosts/node/folders/assets';
 
 /** No two folders share an inode. */
 let inodes = 0;

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { openApp } from '@/core/services/open-app';
 import { notificationTexts } from '@/i18n/notification-texts';
-import { createStandIns } from '@test/fakes/ports';
+import { createStandIns, written } from '@test/fakes/ports';
 import { createFolder } from './folder';
 
 export const [MINUTE, HOUR, DAY] = [60_000, 3_600_000, 86_400_000];
@@ -81,8 +81,9 @@ export async function createWorld(
     remind: (screenshotId, ahead = HOUR, note = '') =>
       world.app.reminders.save({ screenshotId, fireAt: ports.clock.now() + ahead, note }),
     scheduled: () => [...ports.notifications.scheduled.values()],
-    exported: (options = {}) =>
-      world.app.backup.export(options).then(() => ports.handed.files.at(-1)),
+    exported: (options = {}) => written((write) => world.app.backup.export(write, options)),
+    csv: (headings = {}) =>
+      written((write) => world.app.spending.exportCsv(write, headings)).then(textOfFile),
     bytesOnDisk: () =>
       Buffer.concat(readdirSync(directory).map((name) => readFileSync(join(directory, name)))),
     async end() {

@@ -1,8 +1,8 @@
 import { globSync } from 'node:fs';
 import { copyFile, mkdir, rm, writeFile } from 'node:fs/promises';
 import { build } from 'esbuild';
-import { ENGINE_FILES, loadFromPackages } from '@/hosts/node/reader/engine-files';
 import { dependencies } from '../../package.json';
+import { ENGINE_FILES, loadFromPackages } from '../reader/engine-files';
 import { drawSamples } from '../samples';
 import { expo } from './expo';
 import { sourcesInMap, writeLicenses } from './licenses';
@@ -12,25 +12,14 @@ const WEB = 'dist/web';
 
 async function buildWeb(): Promise<void> {
   await expo(['export', '--platform', 'web', '--source-maps', '--output-dir', WEB]);
-  // Metro cannot bundle SQLite or ONNX Runtime.
+  // Metro cannot bundle a service worker.
   const { metafile } = await build({
     metafile: true,
-    entryPoints: {
-      'workers/reader': 'src/hosts/browser/adapters/reader.worker.ts',
-      'workers/sqlite': 'src/hosts/browser/adapters/sqlite.worker.ts',
-      notifications: 'src/hosts/browser/adapters/notifications.worker.ts',
-    },
+    entryPoints: { notifications: 'src/hosts/browser/adapters/notifications.worker.ts' },
     outdir: WEB,
     bundle: true,
     minify: true,
-    format: 'esm',
-    external: ['fs', 'path', 'crypto', 'node:*'],
-    logLevel: 'error',
   });
-  await copyFile(
-    require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'),
-    `${WEB}/workers/sqlite3.wasm`,
-  );
   const maps = globSync(`${WEB}/**/*.js.map`);
   writeLicenses(
     [...Object.keys(metafile.inputs), ...maps.flatMap(sourcesInMap)],
@@ -38,22 +27,35 @@ async function buildWeb(): Promise<void> {
   );
   for (const map of maps) await rm(map);
   await copyFile('assets/icon.png', `${WEB}/icon.png`);
-  await mkdir(`${WEB}/engine`);
-  for (const name of ENGINE_FILES)
-    await writeFile(`${WEB}/engine/${name}`, await loadFromPackages(name));
 }
+
+async function copyEngine(): Promise<void> {
+  await mkdir('dist/engine', { recursive: true });
+  for (const name of ENGINE_FILES)
+    await writeFile(`dist/engine/${name}`, await loadFromPackages(name));
+}
+
+/** The CommonJS libraries in the bundle expect these names. */
+const BANNER = `#!/usr/bin/env node
+import { createRequire as createRequireForBundle } from 'node:module';
+const require = createRequireForBundle(import.meta.url);
+const __dirname = require('node:url').fileURLToPath(new URL('.', import.meta.url));`;
 
 async function buildLauncher(): Promise<void> {
   const { metafile } = await build({
     metafile: true,
-    entryPoints: ['src/hosts/node/cli/main.ts'],
-    outfile: 'dist/launcher.mjs',
+    entryPoints: {
+      launcher: 'src/hosts/node/cli/main.ts',
+      reader: 'src/hosts/node/reader/main.ts',
+    },
+    outdir: 'dist',
+    outExtension: { '.js': '.mjs' },
     bundle: true,
     platform: 'node',
     target: 'node20',
     format: 'esm',
     external: Object.keys(dependencies),
-    banner: { js: '#!/usr/bin/env node' },
+    banner: { js: BANNER },
   });
   writeLicenses(Object.keys(metafile.inputs), 'dist/launcher-licenses.txt');
 }
@@ -61,9 +63,15 @@ async function buildLauncher(): Promise<void> {
 void Promise.all([
   step(
     WEB,
-    ['{src,assets,public,tools/build}/**/*.*', '{app,metro}.config.*', 'package-lock.json'],
+    [
+      '{src/{app,core,features,i18n,ui},src/hosts/{browser,shared},assets,public,tools/build}/**/*.*',
+      'src/hosts/*.tsx',
+      '{app,metro}.config.*',
+      'package-lock.json',
+    ],
     buildWeb,
   ),
   step('dist/launcher.mjs', ['{src,tools/build}/**/*.ts', 'package*.json'], buildLauncher),
+  step('dist/engine', ['tools/reader/*.ts', 'package-lock.json'], copyEngine),
   step('dist/samples', ['tools/samples/*.ts'], () => drawSamples('dist/samples')),
 ]);

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { LANGUAGES, type Recognition } from '@/core/api/model';
 import { takeTurns } from '@/core/rules/turns';
 import { openApp } from '@/core/services/open-app';
-import { createFileReader } from '@/hosts/node/reader/file-reader';
 import { notificationTexts } from '@/i18n/notification-texts';
 import { createStandIns } from '@test/fakes/ports';
 import { recognitionOf } from '@test/fakes/ports/recognizer';
+import { createFileReader } from '@tools/reader/from-source';
 import { describePicture, describeSearch } from './answers';
 
 /** The interface's language. */

@@ -1,7 +1,8 @@
+import type { PickedFile, WriteChunk } from './device';
 import type { Result } from './faults';
 import type { OnProgress } from './library';
 import type { Instant, Language } from './model';
-import type { PickedFile, Plan, Product, PurchaseOutcome } from './ports';
+import type { Plan, Product, PurchaseOutcome } from './ports';
 
 export const FREE_LIMIT = 200;
 
@@ -34,8 +35,6 @@ export interface Settings {
 
 export interface SettingsStore {
   current(): Settings;
-  /** The interface's language, with `system` resolved. */
-  language(): Language;
   update(change: Partial<Settings>): Promise<void>;
 }
 
@@ -57,18 +56,26 @@ export interface RestoreReport {
   reminders: number;
 }
 
+export interface ExportOptions {
+  passphrase?: string;
+  onProgress?: OnProgress;
+}
+
+export interface RestoreOptions extends ExportOptions {
+  /** Asked only while the file is being checked, when nothing has changed yet. */
+  isStopped?(): Promise<boolean>;
+}
+
 export interface Backup {
-  export(options: { passphrase?: string; onProgress?: OnProgress }): Promise<void>;
-  pick(): Promise<PickedFile | null>;
-  /** A refusal changes nothing. The signal stops it only while the file is being checked. */
+  export(write: WriteChunk, options: ExportOptions): Promise<void>;
+  /** A refusal changes nothing. */
   restore(
     file: PickedFile,
-    options: { passphrase?: string; onProgress?: OnProgress; signal?: AbortSignal },
+    options: RestoreOptions,
   ): Promise<Result<RestoreReport, RestoreRefusal>>;
 }
 
 export interface Diagnostics {
   /** Counts, timings and error codes, one event a line. Empty while diagnostics are off. */
   read(): Promise<string>;
-  share(): Promise<void>;
 }

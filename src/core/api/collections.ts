@@ -1,3 +1,4 @@
+import type { WriteChunk } from './device';
 import type { Result } from './faults';
 import type { Filter, OnProgress, Shot, Slice, SliceRequest, Undo } from './library';
 import type { Instant, Money } from './model';
@@ -54,8 +55,9 @@ export interface Spending {
     screenshotId: string,
     total: { amount: string; currency: string } | null,
   ): Promise<Result<void, 'bad_amount' | 'bad_currency'>>;
-  /** Hands over every receipt as CSV, under these column headings. */
+  /** Writes every receipt as CSV, under these column headings. */
   exportCsv(
+    write: WriteChunk,
     headings: Record<'date' | 'title' | 'amount' | 'currency' | 'note' | 'file', string>,
   ): Promise<void>;
 }

@@ -2,7 +2,6 @@
 export type FaultCode =
   | 'disk_full'
   | 'database_damaged'
-  | 'database_in_use'
   | 'database_newer'
   | 'storage_unavailable'
   | 'launcher_stopped'

@@ -1,13 +1,15 @@
 import type { Backup, Diagnostics, Premium, SettingsStore } from './account';
 import type { Cleanup, Collections, Spending } from './collections';
+import type { Device } from './device';
 import type { Indexing, Library } from './library';
-import type { Detail, Language } from './model';
-import type { NotificationLabels, Ports, Unsubscribe } from './ports';
+import type { Language } from './model';
+import type { NotificationLabels, Unsubscribe } from './ports';
 import type { Reminders, Review } from './reminders';
 import type { Search } from './search';
 
 export * from './account';
 export * from './collections';
+export * from './device';
 export * from './library';
 export * from './reminders';
 export * from './search';
@@ -30,15 +32,6 @@ export const TOPICS = [
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 
-export type Action = 'copy' | 'call' | 'open' | 'reminder' | 'calendar' | 'maps';
-
-export interface Actions {
-  /** What can be done with a detail, the most useful first. */
-  of(detail: Detail): { action: Action; locked: boolean }[];
-  /** `title` names the calendar event. A reminder is made through `Reminders`. */
-  run(action: Exclude<Action, 'reminder'>, detail: Detail, title: string): Promise<void>;
-}
-
 export interface NotificationTexts extends NotificationLabels {
   reminderTitle: string;
   /** For a reminder with no note. */
@@ -51,7 +44,22 @@ export interface AppOptions {
   notificationTexts(language: Language): NotificationTexts;
 }
 
-/** The product, as the interface sees it. `openApp` in `core/app.ts` makes one. */
+/** What differs from one host to another. */
+export interface Traits {
+  /** The watched folders. A phone's photo library has none. */
+  folderNames: string[];
+  /** Whether `indexing.otherFolders` has any to offer. */
+  choosesFolders: boolean;
+  deletesPictures: boolean;
+  remindsWhenClosed: boolean;
+  /** False where Premium costs nothing. */
+  charges: boolean;
+}
+
+/**
+ * The product, as the screens and the command line see it. On a desktop its calls cross to another
+ * process, so they take and give only data and callbacks. `openApp` in `core/services` makes one.
+ */
 export interface App {
   library: Library;
   indexing: Indexing;
@@ -61,15 +69,26 @@ export interface App {
   collections: Collections;
   spending: Spending;
   cleanup: Cleanup;
-  actions: Actions;
   premium: Premium;
   settings: SettingsStore;
   backup: Backup;
   diagnostics: Diagnostics;
-  /** For what needs no rule between the screen and the platform. */
-  ports: Pick<Ports, 'photos' | 'device' | 'clock' | 'notifications' | 'purchases'>;
+  traits(): Traits;
   onChange(listener: (topics: readonly Topic[]) => void): Unsubscribe;
   /** Keeps the settings and the purchase, and stops indexing until `indexing.resume`. */
   deleteAll(): Promise<void>;
+}
+
+export interface OpenApp extends App {
   close(): Promise<void>;
+}
+
+/** What a phone or a browser gives to the screens. */
+export interface Host {
+  device: Device;
+  open(): Promise<OpenApp>;
+  /** Keeps a damaged database under another name, so that the next `open` starts a new one. */
+  setDatabaseAside(): Promise<void>;
+  /** Where what made `open` fail can mend by itself, as when the launcher returns. */
+  onWorthRetrying?(listener: () => void): Unsubscribe;
 }

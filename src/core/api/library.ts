@@ -6,6 +6,7 @@ import type {
   Instant,
   Language,
   Money,
+  NamedPicture,
   Period,
   PictureRef,
   PlacedLine,
@@ -110,8 +111,8 @@ export interface Library {
   remove(ids: readonly string[], onProgress?: OnProgress): Promise<Undo>;
   /** Queues removed screenshots to be read again. */
   bringBack(ids: readonly string[]): Promise<void>;
-  /** Hands the pictures to the system's share sheet. */
-  share(ids: readonly string[]): Promise<void>;
+  /** Where their pictures are now. Rejects unless all are there. */
+  picturesOf(ids: readonly string[]): Promise<NamedPicture[]>;
   /** False when the user declines the system's confirmation. */
   deleteFromPhotos(ids: readonly string[]): Promise<boolean>;
 }
@@ -142,6 +143,10 @@ export interface IndexStatus {
 export interface Indexing {
   status(): Promise<IndexStatus>;
   requestAccess(): Promise<PhotoAccess>;
+  /** Lets the user choose more pictures under limited access. */
+  widenAccess(): Promise<void>;
+  /** The folders that can be added to `extraFolders` in the settings. */
+  otherFolders(): Promise<string[]>;
   pause(): Promise<void>;
   /** Lists the library and reads what is pending, whatever held it. */
   resume(): Promise<void>;

@@ -1,6 +1,9 @@
 export const LANGUAGES = ['en', 'es', 'fr', 'de', 'it', 'pt', 'ja', 'zh', 'ko'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+/** BCP 47 locales, best first. The first carries the region. */
+export type Locales = readonly [string, ...string[]];
+
 export const CATEGORIES = ['receipt', 'travel', 'shopping', 'work', 'link', 'other'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
@@ -60,6 +63,11 @@ export interface PictureRef {
   id: string;
   /** Changes whenever the picture may have. */
   stamp: string;
+}
+
+/** A picture as it is handed to others. */
+export interface NamedPicture extends PictureRef {
+  name: string;
 }
 
 /** All that helps to know a picture again. It holds none of its text. */

@@ -1,4 +1,4 @@
-import type { Asset, Frame, Instant, PictureRef, Recognition } from './model';
+import type { Asset, Frame, Instant, Locales, PictureRef, Recognition } from './model';
 
 export type Unsubscribe = () => void;
 
@@ -12,8 +12,8 @@ export interface PictureView {
 }
 
 export interface PhotoLibrary {
-  /** The name of the watched folder; null for the phone's photo library. */
-  readonly folderName: string | null;
+  /** The names of the watched folders. A phone's photo library has none. */
+  folderNames(): string[];
   getAccess(): Promise<PhotoAccess>;
   requestAccess(): Promise<PhotoAccess>;
   /** Lets the user choose more pictures under limited access. */
@@ -24,8 +24,6 @@ export interface PhotoLibrary {
   isGone(id: string): Promise<boolean>;
   /** Any event means "list again". */
   onChange(listener: () => void): Unsubscribe;
-  pictureUri(picture: PictureRef, size: 'thumbnail' | 'full'): string;
-  share(ids: readonly string[]): Promise<void>;
   /**
    * The brightness of each pixel in the region, row by row, as JPEG reckons it. Null when the picture
    * cannot be read, would have to be downloaded, or is known to have another stamp by now. Rejects
@@ -114,7 +112,7 @@ export interface NotificationLabels {
 export interface Notifications {
   /** How many may be scheduled at once. */
   readonly capacity: number;
-  /** False where they arrive only while the app is open. */
+  /** False where they arrive only while the core runs. */
   readonly arriveWhenClosed: boolean;
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
@@ -129,6 +127,8 @@ export interface Notifications {
   dismissAll(): Promise<void>;
   /** Each response arrives once, the one that started the app included. */
   onResponse(listener: (response: NotificationResponse) => void): Unsubscribe;
+  /** Where the user can take back a refusal in the system's settings. */
+  openSettings?(): Promise<void>;
   /** Where the system may deliver late unless the user allows exact alarms. */
   readonly exactAlarms?: { isAllowed(): Promise<boolean>; request(): Promise<void> };
 }
@@ -166,56 +166,13 @@ export interface Purchases {
   manage(): Promise<void>;
 }
 
-export interface CalendarEvent {
-  title: string;
-  start: Instant;
-  end: Instant;
-  allDay: boolean;
-}
-
-export interface Calendar {
-  /** Hands the event to the user. Whether they saved it is not known. */
-  offer(event: CalendarEvent): Promise<void>;
-}
-
-export interface PickedFile {
-  name: string;
-  size: number;
-  /** Fewer bytes than asked for only at the file's end. */
-  read(offset: number, length: number): Promise<Uint8Array>;
-}
-
-export interface Files {
-  /** Hands a file to the user: the share sheet, or a download. */
-  save(
-    name: string,
-    mimeType: string,
-    chunks: Iterable<Uint8Array> | AsyncIterable<Uint8Array>,
-  ): Promise<void>;
-  pick(): Promise<PickedFile | null>;
+export interface System {
+  locales(): Locales;
+  randomBytes(length: number): Uint8Array;
+  /** A return to the foreground means that the zone, the locales or a permission may have changed. */
+  onForegroundChange(listener: (inForeground: boolean) => void): Unsubscribe;
   /** Empties every cache of pictures and of saved or picked files. */
   clearCaches(): Promise<void>;
-}
-
-export interface AppLock {
-  /** `unavailable` when the device has no passcode, which must not lock the user out. */
-  authenticate(prompt: string): Promise<'passed' | 'refused' | 'unavailable'>;
-  hideInSwitcher(hidden: boolean): Promise<void>;
-}
-
-export interface Device {
-  readonly appVersion: string;
-  /** The user's BCP 47 locales, best first. The first carries the region. */
-  locales(): readonly [string, ...string[]];
-  copy(text: string): Promise<void>;
-  /** Takes http, https and tel addresses. */
-  openUrl(url: string): Promise<void>;
-  openMaps(address: string): Promise<void>;
-  haptic(kind: 'selection' | 'success'): void;
-  randomBytes(length: number): Uint8Array;
-  onForegroundChange(listener: (inForeground: boolean) => void): Unsubscribe;
-  openSettings?(): Promise<void>;
-  readonly lock?: AppLock;
 }
 
 export interface Clock {
@@ -223,6 +180,7 @@ export interface Clock {
   after(milliseconds: number, callback: () => void): Unsubscribe;
 }
 
+/** All that the core needs from its host. */
 export interface Ports {
   photos: PhotoLibrary;
   recognizer: Recognizer;
@@ -230,8 +188,6 @@ export interface Ports {
   preferences: Preferences;
   notifications: Notifications;
   purchases: Purchases;
-  calendar: Calendar;
-  files: Files;
-  device: Device;
+  system: System;
   clock: Clock;
 }

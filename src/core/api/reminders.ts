@@ -1,6 +1,6 @@
 import type { Result } from './faults';
 import type { Shot, Undo } from './library';
-import type { Category, Detail, Instant, Period } from './model';
+import type { Category, Instant, Period } from './model';
 import type { NotificationPermission, NotificationTarget, Unsubscribe } from './ports';
 
 export interface Reminder {
@@ -33,8 +33,6 @@ export type Snooze = 'hour' | 'tomorrow';
 export interface Reminders {
   /** Overdue and upcoming, earliest first; of one screenshot when it is named. */
   list(screenshotId?: string): Promise<Reminder[]>;
-  /** From the first of these dates that is still ahead, else tomorrow at 09:00. */
-  defaultTime(details: readonly Detail[]): Instant;
   /** Asks for permission the first time, and saves whatever the answer. */
   save(draft: ReminderDraft): Promise<Result<Delivery, 'in_the_past'>>;
   cancel(id: string): Promise<Undo>;

@@ -1,5 +1,5 @@
 import type { Filter, Shot, Slice, SliceRequest } from './library';
-import type { Language, Span } from './model';
+import type { Span } from './model';
 
 /** Words that start with the query's; matches inside a word or code; typos and misread letters. */
 export type Tier = 'prefix' | 'inside' | 'near';
@@ -27,14 +27,10 @@ export interface Suggestion {
 }
 
 export interface Search {
-  /** Whether the query is long enough to run: two characters, or one of Chinese, Japanese or Korean. */
-  isSearchable(query: string): boolean;
   /** Any string is safe. With no searchable query, a filter alone lists its screenshots. */
   find(query: string, filter: Filter, slice: SliceRequest): Promise<Slice<Hit>>;
   /** Where the query matches a screenshot's text. */
   highlights(id: string, query: string): Promise<Span[]>;
-  /** The reading that takes most words comes first. */
-  suggest(query: string, language: Language): Suggestion[];
   recent(): Promise<string[]>;
   remember(query: string): Promise<void>;
   forgetRecent(): Promise<void>;

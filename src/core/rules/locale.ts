@@ -17,9 +17,12 @@ export function languageOf(locale: string): Language | undefined {
   return LANGUAGES.find((language) => language === code);
 }
 
-/** The first of the user's locales that the app speaks, else English. */
-export function preferredLanguage(locales: readonly string[]): Language {
-  return locales.map(languageOf).find(Boolean) ?? 'en';
+/** The chosen language, else the first of the user's locales that the app speaks, else English. */
+export function interfaceLanguage(
+  chosen: Language | 'system',
+  locales: readonly string[],
+): Language {
+  return chosen === 'system' ? (locales.map(languageOf).find(Boolean) ?? 'en') : chosen;
 }
 
 export function homeRegion(language: Language): string {

@@ -1,6 +1,7 @@
 import type { Detail, Instant } from '@/core/api/model';
-import { MORNING_HOUR } from '@/core/services/reminders/notifier';
 import { atHour, momentOf, shifted } from './calendar';
+
+export const MORNING_HOUR = 9;
 
 export function tomorrowMorning(now: Instant): Instant {
   return atHour(shifted(now, { days: 1 }), MORNING_HOUR);

@@ -1,7 +1,6 @@
-import { TOPICS, type App, type AppOptions } from '@/core/api';
+import { TOPICS, type AppOptions, type OpenApp } from '@/core/api';
 import type { Ports, Unsubscribe } from '@/core/api/ports';
 import { periodAround } from '@/core/rules/calendar';
-import { createActions } from './actions/actions';
 import { createBackup } from './backup/backup';
 import { createCleanup } from './cleanup/cleanup';
 import { createCollections } from './collections/collections';
@@ -31,8 +30,8 @@ function announceMidnights({ ports: { clock }, changes }: Core): Unsubscribe {
   };
 }
 
-/** Opens the product on a platform's ports. Listing and reading start in the background. */
-export async function openApp(ports: Ports, options: AppOptions): Promise<App> {
+/** Opens the product on a host's ports. Listing and reading start in the background. */
+export async function openApp(ports: Ports, options: AppOptions): Promise<OpenApp> {
   const core = await openCore(ports);
   const { changes, settings, premium, log } = core;
   const indexer = await createIndexer(core);
@@ -50,7 +49,7 @@ export async function openApp(ports: Ports, options: AppOptions): Promise<App> {
     announceMidnights(core),
     ports.notifications.onResponse((response) => core.detach(reminders.respond(response))),
     ports.photos.onChange(indexer.rescan),
-    ports.device.onForegroundChange((inForeground) => {
+    ports.system.onForegroundChange((inForeground) => {
       if (!inForeground) return indexer.leave();
       // The day, the zone, the system's language and the permissions may all have changed.
       changes.send(['day', 'settings', 'reminders']);
@@ -76,18 +75,27 @@ export async function openApp(ports: Ports, options: AppOptions): Promise<App> {
     collections: createCollections(core),
     spending: createSpending(core),
     cleanup: createCleanup(core),
-    actions: createActions(core),
     backup: createBackup(core, indexer),
     premium,
     settings,
     diagnostics: log,
-    ports,
+    traits: () => ({
+      folderNames: ports.photos.folderNames(),
+      choosesFolders: Boolean(ports.photos.otherFolders),
+      deletesPictures: Boolean(ports.photos.deleteAssets),
+      remindsWhenClosed: ports.notifications.arriveWhenClosed,
+      charges: ports.purchases.charges,
+    }),
     onChange: changes.listen,
     async deleteAll() {
       await core.alone(() => indexer.stop().then(core.database.replace));
       changes.send(TOPICS);
       await notifier.reconcile();
-      await Promise.all([ports.notifications.dismissAll(), ports.files.clearCaches(), log.clear()]);
+      await Promise.all([
+        ports.notifications.dismissAll(),
+        ports.system.clearCaches(),
+        log.clear(),
+      ]);
     },
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();

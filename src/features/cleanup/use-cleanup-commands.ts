@@ -1,6 +1,6 @@
 import type { Copies, DuplicateGroup } from '@/core/api';
 import { useCommand } from '@/features/shared/commands/use-command';
-import { useApp } from '@/features/shared/data/app-context';
+import { useApp, useTraits } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
 import type { Suggestion } from './use-suggestions';
 
@@ -34,7 +34,8 @@ export function useCleanupCommands(
   { picked, settle }: Decisions,
 ): CleanupCommands {
   const { t } = useI18n();
-  const { cleanup, library, ports } = useApp();
+  const { cleanup, library } = useApp();
+  const { deletesPictures } = useTraits();
   const { run } = useCommand({ name: `clean up ${suggestions[0]?.key}` });
   const groups = suggestions.filter((one) => one.kind === 'duplicates');
   const staleIds = suggestions.filter((one) => one.kind === 'stale').map(({ shot }) => shot.id);
@@ -65,5 +66,5 @@ export function useCleanupCommands(
       settle(suggestions);
     });
 
-  return { archive, dismiss, deleteCopies: ports.photos.deleteAssets ? deleteCopies : null };
+  return { archive, dismiss, deleteCopies: deletesPictures ? deleteCopies : null };
 }

@@ -11,13 +11,13 @@ import { Awaiting } from '@/features/shared/frame/fault-state';
 import { EmptyList } from '@/features/shared/index-state/empty-list';
 import { SelectableScreen, SelectButton } from '@/features/shared/lists/selectable-screen';
 import { ShotGrid } from '@/features/shared/lists/shot-grid';
+import { NameForm } from '@/features/shared/organizing/name-form';
 import { useI18n } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Group, Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
-import { NameForm } from '@/features/shared/organizing/name-form';
 import { SpendingCard } from './spending-card';
 
 function CollectionMenu({ id, name }: { id: string; name: string }): ReactElement {

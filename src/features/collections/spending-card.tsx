@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { isoDay } from '@/core/rules/calendar';
 import { useCommand } from '@/features/shared/commands/use-command';
-import { useApp } from '@/features/shared/data/app-context';
+import { useApp, useDevice } from '@/features/shared/data/app-context';
 import { COLLECTION_TOPICS } from '@/features/shared/data/use-collections';
 import { useData } from '@/features/shared/data/use-data';
 import { useI18n } from '@/i18n';
@@ -17,6 +18,7 @@ const MONTHS = 6;
 export function SpendingCard(): ReactElement | null {
   const { t, format } = useI18n();
   const { spending } = useApp();
+  const device = useDevice();
   const { busy, run } = useCommand();
   const [chosen, setChosen] = useState<string>();
   const months = useData(['spending'], COLLECTION_TOPICS, () => spending.months(MONTHS)).data;
@@ -40,15 +42,20 @@ export function SpendingCard(): ReactElement | null {
         parts: [{ color: index === MONTHS - 1 ? 'chart1' : 'chart6', value: sum.minor }],
       };
     });
+  const headings = {
+    date: t('detail.date'),
+    title: t('spending.titleColumn'),
+    amount: t('spending.amount'),
+    currency: t('spending.currency'),
+    note: t('shot.note'),
+    file: t('spending.fileColumn'),
+  };
   const exportCsv = (): unknown =>
     run(() =>
-      spending.exportCsv({
-        date: t('detail.date'),
-        title: t('spending.titleColumn'),
-        amount: t('spending.amount'),
-        currency: t('spending.currency'),
-        note: t('shot.note'),
-        file: t('spending.fileColumn'),
+      device.saveFile({
+        name: `receipts-${isoDay(Date.now())}.csv`,
+        mimeType: 'text/csv',
+        fill: (write) => spending.exportCsv(write, headings),
       }),
     );
   return (

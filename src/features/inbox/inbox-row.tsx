@@ -5,7 +5,7 @@ import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Shot } from '@/core/api';
-import { useApp } from '@/features/shared/data/app-context';
+import { useDevice } from '@/features/shared/data/app-context';
 import type { Selection } from '@/features/shared/data/use-selection';
 import { useShotCommands } from '@/features/shared/organizing/use-shot-commands';
 import { openShot } from '@/features/shared/tiles/open-shot';
@@ -22,7 +22,7 @@ const SWIPE_DISTANCE = 96;
 export function InboxRow({ shot, selection }: { shot: Shot; selection: Selection }): ReactElement {
   const styles = useStyles();
   const { t } = useI18n();
-  const { device } = useApp().ports;
+  const device = useDevice();
   const { keep, archive } = useShotCommands([shot.id]);
   const swipeable = useRef<SwipeableMethods>(null);
   // A browser follows a drag with a click.

@@ -9,9 +9,9 @@ import { Text } from '@/ui/text';
 
 export function KeepManySheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useI18n();
-  const { library, ports } = useApp();
+  const { library } = useApp();
   const { run } = useCommand();
-  const now = DateTime.fromMillis(ports.clock.now());
+  const now = DateTime.now();
   const choices = [
     ['olderThanMonth', now.minus({ months: 1 }).toMillis()],
     ['olderThanWeek', now.minus({ weeks: 1 }).toMillis()],

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCommand } from '@/features/shared/commands/use-command';
-import { useApp } from '@/features/shared/data/app-context';
+import { useApp, useTraits } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Inline, Stack, layout } from '@/ui/layout';
@@ -20,16 +20,16 @@ const STEPS = [
 export function WelcomeScreen(): ReactElement {
   const styles = useStyles();
   const { t } = useI18n();
-  const { indexing, settings, ports } = useApp();
+  const { indexing, settings } = useApp();
   const { busy, run } = useCommand({ label: null });
   const [index, setIndex] = useState(0);
   const { name, icon } = STEPS[index] ?? STEPS[0];
-  const { folderName } = ports.photos;
+  const { folderNames } = useTraits();
   const asking = name === 'access';
   const request =
-    folderName === null
+    folderNames.length === 0
       ? t('welcome.access.photos')
-      : t('welcome.access.folder', { name: folderName });
+      : t('welcome.access.folder', { name: folderNames.join(', ') });
   const finish = (ask: boolean): unknown =>
     run(async () => {
       if (ask) await indexing.requestAccess();
@@ -78,7 +78,7 @@ export function WelcomeScreen(): ReactElement {
           )}
           <View style={styles.second}>
             {/* On a phone the system's own prompt is where the user says no. */}
-            {asking && folderName !== null && (
+            {asking && folderNames.length > 0 && (
               <Button kind="plain" label={t('access.notNow')} onPress={() => finish(false)} />
             )}
           </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FREE_LIMIT } from '@/core/api';
 import { useCommand } from '@/features/shared/commands/use-command';
-import { useApp, useEntitlement } from '@/features/shared/data/app-context';
+import { useApp, useEntitlement, useTraits } from '@/features/shared/data/app-context';
 import { BackHeader } from '@/features/shared/frame/back-header';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
@@ -25,7 +25,8 @@ const BENEFITS = [
 export function PaywallScreen(): ReactElement {
   const { t, format } = useI18n();
   const { run } = useCommand({ label: null });
-  const { premium, ports } = useApp();
+  const { premium } = useApp();
+  const { charges } = useTraits();
   const { isPremium, expiresAt } = useEntitlement();
   const until =
     expiresAt !== null && t('premium.until', { date: format.instant(expiresAt, 'date') });
@@ -56,7 +57,7 @@ export function PaywallScreen(): ReactElement {
           {isPremium ? (
             <Button
               kind="soft"
-              label={t(ports.purchases.charges ? 'premium.manage' : 'premium.end')}
+              label={t(charges ? 'premium.manage' : 'premium.end')}
               onPress={() => run(() => premium.manage())}
             />
           ) : (

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { Plan } from '@/core/api/ports';
 import { useCommand } from '@/features/shared/commands/use-command';
-import { useApp } from '@/features/shared/data/app-context';
+import { useApp, useTraits } from '@/features/shared/data/app-context';
 import { useData } from '@/features/shared/data/use-data';
 import { useLeave } from '@/features/shared/frame/back-header';
 import { Awaiting } from '@/features/shared/frame/fault-state';
@@ -14,7 +14,8 @@ import { Text } from '@/ui/text';
 
 export function Plans(): ReactElement {
   const { t } = useI18n();
-  const { premium, ports } = useApp();
+  const { premium } = useApp();
+  const { charges } = useTraits();
   const leave = useLeave();
   const { busy, run } = useCommand({ name: 'store', label: null });
   const query = useData(['products'], [], () => premium.products());
@@ -81,7 +82,7 @@ export function Plans(): ReactElement {
         />
       </Stack>
       <Text variant="small" color="secondary" centered>
-        {t(ports.purchases.charges ? 'premium.terms' : 'premium.noCharge')}
+        {t(charges ? 'premium.terms' : 'premium.noCharge')}
       </Text>
     </Stack>
   );

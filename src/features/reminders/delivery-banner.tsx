@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useCommand } from '@/features/shared/commands/use-command';
-import { useApp } from '@/features/shared/data/app-context';
+import { useApp, useDevice } from '@/features/shared/data/app-context';
 import { useData } from '@/features/shared/data/use-data';
 import { useI18n } from '@/i18n';
 import { Banner } from '@/ui/banner';
@@ -9,12 +9,13 @@ import { Banner } from '@/ui/banner';
 export function DeliveryBanner(): ReactElement | null {
   const { t } = useI18n();
   const { run } = useCommand({ label: null });
-  const { reminders, ports } = useApp();
+  const { reminders } = useApp();
+  const device = useDevice();
   const { data: delivery, refetch } = useData(['delivery'], ['reminders', 'settings'], () =>
     reminders.delivery(),
   );
   // The user may come back from the system's settings.
-  useEffect(() => ports.device.onForegroundChange(() => void refetch()), [ports, refetch]);
+  useEffect(() => device.onForegroundChange(() => void refetch()), [device, refetch]);
   if (!delivery) return null;
   const improve = (): unknown => run(() => reminders.improveDelivery().then(() => refetch()));
   const toSettings = { label: t('common.openSettings'), run: improve };
@@ -30,7 +31,7 @@ export function DeliveryBanner(): ReactElement | null {
   }
   if (delivery.permission === 'denied') {
     // A page cannot open the browser's settings.
-    const way = ports.device.openSettings
+    const way = device.openSettings
       ? { hint: t('reminder.offHint'), action: toSettings }
       : { hint: t('reminder.offInBrowser') };
     return <Banner icon="bellOff" title={t('reminder.off')} {...way} />;

@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import type { Reminder } from '@/core/api';
 import { MAX_NOTE_LENGTH } from '@/core/api/limits';
 import type { Detail } from '@/core/api/model';
+import { defaultReminderTime } from '@/core/rules/reminder-times';
 import { useCommand } from '@/features/shared/commands/use-command';
-import { useApp } from '@/features/shared/data/app-context';
+import { useApp, useTraits } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/date-field';
@@ -23,9 +24,12 @@ interface Props {
 
 export function ReminderSheet({ screenshotId, details, reminder, onClose }: Props): ReactElement {
   const { t, format } = useI18n();
-  const { reminders, ports } = useApp();
+  const { reminders } = useApp();
+  const { remindsWhenClosed } = useTraits();
   const { busy, run, undoable } = useCommand({ name: `reminder of ${screenshotId}` });
-  const [fireAt, setFireAt] = useState(() => reminder?.fireAt ?? reminders.defaultTime(details));
+  const [fireAt, setFireAt] = useState(
+    () => reminder?.fireAt ?? defaultReminderTime(details, Date.now()),
+  );
   const [note, setNote] = useState(reminder?.note ?? '');
   const [refused, setRefused] = useState<number | null>(null);
   const save = (): unknown =>
@@ -71,7 +75,7 @@ export function ReminderSheet({ screenshotId, details, reminder, onClose }: Prop
         onChangeText={setNote}
         onSubmitEditing={save}
       />
-      {!ports.notifications.arriveWhenClosed && (
+      {!remindsWhenClosed && (
         <Text variant="small" color="secondary">
           {t('reminder.whileOpen')}
         </Text>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { SavedSearch } from '@/core/api';
-import { useApp } from '@/features/shared/data/app-context';
+import { isSearchable } from '@/core/rules/search/query';
 import { SHOT_TOPICS, useData, useIndexStatus } from '@/features/shared/data/use-data';
 import { Awaiting } from '@/features/shared/frame/fault-state';
 import { isPartial } from '@/features/shared/index-state/empty-cause';
@@ -20,7 +20,7 @@ export function NoResults({ search, onClearFilters }: Props): ReactElement {
   const i18n = useI18n();
   const { t } = i18n;
   const query = search.query.trim();
-  const typed = useApp().search.isSearchable(query);
+  const typed = isSearchable(query);
   const filtered = describeFilter(search.filter, i18n) !== '';
   const status = useIndexStatus().data;
   const foundUnfiltered = useData(

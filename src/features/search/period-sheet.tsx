@@ -1,7 +1,6 @@
 import { DateTime } from 'luxon';
 import { useState, type ReactElement } from 'react';
 import type { Instant, Period } from '@/core/api/model';
-import { useApp } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/date-field';
@@ -25,7 +24,7 @@ interface Props {
 
 export function PeriodSheet({ period, onChoose, onClose }: Props): ReactElement {
   const { t, format } = useI18n();
-  const now = DateTime.fromMillis(useApp().ports.clock.now());
+  const now = DateTime.now();
   const since = (start: DateTime): Period => daysBetween(start.toMillis(), now.toMillis());
   const presets = [
     ['anyTime', undefined],

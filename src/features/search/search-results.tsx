@@ -1,7 +1,9 @@
+import { DateTime } from 'luxon';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Hit, SavedSearch } from '@/core/api';
-import { useApp } from '@/features/shared/data/app-context';
+import { suggestFilters } from '@/core/rules/search/suggest-filters';
+import { useDevice } from '@/features/shared/data/app-context';
 import { useIndexStatus, type Slices } from '@/features/shared/data/use-data';
 import type { Selection } from '@/features/shared/data/use-selection';
 import { SliceList } from '@/features/shared/lists/slice-list';
@@ -30,7 +32,11 @@ function Suggestions({
   onChange,
 }: Pick<Props, 'search' | 'onChange'>): ReactElement | null {
   const i18n = useI18n();
-  const suggestions = useApp().search.suggest(search.query, i18n.language);
+  const suggestions = suggestFilters(search.query, {
+    language: i18n.language,
+    locale: useDevice().locales()[0],
+    now: DateTime.now().toMillis(),
+  });
   if (suggestions.length === 0) return null;
   return (
     <Inline wrap role="group" aria-label={i18n.t('search.suggestions')} style={styles.suggestions}>

@@ -1,6 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import type { Filter, SavedSearch } from '@/core/api';
+import { isSearchable } from '@/core/rules/search/query';
 import { useCommand } from '@/features/shared/commands/use-command';
 import { useApp, useEntitlement } from '@/features/shared/data/app-context';
 import { useSlices } from '@/features/shared/data/use-data';
@@ -56,7 +57,7 @@ export function SearchScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>({});
   const search = { query, filter };
-  const typed = app.search.isSearchable(query);
+  const typed = isSearchable(query);
   const asked = typed || describeFilter(filter, i18n) !== '';
   const hits = useSlices(
     ['search', search],

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { isoDay } from '@/core/rules/calendar';
 import { useCommand } from '@/features/shared/commands/use-command';
-import { useApp } from '@/features/shared/data/app-context';
+import { useApp, useDevice } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
@@ -10,6 +11,7 @@ import { Text } from '@/ui/text';
 export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useI18n();
   const { backup } = useApp();
+  const device = useDevice();
   const { busy, run } = useCommand({ name: 'export', label: t('backup.exporting') });
   const [passphrase, setPassphrase] = useState('');
   const [repeated, setRepeated] = useState('');
@@ -18,13 +20,15 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
   const submit = async (): Promise<void> => {
     setTried(true);
     if (differ) return;
+    const exported = await run(({ onProgress }) =>
+      device.saveFile({
+        name: `screenshot-search-${isoDay(Date.now())}.json`,
+        mimeType: 'application/json',
+        fill: (write) => backup.export(write, { passphrase: passphrase || undefined, onProgress }),
+      }),
+    );
     // No word of success follows: whether the user saved the file is not known.
-    if (
-      await run(({ onProgress }) =>
-        backup.export({ passphrase: passphrase || undefined, onProgress }),
-      )
-    )
-      onClose();
+    if (exported) onClose();
   };
   return (
     <Sheet title={t('backup.export')} dirty={passphrase !== '' || busy} onClose={onClose}>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { Settings } from '@/core/api';
 import { LANGUAGES } from '@/core/api/model';
 import { useCommand } from '@/features/shared/commands/use-command';
-import { useApp, useSettings } from '@/features/shared/data/app-context';
+import { useApp, useDevice, useSettings, useTraits } from '@/features/shared/data/app-context';
 import { useData, useIndexStatus } from '@/features/shared/data/use-data';
 import { Awaiting } from '@/features/shared/frame/fault-state';
 import { LANGUAGE_NAMES, useI18n } from '@/i18n';
@@ -15,11 +15,7 @@ import { useUpdateSettings } from './use-update-settings';
 function FolderChoices(): ReactElement {
   const update = useUpdateSettings();
   const { extraFolders } = useSettings();
-  const query = useData(
-    ['folders'],
-    [],
-    async ({ ports }) => (await ports.photos.otherFolders?.()) ?? [],
-  );
+  const query = useData(['folders'], [], ({ indexing }) => indexing.otherFolders());
   if (!query.data) return <Awaiting query={query} />;
   return (
     <Group>
@@ -45,18 +41,17 @@ function FolderChoices(): ReactElement {
 function AccessRow(): ReactElement {
   const { t } = useI18n();
   const { run } = useCommand({ label: null });
-  const { indexing, ports } = useApp();
+  const { indexing } = useApp();
+  const device = useDevice();
+  const { folderNames } = useTraits();
   const access = useIndexStatus().data?.access;
   const granted = access === 'all' || access === 'limited';
-  const change =
-    access === 'undetermined'
-      ? () => indexing.requestAccess()
-      : ports.device.openSettings?.bind(ports.device);
+  const change = access === 'undetermined' ? () => indexing.requestAccess() : device.openSettings;
   return (
     <Row
       icon="library"
       title={t('settings.access')}
-      hint={ports.photos.folderName ?? undefined}
+      hint={folderNames.join(', ') || undefined}
       value={access && t(`access.state.${granted ? access : 'none'}`)}
       trailing={change && 'forward'}
       onPress={change && (() => run(change))}
@@ -66,7 +61,7 @@ function AccessRow(): ReactElement {
 
 export function GeneralSection(): ReactElement {
   const { t } = useI18n();
-  const { photos } = useApp().ports;
+  const { choosesFolders } = useTraits();
   const settings = useSettings();
   const update = useUpdateSettings();
   const [sheet, setSheet] = useState<'language' | 'folders' | null>(null);
@@ -84,7 +79,7 @@ export function GeneralSection(): ReactElement {
           onPress={() => setSheet('language')}
         />
         <AccessRow />
-        {photos.otherFolders && (
+        {choosesFolders && (
           <Row
             icon="folder"
             title={t('settings.folders')}

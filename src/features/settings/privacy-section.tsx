@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { toUtf8 } from '@/core/rules/text/bytes';
 import { useCommand } from '@/features/shared/commands/use-command';
-import { useApp, useSettings } from '@/features/shared/data/app-context';
+import { useApp, useDevice, useSettings } from '@/features/shared/data/app-context';
 import { useData } from '@/features/shared/data/use-data';
 import { Awaiting } from '@/features/shared/frame/fault-state';
 import { useI18n } from '@/i18n';
@@ -15,17 +16,19 @@ function Log(): ReactElement {
   const { t } = useI18n();
   const { run } = useCommand();
   const { diagnostics } = useApp();
+  const device = useDevice();
   const query = useData(['diagnostics'], [], () => diagnostics.read());
   if (query.data === undefined) return <Awaiting query={query} />;
   if (query.data === '') return <Text color="secondary">{t('settings.emptyLog')}</Text>;
+  const share = (): Promise<void> =>
+    device.saveFile({
+      name: 'screenshot-search-diagnostics.txt',
+      mimeType: 'text/plain',
+      fill: (write) => write(toUtf8(`version ${device.appVersion}\n${query.data}\n`)),
+    });
   return (
     <>
-      <Button
-        kind="soft"
-        icon="share"
-        label={t('command.share')}
-        onPress={() => run(() => diagnostics.share())}
-      />
+      <Button kind="soft" icon="share" label={t('command.share')} onPress={() => run(share)} />
       <Card padded>
         <Text selectable variant="caption">
           {query.data}
@@ -38,7 +41,7 @@ function Log(): ReactElement {
 export function PrivacySection(): ReactElement {
   const { t } = useI18n();
   const { run } = useCommand({ label: null });
-  const { lock } = useApp().ports.device;
+  const { lock } = useDevice();
   const settings = useSettings();
   const update = useUpdateSettings();
   const [reading, setReading] = useState(false);

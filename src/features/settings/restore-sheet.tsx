@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import type { PickedFile } from '@/core/api/ports';
+import type { PickedFile } from '@/core/api';
 import { useCommand } from '@/features/shared/commands/use-command';
 import { useApp } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
@@ -30,7 +30,8 @@ export function RestoreSheet({ file, onClose }: Props): ReactElement {
   const restore = (): unknown =>
     run(async ({ onProgress, tell }) => {
       const { signal } = closing;
-      const options = { passphrase: passphrase || undefined, onProgress, signal };
+      const isStopped = async (): Promise<boolean> => signal.aborted;
+      const options = { passphrase: passphrase || undefined, onProgress, isStopped };
       const result = await backup.restore(file, options);
       if (signal.aborted) tell(describeRestore(result, name, t));
       else setOutcome(result);

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FREE_LIMIT } from '@/core/api';
-import type { PickedFile } from '@/core/api/ports';
+import type { PickedFile } from '@/core/api';
 import { useCommand } from '@/features/shared/commands/use-command';
-import { useApp, useEntitlement } from '@/features/shared/data/app-context';
+import { useDevice, useEntitlement } from '@/features/shared/data/app-context';
 import { BackHeader } from '@/features/shared/frame/back-header';
 import { useI18n } from '@/i18n';
 import { Group, Row, Section } from '@/ui/row';
@@ -22,7 +22,7 @@ function toPaywall(): void {
 function DataSection(): ReactElement {
   const { t } = useI18n();
   const { run } = useCommand({ label: null });
-  const { backup } = useApp();
+  const device = useDevice();
   const { isPremium } = useEntitlement();
   const [sheet, setSheet] = useState<'export' | 'erase' | PickedFile | null>(null);
   // Long work may end after its sheet was closed, and must not close the one that is open by then.
@@ -42,7 +42,7 @@ function DataSection(): ReactElement {
         <Row
           icon="upload"
           title={t('backup.restore')}
-          onPress={() => run(async () => setSheet(await backup.pick()))}
+          onPress={() => run(async () => setSheet(await device.pickFile()))}
           {...lock}
         />
         <Row danger icon="trash" title={t('erase.title')} onPress={() => setSheet('erase')} />
@@ -57,7 +57,7 @@ function DataSection(): ReactElement {
 export function SettingsScreen(): ReactElement {
   const { t } = useI18n();
   const { isPremium, plan } = useEntitlement();
-  const { appVersion } = useApp().ports.device;
+  const { appVersion } = useDevice();
   return (
     <Screen>
       <BackHeader title={t('settings.title')} />

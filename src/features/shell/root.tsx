@@ -2,10 +2,10 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { preferredLanguage } from '@/core/rules/locale';
-import { StartAfreshContext } from '@/features/shared/data/app-context';
+import type { Host } from '@/core/api';
+import { interfaceLanguage } from '@/core/rules/locale';
+import { DeviceContext, StartAfreshContext, useDevice } from '@/features/shared/data/app-context';
 import { FaultState } from '@/features/shared/frame/fault-state';
-import { commonDevice } from '@/hosts/shared/expo-device';
 import { I18nProvider } from '@/i18n';
 import { Boundary } from '@/ui/boundary';
 import { layout } from '@/ui/layout';
@@ -19,9 +19,9 @@ void preventAutoHideAsync();
 
 /** For an app that did not open, or broke as a whole. The user's settings may be out of reach. */
 function BrokenApp({ error, retry }: { error: unknown; retry(): void }): ReactElement {
-  const locales = commonDevice.locales();
+  const locales = useDevice().locales();
   return (
-    <I18nProvider language={preferredLanguage(locales)} deviceLocales={locales}>
+    <I18nProvider language={interfaceLanguage('system', locales)} deviceLocales={locales}>
       <SchemeProvider>
         <Screen>
           <Body centered>
@@ -33,8 +33,9 @@ function BrokenApp({ error, retry }: { error: unknown; retry(): void }): ReactEl
   );
 }
 
-export function RootLayout(): ReactElement {
-  const { outcome, open, startAfresh } = useOpenApp();
+/** The whole interface, on a phone's or a browser's host. */
+export function Root({ host }: { host: Host }): ReactElement {
+  const { outcome, open, startAfresh } = useOpenApp(host);
   useEffect(() => {
     if (outcome) hide();
   }, [outcome]);
@@ -42,18 +43,20 @@ export function RootLayout(): ReactElement {
     <GestureHandlerRootView style={layout.grow}>
       <StatusBar style="auto" />
       <SchemeProvider>
-        <StartAfreshContext value={startAfresh}>
-          {!outcome && <Screen>{null}</Screen>}
-          {outcome &&
-            ('app' in outcome ? (
-              // Inside the layout, so that the open app and its hold on the database outlive a crash.
-              <Boundary fallback={(error, retry) => <BrokenApp error={error} retry={retry} />}>
-                <Shell app={outcome.app} />
-              </Boundary>
-            ) : (
-              <BrokenApp error={outcome.error} retry={open} />
-            ))}
-        </StartAfreshContext>
+        <DeviceContext value={host.device}>
+          <StartAfreshContext value={startAfresh}>
+            {!outcome && <Screen>{null}</Screen>}
+            {outcome &&
+              ('app' in outcome ? (
+                // Inside the layout, so that the open app and its hold on the database outlive a crash.
+                <Boundary fallback={(error, retry) => <BrokenApp error={error} retry={retry} />}>
+                  <Shell app={outcome.app} />
+                </Boundary>
+              ) : (
+                <BrokenApp error={outcome.error} retry={open} />
+              ))}
+          </StartAfreshContext>
+        </DeviceContext>
       </SchemeProvider>
       <TapShield />
     </GestureHandlerRootView>

@@ -9,11 +9,12 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { App } from '@/core/api';
+import { interfaceLanguage } from '@/core/rules/locale';
 import { BoardContext } from '@/features/shared/commands/board-context';
 import { createCommandBoard } from '@/features/shared/commands/command-board';
 import { CommandToasts } from '@/features/shared/commands/command-toasts';
 import { SheetStatus } from '@/features/shared/commands/sheet-status';
-import { AppContext } from '@/features/shared/data/app-context';
+import { AppContext, useDevice } from '@/features/shared/data/app-context';
 import { createQueryClient, followChanges } from '@/features/shared/data/query-client';
 import { I18nProvider, useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
@@ -61,11 +62,14 @@ export function Shell({ app }: { app: App }): ReactElement {
   const [board] = useState(createCommandBoard);
   useEffect(() => followChanges(app, client), [app, client]);
   const subscribe = useCallback((notify: () => void) => app.onChange(notify), [app]);
-  const language = useSyncExternalStore(subscribe, () => app.settings.language());
+  const device = useDevice();
+  const language = useSyncExternalStore(subscribe, () =>
+    interfaceLanguage(app.settings.current().language, device.locales()),
+  );
   return (
     <AppContext value={app}>
       <QueryClientProvider client={client}>
-        <I18nProvider language={language} deviceLocales={app.ports.device.locales()}>
+        <I18nProvider language={language} deviceLocales={device.locales()}>
           <BoardContext value={board}>
             <Lockable />
           </BoardContext>

@@ -1,13 +1,13 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useCommand } from '@/features/shared/commands/use-command';
-import { useApp, useSettings } from '@/features/shared/data/app-context';
+import { useDevice, useSettings } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
 
 /** Locks at the start and whenever the app leaves the foreground, if the user asked for that. */
 export function useAppLock(): { locked: boolean; unlock(): void } {
   const { t } = useI18n();
   const { run } = useCommand({ repeatable: true, label: null });
-  const { device } = useApp().ports;
+  const device = useDevice();
   const { appLock, hideInSwitcher } = useSettings();
   const [locked, setLocked] = useState(appLock);
   const owed = useRef(appLock);

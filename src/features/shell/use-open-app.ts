@@ -1,10 +1,6 @@
 import { useEffect, useState } from 'react';
-import type { App } from '@/core/api';
-import type { Ports } from '@/core/api/ports';
+import type { App, Host, OpenApp } from '@/core/api';
 import { takeTurns } from '@/core/rules/turns';
-import { openApp } from '@/core/services/open-app';
-import { createPorts } from '@/hosts/host';
-import { notificationTexts } from '@/i18n/notification-texts';
 
 type Outcome = { app: App } | { error: unknown } | null;
 
@@ -15,10 +11,9 @@ interface Opener {
   close(): void;
 }
 
-function createOpener(report: (outcome: Outcome) => void): Opener {
+function createOpener(host: Host, report: (outcome: Outcome) => void): Opener {
   const inTurn = takeTurns();
-  let ports: Ports | undefined;
-  let app: App | undefined;
+  let app: OpenApp | undefined;
 
   async function close(): Promise<void> {
     await app?.close();
@@ -29,9 +24,8 @@ function createOpener(report: (outcome: Outcome) => void): Opener {
     inTurn(async () => {
       report(null);
       await close();
-      ports ??= await createPorts();
-      if (afresh) await ports.database.setAside();
-      app = await openApp(ports, { notificationTexts });
+      if (afresh) await host.setDatabaseAside();
+      app = await host.open();
       report({ app });
     }).catch((error: unknown) => report({ error }));
   }
@@ -43,12 +37,17 @@ function createOpener(report: (outcome: Outcome) => void): Opener {
   };
 }
 
-export function useOpenApp(): Opener & { outcome: Outcome } {
+export function useOpenApp(host: Host): Opener & { outcome: Outcome } {
   const [outcome, setOutcome] = useState<Outcome>(null);
-  const [opener] = useState(() => createOpener(setOutcome));
+  const [opener] = useState(() => createOpener(host, setOutcome));
   useEffect(() => {
     opener.open();
     return opener.close;
   }, [opener]);
+  const failed = outcome !== null && 'error' in outcome;
+  useEffect(
+    () => (failed ? host.onWorthRetrying?.(opener.open) : undefined),
+    [failed, host, opener],
+  );
   return { ...opener, outcome };
 }

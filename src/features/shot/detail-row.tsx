@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Action, ShotDetail } from '@/core/api';
+import type { ShotDetail } from '@/core/api';
 import type { Detail, DetailKind } from '@/core/api/model';
 import { useCommand } from '@/features/shared/commands/use-command';
-import { useApp } from '@/features/shared/data/app-context';
+import { useDevice, useEntitlement } from '@/features/shared/data/app-context';
 import { titleOf } from '@/features/shared/tiles/describe';
 import { useI18n } from '@/i18n';
 import { Chip } from '@/ui/chip';
@@ -13,7 +13,8 @@ import { Inline, Stack, layout } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { ReminderSheet } from '../reminders/reminder-sheet';
-import { hostOf, valueOf } from './describe-detail';
+import { actionsOf, PERFORM, type Action } from './actions';
+import { valueOf } from './describe-detail';
 
 const KIND_ICONS: Record<DetailKind, IconName> = {
   price: 'price',
@@ -38,18 +39,21 @@ const ACTION_ICONS: Record<Action, IconName> = {
 export function DetailRow({ shot, detail }: { shot: ShotDetail; detail: Detail }): ReactElement {
   const i18n = useI18n();
   const { t } = i18n;
-  const { actions } = useApp();
+  const device = useDevice();
   const { run } = useCommand();
   const [reminding, setReminding] = useState(false);
   const value = valueOf(detail, i18n.format);
-  const offered = actions
-    .of(detail)
-    .filter(({ action }) => action !== 'open' || hostOf(detail.normalized) !== null);
+  const offered = actionsOf(detail, useEntitlement().isPremium);
   const act = (action: Action): unknown => {
     if (action === 'reminder') return setReminding(true);
     return run(async ({ confirm }) => {
       // A sensitive screenshot's title stays out of the calendar, which others may see.
-      await actions.run(action, detail, shot.sensitive ? t('shot.untitled') : titleOf(shot, i18n));
+      await PERFORM[action](
+        device,
+        detail,
+        shot.sensitive ? t('shot.untitled') : titleOf(shot, i18n),
+      );
+      device.haptic('success');
       if (action === 'copy') confirm(t('common.copied'));
     });
   };

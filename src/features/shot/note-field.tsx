@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import type { ShotDetail } from '@/core/api';
 import { MAX_NOTE_LENGTH } from '@/core/api/limits';
 import { useCommand } from '@/features/shared/commands/use-command';
-import { useApp } from '@/features/shared/data/app-context';
+import { useApp, useDevice } from '@/features/shared/data/app-context';
 import { useI18n } from '@/i18n';
 import { Field } from '@/ui/field';
 import { Section } from '@/ui/row';
@@ -17,7 +17,8 @@ const PAUSE_MS = 600;
 export function NoteField({ shot }: { shot: ShotDetail }): ReactElement {
   const { t } = useI18n();
   const { run } = useCommand({ repeatable: true, label: null });
-  const { library, ports } = useApp();
+  const { library, onChange } = useApp();
+  const device = useDevice();
   const [typed, setTyped] = useState<string | null>(null);
   const unsaved = useRef<string | null>(null);
 
@@ -40,8 +41,10 @@ export function NoteField({ shot }: { shot: ShotDetail }): ReactElement {
     const timer = setTimeout(() => saveNow(), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [typed]);
-  useEffect(() => ports.device.onForegroundChange(() => saveNow()), [ports]);
+  useEffect(() => device.onForegroundChange(() => saveNow()), [device]);
   useEffect(() => () => saveNow(), []);
+  // A launcher that was away announces every topic on its return.
+  useEffect(() => onChange((topics) => topics.includes('day') && saveNow()), [onChange]);
 
   return (
     <Section title={t('shot.note')}>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { toParameter } from '@/features/shared/tiles/open-shot';
+import { toParameter } from '@/core/rules/routes';
 import { useI18n } from '@/i18n';
 import { Icon } from '@/ui/icon';
 import { radius, size, space, themed } from '@/ui/theme';

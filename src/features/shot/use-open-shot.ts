@@ -2,8 +2,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ShotDetail } from '@/core/api';
 import type { Span } from '@/core/api/model';
+import { fromParameter } from '@/core/rules/routes';
 import { SHOT_TOPICS, useData } from '@/features/shared/data/use-data';
-import { fromParameter, queryFor } from '@/features/shared/tiles/open-shot';
+import { queryFor } from '@/features/shared/tiles/open-shot';
 
 export interface OpenShot {
   shot: ShotDetail;

@@ -1,31 +1,20 @@
-import type { Ports } from '@/core/api/ports';
-import { createLocalStore } from '@/hosts/node/adapters/local-store';
-import { clock } from '@/hosts/phone/adapters/clock';
-import { createWebCalendar } from './adapters/calendar';
-import { createWebDatabase } from './adapters/database';
-import { webDevice } from './adapters/device';
-import { webFiles } from './adapters/files';
-import { createWebNotifications } from './adapters/notifications';
-import { createWebPhotos } from './adapters/photos';
-import { createWebPreferences } from './adapters/preferences';
-import { createWebRecognizer } from './adapters/recognizer';
-import { connectToLauncher } from './launcher/client';
+import type { Host } from '@/core/api';
+import { createBrowserDevice } from './adapters/device';
+import { createTray } from './adapters/tray';
+import { createRemoteApp } from './launcher/remote-app';
 
-export async function createPorts(): Promise<Ports> {
-  const launcher = await connectToLauncher();
-  const database = await createWebDatabase(launcher.libraryId);
-  const preferences = createWebPreferences(launcher.libraryId);
-  const photos = createWebPhotos(launcher, preferences);
+/** In a browser the screens call the core in the launcher's process, and store nothing of the user's. */
+export function createBrowserHost(): Host {
+  const { app, calls, attach, pictureToken } = createRemoteApp(createTray());
   return {
-    photos,
-    database,
-    preferences,
-    recognizer: createWebRecognizer(photos),
-    notifications: createWebNotifications(clock),
-    purchases: createLocalStore(preferences),
-    calendar: createWebCalendar(webFiles),
-    files: webFiles,
-    device: webDevice,
-    clock,
+    device: createBrowserDevice(pictureToken),
+    async open() {
+      await attach();
+      // The library outlives the page.
+      return { ...app, close: async () => undefined };
+    },
+    setDatabaseAside: calls.launcher.setDatabaseAside,
+    // Until the app is open, only a change in the connection sends anything.
+    onWorthRetrying: app.onChange,
   };
 }

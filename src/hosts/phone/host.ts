@@ -1,28 +1,18 @@
-import { Platform } from 'react-native';
+import type { Host } from '@/core/api';
 import type { Ports } from '@/core/api/ports';
-import { phoneCalendar } from './adapters/calendar';
-import { clock } from './adapters/clock';
+import { openApp } from '@/core/services/open-app';
+import { notificationTexts } from '@/i18n/notification-texts';
 import { phoneDatabase } from './adapters/database';
 import { phoneDevice } from './adapters/device';
-import { phoneFiles } from './adapters/files';
-import { mlKitRecognizer } from './adapters/ml-kit';
-import { createPhoneNotifications } from './adapters/notifications';
-import { createPhonePhotos } from './adapters/photos';
-import { phonePreferences } from './adapters/preferences';
-import { createPhonePurchases } from './adapters/purchases';
-import { visionRecognizer } from './adapters/vision';
+import { createPorts } from './ports';
 
-export async function createPorts(): Promise<Ports> {
+/** On a phone the screens call the core directly. */
+export function createPhoneHost(): Host {
+  // Made once, since they listen to the system for as long as the app lives.
+  let ports: Ports | undefined;
   return {
-    photos: createPhonePhotos(),
-    recognizer: Platform.OS === 'ios' ? visionRecognizer : mlKitRecognizer,
-    database: phoneDatabase,
-    preferences: phonePreferences,
-    notifications: createPhoneNotifications(),
-    purchases: createPhonePurchases(),
-    calendar: phoneCalendar,
-    files: phoneFiles,
     device: phoneDevice,
-    clock,
+    open: async () => openApp((ports ??= createPorts()), { notificationTexts }),
+    setDatabaseAside: phoneDatabase.setAside,
   };
 }

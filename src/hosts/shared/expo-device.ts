@@ -1,12 +1,11 @@
 import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
-import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
-import type { Device } from '@/core/api/ports';
+import type { Device } from '@/core/api';
 
-/** What Expo does alike on every platform. */
-export const commonDevice: Omit<Device, 'openUrl' | 'openMaps' | 'haptic'> = {
+/** What Expo does alike on a phone and in a browser. */
+export const expoDevice: Pick<Device, 'appVersion' | 'locales' | 'copy' | 'onForegroundChange'> = {
   appVersion: Constants.expoConfig?.version ?? '',
   locales() {
     const [first, ...others] = getLocales();
@@ -19,7 +18,6 @@ export const commonDevice: Omit<Device, 'openUrl' | 'openMaps' | 'haptic'> = {
   async copy(text) {
     if (!(await setStringAsync(text))) throw new Error('The clipboard refused the text.');
   },
-  randomBytes: (length) => getRandomValues(new Uint8Array(length)),
   onForegroundChange(listener) {
     // iOS is "inactive" under its own prompts and the control centre. The app has not left then.
     const subscription = AppState.addEventListener(

@@ -123,8 +123,6 @@ export const de: Strings = {
   'fault.database_damaged': 'Der Index ist beschädigt',
   'fault.database_damaged.hint':
     'Lege einen neuen an, dann werden deine Screenshots neu gelesen. Die beschädigte Datei wird aufbewahrt.',
-  'fault.database_in_use': 'Schon in einem anderen Tab geöffnet',
-  'fault.database_in_use.hint': 'Schließe den anderen Tab und versuche es hier erneut.',
   'fault.database_newer': 'Dieser Index stammt aus einer neueren Version',
   'fault.database_newer.hint': 'Aktualisiere die App, um ihn zu öffnen. Nichts wurde geändert.',
   'fault.storage_unavailable': 'Speicher nicht verfügbar',

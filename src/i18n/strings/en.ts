@@ -117,8 +117,6 @@ export const en = {
   'fault.database_damaged': 'The index is damaged',
   'fault.database_damaged.hint':
     'Start a new one and your screenshots are read again. The damaged file is kept aside.',
-  'fault.database_in_use': 'Already open in another tab',
-  'fault.database_in_use.hint': 'Close the other tab, then try again here.',
   'fault.database_newer': 'This index is from a newer version',
   'fault.database_newer.hint': 'Update the app to open it. Nothing was changed.',
   'fault.storage_unavailable': 'Storage is not available',

@@ -118,8 +118,6 @@ export const es: Strings = {
   'fault.database_damaged': 'El índice está dañado',
   'fault.database_damaged.hint':
     'Crea uno nuevo y tus capturas se leerán otra vez. El archivo dañado se guarda aparte.',
-  'fault.database_in_use': 'Ya está abierta en otra pestaña',
-  'fault.database_in_use.hint': 'Cierra la otra pestaña y reinténtalo aquí.',
   'fault.database_newer': 'Este índice es de una versión más reciente',
   'fault.database_newer.hint': 'Actualiza la app para abrirlo. No se cambió nada.',
   'fault.storage_unavailable': 'El almacenamiento no está disponible',

@@ -125,8 +125,6 @@ export const fr: Strings = {
   'fault.database_damaged': 'L’index est endommagé',
   'fault.database_damaged.hint':
     'Créez-en un nouveau et vos captures seront relues. Le fichier endommagé est mis de côté.',
-  'fault.database_in_use': 'Déjà ouvert dans un autre onglet',
-  'fault.database_in_use.hint': 'Fermez l’autre onglet, puis réessayez ici.',
   'fault.database_newer': 'Cet index vient d’une version plus récente',
   'fault.database_newer.hint': 'Mettez l’app à jour pour l’ouvrir. Rien n’a été modifié.',
   'fault.storage_unavailable': 'Le stockage est indisponible',

@@ -119,8 +119,6 @@ export const it: Strings = {
   'fault.database_damaged': 'L’indice è danneggiato',
   'fault.database_damaged.hint':
     'Creane uno nuovo e gli screenshot verranno riletti. Il file danneggiato viene messo da parte.',
-  'fault.database_in_use': 'Già aperta in un’altra scheda',
-  'fault.database_in_use.hint': 'Chiudi l’altra scheda, poi riprova qui.',
   'fault.database_newer': 'Questo indice è di una versione più recente',
   'fault.database_newer.hint': 'Aggiorna l’app per aprirlo. Nulla è stato modificato.',
   'fault.storage_unavailable': 'Archiviazione non disponibile',

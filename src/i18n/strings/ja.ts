@@ -112,8 +112,6 @@ export const ja: StringsWithoutSingular = {
   'fault.database_damaged': 'インデックスが壊れています',
   'fault.database_damaged.hint':
     '新しく作ると、スクショを読み直します。壊れたファイルは別に保管します。',
-  'fault.database_in_use': '別のタブで開いています',
-  'fault.database_in_use.hint': 'ほかのタブを閉じてから再試行してください。',
   'fault.database_newer': '新しいバージョンのインデックスです',
   'fault.database_newer.hint': 'アプリを更新すると開けます。何も変更していません。',
   'fault.storage_unavailable': 'ストレージを使えません',

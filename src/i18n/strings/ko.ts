@@ -110,8 +110,6 @@ export const ko: StringsWithoutSingular = {
   'fault.database_damaged': '색인이 손상되었습니다',
   'fault.database_damaged.hint':
     '새로 만들면 스크린샷을 다시 읽습니다. 손상된 파일은 따로 보관합니다.',
-  'fault.database_in_use': '다른 탭에서 이미 열려 있습니다',
-  'fault.database_in_use.hint': '다른 탭을 닫고 여기서 다시 시도하세요.',
   'fault.database_newer': '더 새로운 버전의 색인입니다',
   'fault.database_newer.hint': '앱을 업데이트하면 열 수 있습니다. 바뀐 것은 없습니다.',
   'fault.storage_unavailable': '저장소를 사용할 수 없습니다',

@@ -118,8 +118,6 @@ export const pt: Strings = {
   'fault.database_damaged': 'O índice está danificado',
   'fault.database_damaged.hint':
     'Crie um novo e suas capturas serão lidas outra vez. O arquivo danificado fica guardado à parte.',
-  'fault.database_in_use': 'Já está aberto em outra aba',
-  'fault.database_in_use.hint': 'Feche a outra aba e tente de novo aqui.',
   'fault.database_newer': 'Este índice é de uma versão mais nova',
   'fault.database_newer.hint': 'Atualize o app para abri-lo. Nada foi alterado.',
   'fault.storage_unavailable': 'O armazenamento não está disponível',

@@ -105,8 +105,6 @@ export const zh: StringsWithoutSingular = {
   'fault.disk_full.hint': '请释放空间后重试。已保存的内容不受影响。',
   'fault.database_damaged': '索引已损坏',
   'fault.database_damaged.hint': '新建索引后会重新读取截图。损坏的文件会另行保留。',
-  'fault.database_in_use': '已在另一个标签页中打开',
-  'fault.database_in_use.hint': '请关闭另一个标签页，然后在此重试。',
   'fault.database_newer': '此索引来自更新的版本',
   'fault.database_newer.hint': '请更新应用后再打开。未做任何更改。',
   'fault.storage_unavailable': '存储不可用',

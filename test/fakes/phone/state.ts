@@ -7,7 +7,7 @@ import type { NotificationRequest, NotificationResponse } from 'expo-notificatio
 import { Platform } from 'react-native';
 import type { RecognizedLine } from '@/core/api/model';
 import type { NotificationPermission, PhotoAccess } from '@/core/api/ports';
-import { createSignal, type Signal } from '@/core/services/shared/signal';
+import { createSignal, type Signal } from '@/core/rules/signal';
 import { recognitionOf } from '../ports/recognizer';
 
 export const IOS = Platform.OS === 'ios';

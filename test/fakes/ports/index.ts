@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import type { OutgoingFile, PickedFile } from '@/core/api';
 import type { Asset } from '@/core/api/model';
-import type { CalendarEvent, PickedFile, Ports, Preferences } from '@/core/api/ports';
-import { createSignal } from '@/core/services/shared/signal';
+import type { Ports, Preferences } from '@/core/api/ports';
+import { createSignal } from '@/core/rules/signal';
 import { createNodeDatabase } from '@/hosts/node/adapters/database';
 import { clock } from '@/hosts/phone/adapters/clock';
 import { createNotificationsStandIn, type NotificationsStandIn } from './notifications';
@@ -16,8 +17,6 @@ export interface StandIns extends Ports {
   notifications: NotificationsStandIn;
   purchases: PurchasesStandIn;
   locale: string;
-  /** All that the app has handed to the system. */
-  handed: { copied: string[]; opened: string[]; events: CalendarEvent[]; files: PickedFile[] };
   /** Puts a screenshot in the library, without announcing it. */
   put(id: string, scene: Scene, asset?: Partial<Asset>): void;
   toForeground(): void;
@@ -40,12 +39,17 @@ export function fileOf(bytes: Uint8Array, name = 'backup.json'): PickedFile {
   };
 }
 
+/** What the app writes, as a file that it can be given back. */
+export async function written(fill: OutgoingFile['fill']): Promise<PickedFile> {
+  const chunks: Uint8Array[] = [];
+  await fill(async (chunk) => void chunks.push(chunk));
+  return fileOf(Buffer.concat(chunks));
+}
+
 export function createStandIns(directory: string): StandIns {
   const foreground = createSignal<boolean>();
-  const handed: StandIns['handed'] = { copied: [], opened: [], events: [], files: [] };
   const recognizer = createRecognizerStandIn();
   const ports: StandIns = {
-    handed,
     locale: 'en-US',
     clock,
     database: createNodeDatabase(directory),
@@ -54,22 +58,11 @@ export function createStandIns(directory: string): StandIns {
     notifications: createNotificationsStandIn(),
     purchases: createPurchasesStandIn(),
     preferences: createPreferencesStandIn(),
-    calendar: { offer: async (event) => void handed.events.push(event) },
-    files: {
-      save: async (name, _type, chunks) =>
-        void handed.files.push(fileOf(Buffer.concat(await Array.fromAsync(chunks)), name)),
-      pick: async () => handed.files.at(-1) ?? null,
-      clearCaches: async () => undefined,
-    },
-    device: {
-      appVersion: '0.0.0',
+    system: {
       locales: () => [ports.locale],
-      copy: async (text) => void handed.copied.push(text),
-      openUrl: async (url) => void handed.opened.push(url),
-      openMaps: async (address) => void handed.opened.push(`maps:${address}`),
-      haptic: () => undefined,
       randomBytes: (length) => new Uint8Array(randomBytes(length)),
       onForegroundChange: foreground.listen,
+      clearCaches: async () => undefined,
     },
     put(id, scene, asset = {}) {
       const { createdAt = ports.clock.now() - 60_000 + ports.photos.assets.size } = asset;

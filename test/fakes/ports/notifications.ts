@@ -4,7 +4,7 @@ import type {
   Notifications,
   PlannedNotification,
 } from '@/core/api/ports';
-import { createSignal } from '@/core/services/shared/signal';
+import { createSignal } from '@/core/rules/signal';
 
 export interface NotificationsStandIn extends Notifications {
   scheduled: Map<string, PlannedNotification>;

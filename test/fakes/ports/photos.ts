@@ -1,6 +1,6 @@
 import type { Asset } from '@/core/api/model';
 import type { PhotoAccess, PhotoLibrary } from '@/core/api/ports';
-import { createSignal } from '@/core/services/shared/signal';
+import { createSignal } from '@/core/rules/signal';
 import { printLines } from './pixels';
 import { recognitionOf, type Scene } from './recognizer';
 
@@ -25,7 +25,7 @@ export function createPhotosStandIn(scenes: ReadonlyMap<string, Scene>): PhotosS
     broken: false,
     truths: new Map(),
     announce: () => changes.send(),
-    folderName: null,
+    folderNames: () => [],
     getAccess: async () => photos.access,
     requestAccess: async () =>
       (photos.access = photos.access === 'undetermined' ? 'all' : photos.access),
@@ -40,8 +40,6 @@ export function createPhotosStandIn(scenes: ReadonlyMap<string, Scene>): PhotosS
     },
     isGone: async (id) => !photos.assets.has(id),
     onChange: changes.listen,
-    pictureUri: ({ id }) => `stand-in:${id}`,
-    share: async () => undefined,
     async greyPixels({ id }, view) {
       const scene = photos.truths.get(id) ?? scenes.get(id);
       if (scene === undefined || !photos.assets.has(id)) return null;

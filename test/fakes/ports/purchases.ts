@@ -1,5 +1,5 @@
 import type { PurchaseOutcome, Purchases, Subscription } from '@/core/api/ports';
-import { createSignal } from '@/core/services/shared/signal';
+import { createSignal } from '@/core/rules/signal';
 
 export interface PurchasesStandIn extends Purchases {
   subscription: Subscription | null;

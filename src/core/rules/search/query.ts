@@ -48,6 +48,7 @@ export function parseQuery(query: string): Term[] {
 }
 
 /** "C++" is long enough, though only one of its characters is searched for. */
+/** Whether the query is long enough to run: two characters, or one of Chinese, Japanese or Korean. */
 export function isSearchable(query: string): boolean {
   const [first] = parseQuery(query);
   return first !== undefined && (query.trim().length >= 2 || first.words.some(isCjk));

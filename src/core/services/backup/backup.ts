@@ -1,6 +1,5 @@
 import type { Backup } from '@/core/api';
 import { keyFrom, seal } from '@/core/rules/backup/seal';
-import { isoDay } from '@/core/rules/calendar';
 import type { Indexer } from '../indexing/indexer';
 import type { Core } from '../shared/core';
 import { stage } from '../shared/steps';
@@ -9,7 +8,7 @@ import { readBackup } from './read';
 import { writeBackup } from './write';
 
 export function createBackup(core: Core, indexer: Indexer): Backup {
-  const { files, clock, device, notifications } = core.ports;
+  const { system, notifications } = core.ports;
 
   const restore: Backup['restore'] = async (file, { onProgress, ...options }) => {
     const read = await readBackup(core, file, { ...options, onProgress: stage(onProgress, 0, 3) });
@@ -25,17 +24,12 @@ export function createBackup(core: Core, indexer: Indexer): Backup {
   };
 
   return {
-    async export({ passphrase, onProgress }) {
+    async export(write, { passphrase, onProgress }) {
       core.requirePremium();
-      const key = passphrase && (await keyFrom(passphrase, device.randomBytes(16)));
+      const key = passphrase && (await keyFrom(passphrase, system.randomBytes(16)));
       await indexer.hashed(stage(onProgress, 0, 2));
       const plain = writeBackup(core, stage(onProgress, 1, 2));
-      const name = `screenshot-search-${isoDay(clock.now())}.json`;
-      await files.save(name, 'application/json', key ? seal(plain, key) : plain);
-    },
-    async pick() {
-      core.requirePremium();
-      return files.pick();
+      for await (const chunk of key ? seal(plain, key) : plain) await write(chunk);
     },
     async restore(file, options) {
       core.requirePremium();

@@ -1,8 +1,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { z } from 'zod';
-import type { OnProgress, RestoreRefusal } from '@/core/api';
+import type { PickedFile, RestoreOptions, RestoreRefusal } from '@/core/api';
 import type { Result } from '@/core/api/faults';
-import type { PickedFile } from '@/core/api/ports';
 import { gather, noContents, type Contents } from '@/core/rules/backup/contents';
 import {
   FORMAT,
@@ -20,12 +19,6 @@ import type { Core } from '../shared/core';
 export interface CheckedBackup extends Contents {
   /** Goes through the file again. */
   screenshots(): AsyncIterable<SavedScreenshot>;
-}
-
-interface Options {
-  passphrase?: string;
-  onProgress?: OnProgress;
-  signal?: AbortSignal;
 }
 
 type Outcome = Result<CheckedBackup, RestoreRefusal>;
@@ -94,13 +87,13 @@ async function check(pass: Pass, passphrase: string | undefined): Promise<Outcom
 export async function readBackup(
   core: Core,
   file: PickedFile,
-  { passphrase, onProgress, signal }: Options,
+  { passphrase, onProgress, isStopped }: RestoreOptions,
 ): Promise<Outcome> {
   let checking = true;
 
   async function* pieces(): AsyncGenerator<Uint8Array> {
     for (let offset = 0; offset < file.size; offset += BYTES_A_STEP) {
-      if (checking && signal?.aborted) return;
+      if (checking && (await isStopped?.())) return;
       if (checking) onProgress?.(offset, file.size);
       yield await file.read(offset, BYTES_A_STEP);
       await core.breathe();
@@ -111,5 +104,5 @@ export async function readBackup(
     refuse((await namesTheFormat(file)) ? 'damaged' : 'not_a_backup'),
   );
   checking = false;
-  return signal?.aborted ? refuse('stopped') : outcome;
+  return (await isStopped?.()) ? refuse('stopped') : outcome;
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Cleanup, Shot } from '@/core/api';
 import { listOf } from '@/core/store/bulk';
 import { VISIBLE } from '@/core/store/states';
-import { assetIdsOf, deleteFromPhotos } from '../library/photos';
+import { picturesOf, deleteFromPhotos } from '../library/photos';
 import { setField } from '../library/set-field';
 import type { Core } from '../shared/core';
 import { findDuplicates } from './duplicates';
@@ -36,7 +36,7 @@ export function createCleanup(core: Core): Cleanup {
     archiveCopies: (groups) => archiveCopies(core, groups),
     async deleteCopies(group) {
       // The suggestion may be older than the kept copy's deletion elsewhere.
-      await assetIdsOf(core.db, [group.keep]);
+      await picturesOf(core.db, [group.keep]);
       return deleteFromPhotos(core, group.others, () => archiveCopies(core, [group]));
     },
   };

@@ -70,7 +70,7 @@ export function createSpending(core: Core): Spending {
       });
       return { ok: true, value: undefined };
     },
-    async exportCsv({ date, title, amount, currency, note, file }) {
+    async exportCsv(write, { date, title, amount, currency, note, file }) {
       core.requirePremium();
       const receipts = await rowsOf<
         Pick<ScreenshotRow, 'created_at' | 'title' | 'total' | 'note' | 'name'> & {
@@ -97,9 +97,7 @@ export function createSpending(core: Core): Spending {
         if (rows.length % 500 === 0) await core.breathe();
       }
       const csv = BYTE_ORDER_MARK + Papa.unparse(rows, { escapeFormulae: FORMULA });
-      await ports.files.save(`receipts-${isoDay(ports.clock.now())}.csv`, 'text/csv', [
-        toUtf8(csv),
-      ]);
+      await write(toUtf8(csv));
     },
   };
 }

@@ -141,6 +141,14 @@ export async function createIndexer(core: Core): Promise<Indexer> {
     await read();
   }
 
+  async function requestAccess(): Promise<PhotoAccess> {
+    access = await photos.requestAccess();
+    listedOnce = false;
+    core.changes.send(['screenshots']);
+    rescan();
+    return access;
+  }
+
   function phaseOf(pending: number): IndexStatus['phase'] {
     if (hold.get() === 'stopped') return 'stopped';
     if (faults.listing ?? faults.reading) return 'blocked';
@@ -156,13 +164,12 @@ export async function createIndexer(core: Core): Promise<Indexer> {
       const fault = faults.listing ?? faults.reading ?? null;
       return { ...counts, outdated, access, fault, phase: phaseOf(counts.pending) };
     },
-    async requestAccess() {
-      access = await photos.requestAccess();
-      listedOnce = false;
-      core.changes.send(['screenshots']);
-      rescan();
-      return access;
+    requestAccess,
+    async widenAccess() {
+      await photos.widenAccess();
+      await requestAccess();
     },
+    otherFolders: async () => (await photos.otherFolders?.()) ?? [],
     async pause() {
       await hold.change((held) => held ?? 'paused');
       reading.abort();

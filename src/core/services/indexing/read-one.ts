@@ -40,7 +40,7 @@ function recognize({ ports }: Core, job: Job, stop: AbortSignal): Promise<Recogn
       );
     };
     onProgress();
-    const options = { locale: ports.device.locales()[0], signal: controller.signal, onProgress };
+    const options = { locale: ports.system.locales()[0], signal: controller.signal, onProgress };
     ports.recognizer.recognize(job, options).then(resolve, reject);
   }).finally(() => {
     settled = true;
@@ -50,10 +50,10 @@ function recognize({ ports }: Core, job: Job, stop: AbortSignal): Promise<Recogn
 }
 
 async function save(core: Core, job: Job, recognition: Recognition): Promise<void> {
-  const { device, clock } = core.ports;
+  const { system, clock } = core.ports;
   const { width, height, visualHash } = recognition;
   const page = composePage(recognition, job.createdAt);
-  const analysis = analyze(page, { locale: device.locales()[0], takenAt: job.createdAt });
+  const analysis = analyze(page, { locale: system.locales()[0], takenAt: job.createdAt });
   const { text, lines, codes } = packPage(page);
   const { key } = job;
   const reunited = await core.write(['indexed'], async (tx) => {

@@ -33,7 +33,7 @@ export async function reanalyze(core: Core, stop: AbortSignal, onWork: () => voi
     );
     if (pages.length === 0) return;
     onWork();
-    const locale = core.ports.device.locales()[0];
+    const locale = core.ports.system.locales()[0];
     const results: { key: number; analysis: Analysis; look: Look }[] = [];
     for (const { key, takenAt, ...page } of pages) {
       const analysis = analyze(unpackPage(page), { locale, takenAt });

@@ -5,7 +5,7 @@ import { countShots, listShots, matching } from '@/core/store/shots';
 import { FAILED, INDEXED, PRESENT, REMOVED, VISIBLE } from '@/core/store/states';
 import type { Core } from '../shared/core';
 import { draftNote, setNote } from './notes';
-import { assetIdsOf, deleteFromPhotos } from './photos';
+import { deleteFromPhotos, picturesOf } from './photos';
 import { bringBack, remove } from './remove';
 import { setField } from './set-field';
 import { getShotDetail } from './shot-detail';
@@ -52,7 +52,7 @@ export function createLibrary(core: Core): Library {
     },
     remove: (ids, onProgress) => remove(core, ids, onProgress),
     bringBack: (ids) => bringBack(core, ids),
-    share: async (ids) => core.ports.photos.share(await assetIdsOf(db, ids)),
+    picturesOf: (ids) => picturesOf(db, ids),
     deleteFromPhotos: (ids) => deleteFromPhotos(core, ids),
   };
 }

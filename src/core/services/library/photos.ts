@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { Fault } from '@/core/api/faults';
+import type { NamedPicture } from '@/core/api/model';
 import { listOf, rowsOf } from '@/core/store/bulk';
 import type { Db } from '@/core/store/schema';
 import { PRESENT } from '@/core/store/states';
@@ -7,13 +8,13 @@ import { forget } from '../indexing/purge';
 import type { Core } from '../shared/core';
 
 /** An absent screenshot's last place may hold another picture by now, so all must be present. */
-export async function assetIdsOf(db: Db, ids: readonly string[]): Promise<string[]> {
-  const rows = await rowsOf<{ assetId: string }>(
+export async function picturesOf(db: Db, ids: readonly string[]): Promise<NamedPicture[]> {
+  const pictures = await rowsOf<NamedPicture>(
     db,
-    sql`select asset_id as assetId from screenshots as s where s.id in ${listOf(ids)} and +${PRESENT}`,
+    sql`select asset_id as id, stamp, name from screenshots as s where s.id in ${listOf(ids)} and +${PRESENT}`,
   );
-  if (rows.length < ids.length) throw new Fault('not_found');
-  return rows.map(({ assetId }) => assetId);
+  if (pictures.length < ids.length) throw new Fault('not_found');
+  return pictures;
 }
 
 /** `rescue` runs once the user has agreed, and before anything that is stored of them goes. */
@@ -22,9 +23,10 @@ export async function deleteFromPhotos(
   ids: readonly string[],
   rescue?: () => Promise<unknown>,
 ): Promise<boolean> {
-  if (!(await core.ports.photos.deleteAssets?.(await assetIdsOf(core.db, ids)))) return false;
+  const assetIds = (await picturesOf(core.db, ids)).map(({ id }) => id);
+  if (!(await core.ports.photos.deleteAssets?.(assetIds))) return false;
   await rescue?.();
   await core.alone(() => forget(core, sql`s.id in ${listOf(ids)}`));
-  await core.ports.files.clearCaches();
+  await core.ports.system.clearCaches();
   return true;
 }

@@ -93,7 +93,7 @@ export async function remove(
     void erased.push(await erase(tx, some, began));
   await core.alone(() => eraseInSteps(core, ids, eraseSome, onProgress));
   // A backup that was last shared or picked may still lie in a cache.
-  await core.ports.files.clearCaches();
+  await core.ports.system.clearCaches();
   return undo;
 }
 

@@ -1,6 +1,8 @@
 import type { AppOptions, NotificationTexts, Reminder } from '@/core/api';
 import type { Language } from '@/core/api/model';
 import type { PlannedNotification } from '@/core/api/ports';
+import { interfaceLanguage } from '@/core/rules/locale';
+import { MORNING_HOUR } from '@/core/rules/reminder-times';
 import { coalesce } from '@/core/rules/turns';
 import type { Core } from '../shared/core';
 import { createReminderList } from './listed';
@@ -11,7 +13,6 @@ export interface Notifier {
   close(): void;
 }
 
-export const MORNING_HOUR = 9;
 /** Timers overflow at 25 days. */
 const LONGEST_WAIT = 24 * 60 * 60 * 1000;
 
@@ -42,7 +43,10 @@ export function createNotifier(core: Core, options: AppOptions): Notifier {
   let closed = false;
 
   async function currentTexts(): Promise<NotificationTexts> {
-    const language = core.settings.language();
+    const language = interfaceLanguage(
+      core.settings.current().language,
+      core.ports.system.locales(),
+    );
     if (spoken?.language === language) return spoken.texts;
     const texts = options.notificationTexts(language);
     await notifications.setLabels(texts);

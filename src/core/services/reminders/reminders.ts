@@ -2,7 +2,8 @@ import type { Delivery, ReminderDraft, Reminders, Undo } from '@/core/api';
 import { MAX_NOTE_LENGTH } from '@/core/api/limits';
 import type { NotificationResponse, NotificationTarget } from '@/core/api/ports';
 import { shifted } from '@/core/rules/calendar';
-import { defaultReminderTime, tomorrowMorning } from '@/core/rules/reminder-times';
+import { tomorrowMorning } from '@/core/rules/reminder-times';
+import { createMailbox } from '@/core/rules/signal';
 import { insertRows } from '@/core/store/bulk';
 import { dateChoice } from '@/core/store/choices';
 import type { Db } from '@/core/store/schema';
@@ -29,9 +30,8 @@ export function createReminders(
   core: Core,
   notifier: Notifier,
 ): Reminders & { respond(response: NotificationResponse): Promise<void> } {
-  const { notifications, clock, device } = core.ports;
-  let onOpen: ((target: NotificationTarget) => void) | undefined;
-  let unopened: NotificationTarget | undefined;
+  const { notifications, clock } = core.ports;
+  const opened = createMailbox<NotificationTarget>();
 
   async function delivery(): Promise<Delivery> {
     return {
@@ -81,7 +81,6 @@ export function createReminders(
 
   return {
     list: createReminderList(core),
-    defaultTime: (details) => defaultReminderTime(details, clock.now()),
     async save({ id = core.newId(), screenshotId, fireAt, note }) {
       if (!(fireAt > clock.now())) return { ok: false, error: 'in_the_past' };
       const stored = { id, screenshotId, fireAt, note: note.trim().slice(0, MAX_NOTE_LENGTH) };
@@ -100,24 +99,18 @@ export function createReminders(
     async improveDelivery() {
       const { permission, exact } = await delivery();
       if (permission === 'undetermined') await notifications.requestPermission();
-      else if (permission === 'denied') await device.openSettings?.();
+      else if (permission === 'denied') await notifications.openSettings?.();
       else if (!exact) await notifications.exactAlarms?.request();
       core.changes.send(['reminders']);
     },
-    onOpen(listener) {
-      onOpen = listener;
-      if (unopened) listener(unopened);
-      unopened = undefined;
-      return () => (onOpen = undefined);
-    },
+    onOpen: opened.listen,
     async respond({ action, target }) {
       if (action !== 'open' && target.kind === 'reminder') {
         // The reminder may have been moved since this notification came.
         const stored = await load(core.db, target.reminderId);
         if (stored && stored.fireAt > clock.now() + EARLY) return;
         await (action === 'snooze' ? snooze(target.reminderId, 'hour') : settle(target.reminderId));
-      } else if (onOpen) onOpen(target);
-      else unopened = target;
+      } else opened.send(target);
     },
   };
 }

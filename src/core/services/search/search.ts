@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import type { Hit, Search } from '@/core/api';
 import { isSearchable, parseQuery } from '@/core/rules/search/query';
 import { snippetOf, textHighlights, type Searched } from '@/core/rules/search/snippet';
-import { suggestFilters } from '@/core/rules/search/suggest-filters';
 import { listOf, rowsOf, type Where } from '@/core/store/bulk';
 import { createMatcher } from '@/core/store/search/matcher';
 import { recentSearches, rememberSearch } from '@/core/store/search-index/recent';
@@ -20,7 +19,7 @@ const searchedOf = ({ text, note, words, secrets }: Row): Searched => ({
 });
 
 export function createSearch(core: Core): Search {
-  const { db, ports } = core;
+  const { db } = core;
 
   const load = (where: Where): Promise<Row[]> =>
     rowsOf<Row>(
@@ -33,7 +32,6 @@ export function createSearch(core: Core): Search {
     );
 
   return {
-    isSearchable,
     async find(query, filter, slice) {
       if (!isSearchable(query)) {
         if (!Object.values(filter).some(Boolean)) return { items: [], next: null };
@@ -59,12 +57,6 @@ export function createSearch(core: Core): Search {
       const found = await createMatcher(db, parseQuery(query)).locate(row.words, 'near');
       return textHighlights(searchedOf(row), found.flat());
     },
-    suggest: (query, language) =>
-      suggestFilters(query, {
-        language,
-        locale: ports.device.locales()[0],
-        now: ports.clock.now(),
-      }),
     recent: () => recentSearches(db),
     async remember(query) {
       if (isSearchable(query))

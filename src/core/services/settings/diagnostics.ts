@@ -2,7 +2,6 @@ import { z } from 'zod';
 import type { Diagnostics, SettingsStore } from '@/core/api';
 import type { FailureCode, FaultCode } from '@/core/api/faults';
 import type { Ports } from '@/core/api/ports';
-import { toUtf8 } from '@/core/rules/text/bytes';
 import type { StateCounts } from '@/core/store/states';
 import { loadValue } from '../shared/stored-value';
 
@@ -22,7 +21,7 @@ export interface DiagnosticLog extends Diagnostics {
 const MOST_LINES = 300;
 
 export async function loadDiagnostics(
-  { preferences, clock, files, device }: Ports,
+  { preferences, clock }: Ports,
   settings: SettingsStore,
 ): Promise<DiagnosticLog> {
   const lines = await loadValue(preferences, 'diagnostics', z.array(z.string()).catch([]));
@@ -36,9 +35,5 @@ export async function loadDiagnostics(
     },
     clear: async () => void (await lines.change(() => [])),
     read: async () => lines.get().join('\n'),
-    share: () =>
-      files.save('screenshot-search-diagnostics.txt', 'text/plain', [
-        toUtf8([`version ${device.appVersion}`, ...lines.get(), ''].join('\n')),
-      ]),
   };
 }

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import type { SettingsStore } from '@/core/api';
 import { LANGUAGES } from '@/core/api/model';
 import type { Ports } from '@/core/api/ports';
-import { preferredLanguage } from '@/core/rules/locale';
 import { loadValue } from '../shared/stored-value';
 
 const schema = z.object({
@@ -20,10 +19,6 @@ export async function loadSettings(ports: Ports, onChange: () => void): Promise<
   const stored = await loadValue(ports.preferences, 'settings', schema);
   return {
     current: stored.get,
-    language() {
-      const { language } = stored.get();
-      return language === 'system' ? preferredLanguage(ports.device.locales()) : language;
-    },
     async update(change) {
       if (await stored.change((settings) => ({ ...settings, ...change }))) onChange();
     },

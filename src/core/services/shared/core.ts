@@ -3,13 +3,13 @@ import { sql } from 'kysely';
 import type { SettingsStore, Topic } from '@/core/api';
 import { Fault, faultCodeOf } from '@/core/api/faults';
 import type { Ports } from '@/core/api/ports';
+import { createSignal, type Signal } from '@/core/rules/signal';
 import { takeTurns, type InTurn } from '@/core/rules/turns';
 import { openDatabase, type Database } from '@/core/store/database';
 import type { Db } from '@/core/store/schema';
 import { loadPremium, type PremiumKeeper } from '../premium/premium';
 import { loadDiagnostics, type DiagnosticLog } from '../settings/diagnostics';
 import { loadSettings } from '../settings/settings';
-import { createSignal, type Signal } from './signal';
 
 type Write = <Value>(topics: readonly Topic[], work: (tx: Db) => Promise<Value>) => Promise<Value>;
 
@@ -88,6 +88,6 @@ export async function openCore(ports: Ports): Promise<Core> {
     async quiet() {
       while (detached.size > 0) await Promise.all(detached);
     },
-    newId: () => bytesToHex(ports.device.randomBytes(8)),
+    newId: () => bytesToHex(ports.system.randomBytes(8)),
   };
 }

@@ -5,7 +5,7 @@ import type { OnProgress, Undo } from '@/core/api';
 import { faultCodeOf } from '@/core/api/faults';
 import { useI18n } from '@/i18n';
 import { guardLastTap } from '@/ui/tap-guard';
-import { useApp } from '../data/app-context';
+import { useDevice } from '../data/app-context';
 import { screensRefreshed } from '../data/query-client';
 import { useBoard, useBoardState } from './board-context';
 import { isRunning, type Notice } from './command-board';
@@ -44,7 +44,7 @@ const nameOfItsOwn = (name: string): string => `${name} ${++repeats}`;
 /** The one way for a screen to change anything: once, in view of the user, and with its undo kept. */
 export function useCommand(options: CommandOptions = {}): Command {
   const { t } = useI18n();
-  const { device } = useApp().ports;
+  const device = useDevice();
   const board = useBoard();
   const client = useQueryClient();
   const ownName = useId();

@@ -1,10 +1,10 @@
 import { useI18n } from '@/i18n';
-import { useApp } from '../data/app-context';
+import { useDevice } from '../data/app-context';
 import { useCommand } from './use-command';
 
 export function useCopy(): (text: string) => Promise<boolean> {
   const { t } = useI18n();
-  const { device } = useApp().ports;
+  const device = useDevice();
   const { run } = useCommand();
   return (text) =>
     run(async ({ confirm }) => {

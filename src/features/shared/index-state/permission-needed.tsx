@@ -4,15 +4,16 @@ import { useI18n } from '@/i18n';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { useCommand } from '../commands/use-command';
-import { useApp } from '../data/app-context';
+import { useApp, useDevice } from '../data/app-context';
 
 export function PermissionNeeded({ canAsk }: { canAsk: boolean }): ReactElement {
   const { t } = useI18n();
   const { run } = useCommand({ label: null });
-  const { indexing, ports } = useApp();
+  const { indexing } = useApp();
+  const device = useDevice();
   // A browser has no system settings: the folder's permission is in the app's own.
   const openSettings = async (): Promise<void> =>
-    ports.device.openSettings ? ports.device.openSettings() : router.push('/settings');
+    device.openSettings ? device.openSettings() : router.push('/settings');
   return (
     <EmptyState icon="lock" title={t('access.needed.title')} hint={t('access.needed.body')}>
       {canAsk && (

@@ -3,7 +3,7 @@ import type { Holdings } from '@/core/api';
 import { useI18n } from '@/i18n';
 import { guardLastTap } from '@/ui/tap-guard';
 import { useCommand } from '../commands/use-command';
-import { useApp } from '../data/app-context';
+import { useApp, useTraits } from '../data/app-context';
 
 /** Remove from index, or Delete from Photos. */
 export type ErasureKind = 'remove' | 'delete';
@@ -35,7 +35,8 @@ interface Moments {
 /** The only way to the commands that erase what the user made, so that none can skip its question. */
 export function useErasure(ids: readonly string[], { onBegin, onDone }: Moments = {}): Erasure {
   const { t } = useI18n();
-  const { library, ports } = useApp();
+  const { library } = useApp();
+  const { deletesPictures } = useTraits();
   const count = ids.length;
   const checking = useCommand();
   const removing = useCommand({ name: 'erase', label: t('command.removing', { count }) });
@@ -73,5 +74,5 @@ export function useErasure(ids: readonly string[], { onBegin, onDone }: Moments 
     });
   }
 
-  return { canDelete: !!ports.photos.deleteAssets, busy: removing.busy, request, question };
+  return { canDelete: deletesPictures, busy: removing.busy, request, question };
 }

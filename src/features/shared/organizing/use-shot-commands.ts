@@ -1,7 +1,7 @@
 import type { Category, ReviewState } from '@/core/api/model';
 import { useI18n } from '@/i18n';
 import { useCommand } from '../commands/use-command';
-import { useApp } from '../data/app-context';
+import { useApp, useDevice } from '../data/app-context';
 
 /** Each answers whether it went through. */
 export interface ShotCommands {
@@ -16,6 +16,7 @@ export interface ShotCommands {
 export function useShotCommands(ids: readonly string[]): ShotCommands {
   const { t } = useI18n();
   const { library } = useApp();
+  const device = useDevice();
   const count = ids.length;
   // Named after the screenshots, so that the next row or card need not wait for this one.
   const reviewing = useCommand({ name: `review ${count} from ${ids[0]}` });
@@ -26,7 +27,7 @@ export function useShotCommands(ids: readonly string[]): ShotCommands {
     keep: () => review('kept', t('command.kept', { count })),
     archive: () => review('archived', t('command.archived', { count })),
     unarchive: () => review('kept', t('command.broughtBack', { count })),
-    share: () => other.run(() => library.share(ids)),
+    share: () => other.run(async () => device.sharePictures(await library.picturesOf(ids))),
     setCategory: (category) =>
       other.undoable(t('category.changed'), () => library.setCategory(ids, category)),
   };

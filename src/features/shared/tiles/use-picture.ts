@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { PictureRef } from '@/core/api/model';
-import { useApp } from '../data/app-context';
+import { useApp, useDevice } from '../data/app-context';
 
 /** The status changes with every picture that is read, and a damaged file would be asked for as often. */
 const RETRY_MS = 1500;
@@ -15,7 +15,7 @@ export interface Picture {
 /** A picture that tries again whenever the library's status changes, as when the launcher returns. */
 export function usePicture(picture: PictureRef, size: 'thumbnail' | 'full'): Picture {
   const app = useApp();
-  const uri = app.ports.photos.pictureUri(picture, size);
+  const uri = useDevice().pictureUri(picture, size);
   const [brokenUri, setBrokenUri] = useState<string | null>(null);
   useEffect(() => {
     if (brokenUri === null) return;

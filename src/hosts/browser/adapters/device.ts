@@ -1,15 +1,28 @@
-import type { Device } from '@/core/api/ports';
-import { commonDevice } from '@/hosts/shared/expo-device';
+import type { Device } from '@/core/api';
+import { expoDevice } from '@/hosts/shared/expo-device';
+import { offerEvent } from './calendar';
+import { pickFile, saveFile } from './files';
+import { sharePictures } from './share';
 
 async function openUrl(url: string): Promise<void> {
   window.open(url, '_blank', 'noopener,noreferrer');
 }
 
-export const webDevice: Device = {
-  ...commonDevice,
-  openUrl,
-  openMaps: (query) =>
-    openUrl(`https://www.openstreetmap.org/search?${new URLSearchParams({ query })}`),
-  // A desktop has nothing to shake.
-  haptic: () => undefined,
-};
+export function createBrowserDevice(pictureToken: () => string): Device {
+  const pictureUri: Device['pictureUri'] = ({ id, stamp }, size) =>
+    `/api/pictures/${size}?${new URLSearchParams({ path: id, version: stamp, token: pictureToken() })}`;
+  return {
+    ...expoDevice,
+    pictureUri,
+    sharePictures: (pictures) =>
+      sharePictures(pictures.map((one) => ({ name: one.name, uri: pictureUri(one, 'full') }))),
+    openUrl,
+    openMaps: (query) =>
+      openUrl(`https://www.openstreetmap.org/search?${new URLSearchParams({ query })}`),
+    offerEvent,
+    saveFile,
+    pickFile,
+    // A desktop has nothing to shake.
+    haptic: () => undefined,
+  };
+}

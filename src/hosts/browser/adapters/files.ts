@@ -1,4 +1,4 @@
-import type { Files } from '@/core/api/ports';
+import type { OutgoingFile, PickedFile } from '@/core/api';
 
 export function download(file: File): void {
   const href = URL.createObjectURL(file);
@@ -7,28 +7,25 @@ export function download(file: File): void {
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
 
-export const webFiles: Files = {
-  async save(name, type, chunks) {
-    // The browser moves blobs to disk when they grow, which it cannot do with arrays.
-    const parts: Blob[] = [];
-    for await (const chunk of chunks) parts.push(new Blob([chunk as Uint8Array<ArrayBuffer>]));
-    download(new File(parts, name, { type }));
-  },
-  async pick() {
-    const input = Object.assign(document.createElement('input'), { type: 'file' });
-    await new Promise((resolve) =>
-      Object.assign(input, { onchange: resolve, oncancel: resolve }).click(),
-    );
-    const file = input.files?.[0];
-    return file
-      ? {
-          name: file.name,
-          size: file.size,
-          read: async (offset, length) =>
-            new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
-        }
-      : null;
-  },
-  // The launcher forbids the browser to store any response, so there is no cache.
-  clearCaches: async () => undefined,
-};
+export async function saveFile({ name, mimeType, fill }: OutgoingFile): Promise<void> {
+  // The browser moves blobs to disk when they grow, which it cannot do with arrays.
+  const parts: Blob[] = [];
+  await fill(async (chunk) => void parts.push(new Blob([chunk as Uint8Array<ArrayBuffer>])));
+  download(new File(parts, name, { type: mimeType }));
+}
+
+export async function pickFile(): Promise<PickedFile | null> {
+  const input = Object.assign(document.createElement('input'), { type: 'file' });
+  await new Promise((resolve) =>
+    Object.assign(input, { onchange: resolve, oncancel: resolve }).click(),
+  );
+  const file = input.files?.[0];
+  return file
+    ? {
+        name: file.name,
+        size: file.size,
+        read: async (offset, length) =>
+          new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+      }
+    : null;
+}

@@ -27,10 +27,12 @@ declare const self: {
 const undelivered: NotificationResponse[] = [];
 
 async function deliver(response: NotificationResponse): Promise<unknown> {
-  const pages = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
-  // Only the tab that holds the library listens.
-  for (const page of pages) page.postMessage(response);
-  if (pages[0]) return response.action === 'open' && pages[0].focus();
+  // The tab that had the focus last comes first.
+  const [page] = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  if (page) {
+    page.postMessage(response);
+    return response.action === 'open' && page.focus();
+  }
   undelivered.push(response);
   return self.clients.openWindow('/');
 }

@@ -1,13 +1,13 @@
 import { mkdirSync, readdirSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { DatabaseSync, type StatementSync } from 'node:sqlite';
+import { DatabaseSync, type StatementSyncInstance } from '@photostructure/sqlite';
 import type { DatabaseFile, SqlConnection, SqlValue } from '@/core/api/ports';
 
 export const DATABASE_NAME = 'library.db';
 
 export function connectTo(path: string): SqlConnection {
   const database = new DatabaseSync(path);
-  const statements = new Map<string, StatementSync>();
+  const statements = new Map<string, StatementSyncInstance>();
   return {
     async execute(sql, parameters) {
       const statement = statements.get(sql) ?? database.prepare(sql);
@@ -20,7 +20,7 @@ export function connectTo(path: string): SqlConnection {
   };
 }
 
-/** The database port on Node's own SQLite, in a directory that it has to itself. */
+/** The database port on a file, in a directory that it has to itself. */
 export function createNodeDatabase(directory: string): DatabaseFile {
   return {
     async open() {

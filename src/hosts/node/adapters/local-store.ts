@@ -2,7 +2,7 @@ import type { Plan, Preferences, Purchases, Subscription } from '@/core/api/port
 
 const KEY = 'local-store';
 
-/** The web has no store. This one grants premium for the asking, and charges nothing. */
+/** A desktop has no store. This one grants premium for the asking, and charges nothing. */
 export function createLocalStore(preferences: Preferences): Purchases {
   async function current(): Promise<Subscription | null> {
     const plan = await preferences.get(KEY);

@@ -1,11 +1,15 @@
 import { realpath, stat } from 'node:fs/promises';
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { Worker } from 'node:worker_threads';
 import { InvalidArgumentError, program } from 'commander';
 import envPaths from 'env-paths';
 import open from 'open';
+import { routeOf } from '@/core/rules/routes';
 import { description, name, version } from '../../../../package.json';
+import { openDesktop } from '../desktop/desktop';
 import { loadKeys } from '../libraries/keys';
+import { createSystemTray } from '../notifications/for-this-system';
 import { startServer } from '../server/server';
 
 /** Fixed, because the browser keeps a library for each address. */
@@ -41,11 +45,25 @@ async function launch(
 ): Promise<void> {
   const folder = await findFolder(given);
   const keys = await loadKeys(envPaths(name, { suffix: '' }).config, folder);
-  const server = await startServer({ folder, keys, port: options.port, app: besideThis('web') });
+  const desktop = await openDesktop({
+    directory: join(envPaths(name, { suffix: '' }).data, 'libraries', keys.libraryId),
+    folders: [{ path: folder, prefix: '' }],
+    systemTray: createSystemTray(besideThis('web/icon.png')),
+    startReadingThread: () => new Worker(besideThis('reader.mjs')),
+    openInBrowser: (target): void => void open(server.singleUseAddress(routeOf(target))),
+  });
+  const server = await startServer({
+    desktop,
+    key: keys.key,
+    port: options.port,
+    app: besideThis('web'),
+  });
+  // A page says why it did not open.
+  await Promise.allSettled([desktop.app()]);
   console.log(
     `Screenshot Search is reading ${folder}\nOpen ${server.address}\nPress Ctrl+C to stop.`,
   );
-  if (options.open) await open(server.singleUseAddress);
+  if (options.open) await open(server.singleUseAddress());
 }
 
 program

@@ -1,7 +1,7 @@
 import { lstatSync, type Dirent, type Stats } from 'node:fs';
 import { readdir, realpath, stat } from 'node:fs/promises';
 import { isAbsolute, join, posix, relative, sep } from 'node:path';
-import type { ListedFile } from '@/hosts/browser/launcher/protocol';
+import type { ListedFile } from './assets';
 
 const PICTURE = /\.(png|jpe?g|webp)$/i;
 

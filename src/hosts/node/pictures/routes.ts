@@ -1,30 +1,17 @@
 import { createReadStream } from 'node:fs';
-import { access, constants, stat } from 'node:fs/promises';
+import { access, constants } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { Hono } from 'hono';
 import { getMimeType } from 'hono/utils/mime';
 import { LRUCache } from 'lru-cache';
 import sharp, { type Sharp } from 'sharp';
-import { z } from 'zod';
 import { MAX_PIXELS } from '@/core/api/limits';
 import type { PictureView } from '@/core/api/ports';
-import { locate, stampOf } from '../folders/folder';
 
 const THUMBNAIL = { width: 400, height: 880 };
 
 /** JPEG's weights for red, green and blue. It keeps this sum sharp, and blurs the colours. */
 const LUMA: [number, number, number] = [0.299, 0.587, 0.114];
-
-const offset = z.coerce.number().int().min(0);
-const length = offset.min(1);
-const viewSchema = z.object({
-  toWidth: length,
-  toHeight: length,
-  x: offset,
-  y: offset,
-  width: length,
-  height: length,
-});
 
 // libvips would keep files open, and answer an edited one from its cache.
 sharp.cache(false);
@@ -68,14 +55,6 @@ export async function greyPixelsOf(
   return new Uint8Array(await picture.raw().toBuffer());
 }
 
-function viewIn(query: Record<string, string>): PictureView | null {
-  const numbers = viewSchema.safeParse(query).data;
-  if (!numbers) return null;
-  const { toWidth: width, toHeight: height, ...region } = numbers;
-  const fits = region.x + region.width <= width && region.y + region.height <= height;
-  return fits ? { width, height, region } : null;
-}
-
 async function isTooLarge(file: string): Promise<boolean> {
   const size = await sharp(file, { limitInputPixels: false })
     .metadata()
@@ -83,8 +62,10 @@ async function isTooLarge(file: string): Promise<boolean> {
   return size !== null && size.width * size.height > MAX_PIXELS;
 }
 
-/** Serves a folder's pictures, whole, small, and as grey pixels. */
-export function pictureRoutes(folder: string): Hono<{ Variables: { file: string } }> {
+/** Serves a library's pictures, whole and small. */
+export function pictureRoutes(
+  fileOf: (id: string) => Promise<string | null>,
+): Hono<{ Variables: { file: string } }> {
   const thumbnails = new LRUCache<string, Uint8Array<ArrayBuffer>, string>({
     maxSize: 100_000_000,
     sizeCalculation: (bytes) => bytes.length,
@@ -92,7 +73,7 @@ export function pictureRoutes(folder: string): Hono<{ Variables: { file: string 
   });
   return new Hono<{ Variables: { file: string } }>()
     .use(async (c, next) => {
-      const file = await locate(folder, c.req.query('path') ?? '');
+      const file = await fileOf(c.req.query('path') ?? '');
       if (!file) return c.body(null, 404);
       c.set('file', file);
       return access(file, constants.R_OK).then(next, () => c.body(null, 403));
@@ -104,15 +85,6 @@ export function pictureRoutes(folder: string): Hono<{ Variables: { file: string 
             'Content-Type': getMimeType(c.var.file.toLowerCase()) ?? '',
           }),
     )
-    .get('/grey', async (c) => {
-      const view = viewIn(c.req.query());
-      if (!view) return c.body(null, 400);
-      const pixels = await greyPixelsOf(c.var.file, view).catch(() => null);
-      if (!pixels) return c.body(null, 422);
-      // Checked after reading, so that a file written meanwhile is not taken for the one asked for.
-      if (stampOf(await stat(c.var.file)) !== c.req.query('version')) return c.body(null, 409);
-      return c.body(pixels, 200, { 'Content-Type': 'application/octet-stream' });
-    })
     .get('/thumbnail', (c) =>
       thumbnails.forceFetch(c.req.url, { context: c.var.file }).then(
         (bytes) => c.body(bytes, 200, { 'Content-Type': 'image/jpeg' }),

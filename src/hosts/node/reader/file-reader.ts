@@ -1,31 +1,30 @@
 import { availableParallelism } from 'node:os';
-import { join } from 'node:path';
-import { Worker } from 'node:worker_threads';
+import type { Worker } from 'node:worker_threads';
 import nodeEndpoint from 'comlink/dist/umd/node-adapter';
-import type { Recognition } from '@/core/api/model';
+import { RecognitionFailure } from '@/core/api/faults';
+import type { Recognizer } from '@/core/api/ports';
 import { createPool } from './pool';
 
-export interface FileReader {
-  concurrency: number;
-  read(path: string, locale: string): Promise<Recognition>;
-  close(): Promise<void>;
-}
+/** Each holds its own models, about 300 MB. */
+const MOST_THREADS = 4;
 
-/** The web target's recogniser, on Node's threads and on files. */
-export function createFileReader(): FileReader {
+/** Reads files on worker threads, each of which runs `serveReadings`. */
+export function createFileRecognizer(
+  startThread: () => Worker,
+  fileOf: (id: string) => Promise<string | null>,
+): Recognizer {
   const pool = createPool(() => {
-    const worker = new Worker(join(__dirname, 'thread.ts'), { execArgv: ['--require', 'tsx/cjs'] });
+    const worker = startThread();
     const died = new Promise((resolve) => worker.once('error', resolve));
     return { endpoint: nodeEndpoint(worker), died, terminate: () => void worker.terminate() };
   });
   return {
-    concurrency: Math.min(4, availableParallelism()),
-    read: (path, locale) =>
-      pool.read(path, {
-        locale,
-        signal: new AbortController().signal,
-        onProgress: () => undefined,
-      }),
-    close: pool.release,
+    concurrency: Math.min(MOST_THREADS, availableParallelism()),
+    async recognize({ id }, options) {
+      const file = await fileOf(id);
+      if (!file) throw new RecognitionFailure('unreadable');
+      return pool.read(file, options);
+    },
+    release: pool.release,
   };
 }

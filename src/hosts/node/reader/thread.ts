@@ -2,17 +2,19 @@ import { parentPort } from 'node:worker_threads';
 import { expose } from 'comlink';
 import nodeEndpoint from 'comlink/dist/umd/node-adapter';
 import { readPicture } from './engine/engine';
+import type { LoadFile } from './engine/files';
 import { createModels } from './engine/models';
-import { loadFromPackages } from './engine-files';
 import type { ReaderApi } from './pool';
 import { decodeFile } from './read-file';
 
-const models = createModels(loadFromPackages);
+/** Makes this worker thread answer the pool. */
+export function serveReadings(loadFile: LoadFile): void {
+  const models = createModels(loadFile);
+  const api: ReaderApi = {
+    ready: () => undefined,
+    read: async (path, locale, onProgress) =>
+      readPicture(await decodeFile(path), models, locale, onProgress),
+  };
 
-const api: ReaderApi = {
-  ready: () => undefined,
-  read: async (path, locale, onProgress) =>
-    readPicture(await decodeFile(path), models, locale, onProgress),
-};
-
-expose(api, nodeEndpoint(parentPort!));
+  expose(api, nodeEndpoint(parentPort!));
+}

@@ -2,26 +2,21 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { basename } from 'node:path';
 import { serve } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { secureHeaders } from 'hono/secure-headers';
-import { streamSSE } from 'hono/streaming';
 import { timingSafeEqual } from 'hono/utils/buffer';
-import { z } from 'zod';
-import { HASHED_A_STEP } from '@/core/api/limits';
-import { createSignal, type Signal } from '@/core/services/shared/signal';
-import type { FolderInfo } from '@/hosts/browser/launcher/protocol';
-import { listPictures } from '../folders/folder';
-import { hashOf } from '../folders/hashes';
-import { watchFolder } from '../folders/watch';
-import type { Keys } from '../libraries/keys';
+import { WebSocketServer } from 'ws';
+import type { Desktop } from '../desktop/desktop';
 import { pictureRoutes } from '../pictures/routes';
+import { serveSession } from '../rpc/session';
+import { admissionRoutes } from './admission';
 
 export interface ServerOptions {
-  folder: string;
-  keys: Keys;
+  desktop: Desktop;
+  /** Admits a browser to this library and no other. */
+  key: string;
   port: number;
   /** The directory of the built web app. */
   app: string;
@@ -30,7 +25,7 @@ export interface ServerOptions {
 export interface RunningServer {
   address: string;
   /** For a browser's command line, which other users of the machine can read. */
-  singleUseAddress: string;
+  singleUseAddress(path?: string): string;
   close(): Promise<void>;
 }
 
@@ -41,7 +36,6 @@ const HEADERS = secureHeaders({
   strictTransportSecurity: false,
   contentSecurityPolicy: {
     defaultSrc: ["'self'"],
-    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
     styleSrc: ["'self'", "'unsafe-inline'"],
     imgSrc: ["'self'", 'data:', 'blob:'],
     frameAncestors: ["'none'"],
@@ -50,41 +44,27 @@ const HEADERS = secureHeaders({
   },
 });
 
-/** All are open at once, and macOS allows a process 256 files. */
-const picturesSchema = z.array(z.object({ id: z.string(), stamp: z.string() })).max(HASHED_A_STEP);
-
-function folderRoutes({ folder, keys }: ServerOptions, changes: Signal): Hono {
+function apiRoutes({ desktop, key }: ServerOptions): Hono {
+  // A picture's address must carry its own permit. This one dies with the process.
+  const pictureToken = randomUUID();
   return new Hono()
-    .use(async (c, next) => {
-      const offered = await Promise.all(
-        (c.req.queries('key') ?? []).map((key) => timingSafeEqual(key, keys.key)),
-      );
-      return offered.includes(true) ? next() : c.body(null, 401);
-    })
-    .get('/folder', (c) => c.json({ ...keys, name: basename(folder) } satisfies FolderInfo))
-    .get('/files', async (c) => c.json(await listPictures(folder)))
-    .post('/hashes', async (c) => {
-      const pictures = picturesSchema.safeParse(await c.req.json()).data;
-      if (!pictures) return c.body(null, 400);
-      return c.json(await Promise.all(pictures.map((picture) => hashOf(folder, picture))));
-    })
-    .get('/changes', (c) =>
-      streamSSE(c, async (stream) => {
-        const unsubscribe = changes.listen(() => void stream.writeSSE({ data: 'changed' }));
-        await stream.writeSSE({ data: 'connected', retry: 1000 });
-        await new Promise<void>((resolve) => stream.onAbort(resolve));
-        unsubscribe();
-      }),
+    .route(
+      '/',
+      admissionRoutes(key, (socket) => serveSession(socket, desktop, pictureToken)),
     )
-    .route('/pictures', pictureRoutes(folder))
+    .use('/pictures/*', async (c, next) =>
+      (await timingSafeEqual(c.req.query('token') ?? '', pictureToken))
+        ? next()
+        : c.body(null, 401),
+    )
+    .route('/pictures', pictureRoutes(desktop.photos.fileOf))
     .onError((_error, c) => c.body(null, 503));
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const changes = createSignal();
-  const entrance = `/#key=${options.keys.key}`;
-  const ticket = randomUUID();
-  const unused = new Set<string>([ticket]);
+  const entrance = (path = '/'): string => `${path}#key=${options.key}`;
+  /** Where each unused ticket leads. */
+  const tickets = new Map<string, string>();
   const routes = new Hono()
     .use(HEADERS)
     .use(async (c, next) => {
@@ -94,15 +74,25 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       c.header('Cache-Control', 'no-store');
       return next();
     })
-    .route('/api', folderRoutes(options, changes))
-    .get('/enter/:ticket', (c) => c.redirect(unused.delete(c.req.param('ticket')) ? entrance : '/'))
+    .route('/api', apiRoutes(options))
+    .get('/enter/:ticket', (c) => {
+      const destination = tickets.get(c.req.param('ticket'));
+      tickets.delete(c.req.param('ticket'));
+      return c.redirect(destination ?? '/');
+    })
     .get(
       '*',
       serveStatic({ root: options.app }),
       serveStatic({ root: options.app, path: 'index.html' }),
     );
 
-  const server = serve({ fetch: routes.fetch, hostname: LOOPBACK, port: options.port }) as Server;
+  const sockets = new WebSocketServer({ noServer: true });
+  const server = serve({
+    fetch: routes.fetch,
+    hostname: LOOPBACK,
+    port: options.port,
+    websocket: { server: sockets },
+  }) as Server;
   await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
     const cause =
       error.code === 'EADDRINUSE'
@@ -110,14 +100,17 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
         : `cannot be used (${error.code})`;
     throw new Error(`Port ${options.port} ${cause}. Choose another with --port.`);
   });
-  const stopWatching = watchFolder(options.folder, changes.send);
   const origin = `http://${LOOPBACK}:${(server.address() as AddressInfo).port}`;
   return {
-    address: origin + entrance,
-    singleUseAddress: `${origin}/enter/${ticket}`,
+    address: origin + entrance(),
+    singleUseAddress(path) {
+      const ticket = randomUUID();
+      tickets.set(ticket, entrance(path));
+      return `${origin}/enter/${ticket}`;
+    },
     async close() {
       server.close().closeAllConnections();
-      await stopWatching();
+      for (const socket of sockets.clients) socket.terminate();
     },
   };
 }

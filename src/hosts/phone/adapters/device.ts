@@ -1,3 +1,4 @@
+import { SaveFormat } from 'expo-image-manipulator';
 import { authenticateAsync } from 'expo-local-authentication';
 import {
   allowScreenCaptureAsync,
@@ -5,10 +6,14 @@ import {
   enableAppSwitcherProtectionAsync,
   preventScreenCaptureAsync,
 } from 'expo-screen-capture';
+import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
-import type { AppLock, Device } from '@/core/api/ports';
-import { commonDevice } from '@/hosts/shared/expo-device';
+import type { AppLock, Device } from '@/core/api';
+import { expoDevice } from '@/hosts/shared/expo-device';
+import { offerEvent } from './calendar';
+import { pickFile, saveFile } from './files';
+import { copyOf } from './picture-copies';
 
 const lock: AppLock = {
   async authenticate(promptMessage) {
@@ -25,8 +30,18 @@ const lock: AppLock = {
 };
 
 export const phoneDevice: Device = {
-  ...commonDevice,
+  ...expoDevice,
   lock,
+  offerEvent,
+  saveFile,
+  pickFile,
+  // expo-image decodes an asset at the size of its view.
+  pictureUri: ({ id }) => id,
+  async sharePictures(pictures) {
+    // The share sheet takes one file at a time.
+    for (const { id } of pictures)
+      await shareAsync((await copyOf(id, SaveFormat.PNG)).uri, { mimeType: 'image/png' });
+  },
   openUrl: (url) => Linking.openURL(url),
   openMaps: (address) =>
     Linking.openURL(

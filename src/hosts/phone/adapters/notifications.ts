@@ -1,5 +1,5 @@
 import * as System from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { z } from 'zod';
 import type { NotificationPermission, Notifications, PlannedNotification } from '@/core/api/ports';
 
@@ -68,6 +68,7 @@ export function createPhoneNotifications(): Notifications {
     // iOS keeps 64. Some Androids refuse an app its 500th alarm.
     capacity: Platform.OS === 'ios' ? 60 : 400,
     arriveWhenClosed: true,
+    openSettings: () => Linking.openSettings(),
     exactAlarms: Platform.OS === 'android' ? exactAlarms : undefined,
     getPermission: async () => permissionOf(await System.getPermissionsAsync()),
     requestPermission: async () => permissionOf(await System.requestPermissionsAsync()),

@@ -1,14 +1,11 @@
-import { SaveFormat } from 'expo-image-manipulator';
 import * as Media from 'expo-media-library';
-import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 import type { Asset } from '@/core/api/model';
 import type { PhotoAccess, PhotoLibrary } from '@/core/api/ports';
 import { captureTime } from '@/core/rules/capture-time';
-import { createSignal } from '@/core/services/shared/signal';
+import { createSignal } from '@/core/rules/signal';
 import { isScreenshotFolder, listFolders } from './android-folders';
 import { AFFORDABLE_PIXELS, greyPixels } from './grey-pixels';
-import { copyOf } from './picture-copies';
 
 const [ANDROID_11, ANDROID_14] = [30, 34];
 const isAndroidBefore = (level: number): boolean =>
@@ -78,7 +75,7 @@ export function createPhonePhotos(): PhotoLibrary {
     return accessOf(response);
   }
   return {
-    folderName: null,
+    folderNames: () => [],
     getAccess: async () => noted(await Media.getPermissionsAsync(false, ['photo'])),
     requestAccess: async () => noted(await Media.requestPermissionsAsync(false, ['photo'])),
     async widenAccess() {
@@ -99,14 +96,7 @@ export function createPhonePhotos(): PhotoLibrary {
           (error: { code?: string }) => error.code === 'ERR_ASSET_NOT_FOUND',
         ),
     onChange: changes.listen,
-    // expo-image decodes an asset at the size of its view.
-    pictureUri: ({ id }) => id,
     greyPixels,
     affordablePixels: AFFORDABLE_PIXELS,
-    async share(ids) {
-      // The share sheet takes one file at a time.
-      for (const id of ids)
-        await shareAsync((await copyOf(id, SaveFormat.PNG)).uri, { mimeType: 'image/png' });
-    },
   };
 }

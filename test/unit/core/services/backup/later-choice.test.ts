@@ -125,7 +125,10 @@ test('a restore that is stopped while the file is checked changes nothing', asyn
   const [first, second] = [await openPhone(), await openPhone()];
   const file = await chooseAll(first).then(first.exported);
   const [before, controller] = [await everything(second), new AbortController()];
-  const options = { signal: controller.signal, onProgress: () => controller.abort() };
+  const options = {
+    isStopped: async () => controller.signal.aborted,
+    onProgress: () => controller.abort(),
+  };
   expect(await second.app.backup.restore(file, options)).toEqual({ ok: false, error: 'stopped' });
   expect(await everything(second)).toEqual(before);
 });

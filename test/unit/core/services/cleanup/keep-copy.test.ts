@@ -1,6 +1,6 @@
 import { recognitionOf } from '@test/fakes/ports/recognizer';
 import { cherish, expectCherished } from '@test/support/belongings';
-import { DAY, openWorld, textOfFile } from '@test/support/world';
+import { DAY, openWorld } from '@test/support/world';
 
 const TEXT =
   'Corner Bakery on the market square\nOne large sourdough loaf and two croissants\nThank you for coming by\nTotal $84.20';
@@ -23,8 +23,7 @@ test.each([
     await expectCherished(world, 'a');
     await world.app.library.setCategory(['a'], null);
     expect([await world.shelf(), await spent(world)]).toEqual([['a'], 8420]);
-    await world.app.spending.exportCsv({});
-    expect((await textOfFile(world.ports.handed.files[0])).match(/84\.20/g)).toHaveLength(1);
+    expect((await world.csv()).match(/84\.20/g)).toHaveLength(1);
   },
 );
 

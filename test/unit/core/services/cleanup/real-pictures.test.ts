@@ -5,8 +5,8 @@ import { createCanvas, loadImage } from '@napi-rs/canvas';
 import sharp from 'sharp';
 import { MAX_PIXELS } from '@/core/api/limits';
 import { greyPixelsOf } from '@/hosts/node/pictures/routes';
-import { createFileReader } from '@/hosts/node/reader/file-reader';
 import { openWorld } from '@test/support/world';
+import { createFileReader } from '@tools/reader/from-source';
 import { banner, drawScreen, lines, table } from '@tools/samples/screen';
 
 const directory = mkdtempSync(join(tmpdir(), 'clean-up-'));

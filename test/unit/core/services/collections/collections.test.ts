@@ -1,4 +1,4 @@
-import { DAY, HOUR, openWorld, textOfFile } from '@test/support/world';
+import { DAY, HOUR, openWorld } from '@test/support/world';
 
 const premium = true;
 
@@ -60,9 +60,9 @@ test('spending sums each currency exactly, with corrections', async () => {
 });
 
 test('text stays text in the CSV', async () => {
-  const { app, ports } = await openWorld({ a: 'Café Lumière\nTotal 12,50 €' }, { premium });
+  const { app, csv } = await openWorld({ a: 'Café Lumière\nTotal 12,50 €' }, { premium });
   await app.library.setNote('a', '=SUM(A1), "quoted"\nand more');
-  await app.spending.exportCsv({
+  const text = await csv({
     date: 'Date',
     title: 'Title',
     amount: 'Amount',
@@ -70,7 +70,7 @@ test('text stays text in the CSV', async () => {
     note: 'Note',
     file: 'File',
   });
-  expect(await textOfFile(ports.handed.files[0])).toBe(
+  expect(text).toBe(
     '\ufeffDate,Title,Amount,Currency,Note,File\r\n2027-01-13,Café Lumière,12.50,EUR,"\'=SUM(A1), ""quoted""\nand more",a.png',
   );
 });

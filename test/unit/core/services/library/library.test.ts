@@ -107,7 +107,7 @@ test('Delete all drops work in flight, keeps the settings and the purchase, and 
     [],
     'stopped',
   ]);
-  expect([world.app.settings.language(), world.app.premium.current().isPremium]).toEqual([
+  expect([world.app.settings.current().language, world.app.premium.current().isPremium]).toEqual([
     'de',
     true,
   ]);

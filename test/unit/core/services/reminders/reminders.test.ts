@@ -1,4 +1,5 @@
-import { DAY, HOUR, openWorld, START, textOfFile } from '@test/support/world';
+import { defaultReminderTime } from '@/core/rules/reminder-times';
+import { DAY, HOUR, openWorld, START } from '@test/support/world';
 
 test.each([
   ['No date at all', new Date(2027, 0, 14, 9)],
@@ -6,7 +7,9 @@ test.each([
   ['Departs March 3, 2027 at 6:30 AM', new Date(2027, 2, 3, 5, 30)],
 ])('the default for "%s"', async (text, time) => {
   const world = await openWorld({ a: text });
-  expect(world.app.reminders.defaultTime((await world.shot('a')).details)).toBe(time.getTime());
+  expect(defaultReminderTime((await world.shot('a')).details, world.ports.clock.now())).toBe(
+    time.getTime(),
+  );
 });
 
 test('a time that is not ahead is refused', async () => {
@@ -144,10 +147,10 @@ test('a secret in a note is masked in the notification, the list and the CSV', a
   const world = await openWorld({ a: 'Total $5.00\nPassword: tulip-9-Garden' }, { premium: true });
   const [note, masked] = ['Try tulip-9-Garden, PIN 4821', 'Try ••••••••••••••, PIN ••••'];
   await world.remind('a', HOUR, note);
-  await world.app.library.setNote('a', note).then(() => world.app.spending.exportCsv({}));
+  await world.app.library.setNote('a', note);
   expect([world.scheduled(), await world.app.reminders.list()]).toMatchObject([
     [{ body: masked }],
     [{ note, maskedNote: masked }],
   ]);
-  expect(await textOfFile(world.ports.handed.files[0])).toContain(masked);
+  expect(await world.csv()).toContain(masked);
 });

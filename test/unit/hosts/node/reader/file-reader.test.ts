@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { composePage } from '@/core/rules/layout/compose-page';
 import { foldWords } from '@/core/rules/text/words';
-import { createFileReader } from '@/hosts/node/reader/file-reader';
+import { createFileReader } from '@tools/reader/from-source';
 import { drawText } from '@tools/samples/text-picture';
 
 const TEXTS = {

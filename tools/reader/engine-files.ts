@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { TESSERACT_MODELS, type EngineFile, type LoadFile } from './engine/files';
+import { TESSERACT_MODELS, type EngineFile, type LoadFile } from '@/hosts/node/reader/engine/files';
 
 const SOURCES = {
   ...Object.fromEntries(
@@ -30,7 +30,7 @@ export const ENGINE_FILES = Object.keys(SOURCES) as EngineFile[];
 
 /** Takes each of the engine's files from the package that ships it. */
 export const loadFromPackages: LoadFile = async (name) => {
-  const stored = await readFile(join(__dirname, '../../../../node_modules', SOURCES[name]));
+  const stored = await readFile(join(__dirname, '../../node_modules', SOURCES[name]));
   if (SHA_256[name] && createHash('sha256').update(stored).digest('hex') !== SHA_256[name])
     throw new Error(`${SOURCES[name]} is not the file that this app was tested with.`);
   return new Uint8Array(SOURCES[name].endsWith('.gz') ? gunzipSync(stored) : stored);

@@ -1,0 +1,103 @@
+import { TOPICS, type App, type IndexStatus, type Topic } from '@/core/api';
+import type { FaultCode } from '@/core/api/faults';
+import type { NotificationTarget } from '@/core/api/ports';
+import { createMailbox, createSignal } from '@/core/rules/signal';
+import { expoDevice } from '@/hosts/shared/expo-device';
+import type { Calls, Snapshot } from '@/hosts/shared/protocol';
+import type { Tray } from '../adapters/tray';
+import { createConnection } from './connection';
+
+/** The core in the launcher's process, as if it were in this page. */
+export interface RemoteApp {
+  /** Usable once `attach` has resolved. */
+  app: App;
+  calls: Calls;
+  attach(): Promise<void>;
+  pictureToken(): string;
+}
+
+/** A remote service, with some of its methods answered here. */
+function alongside<Remote extends object, Local extends object>(
+  remote: Remote,
+  local: Local,
+): Remote & Local {
+  return Object.setPrototypeOf(local, remote);
+}
+
+export function createRemoteApp(tray: Tray): RemoteApp {
+  const changes = createSignal<readonly Topic[]>();
+  const opened = createMailbox<NotificationTarget>();
+  let snapshot: Snapshot;
+  let pictureToken = '';
+  let outage: FaultCode | null = null;
+  let lastStatus: IndexStatus | undefined;
+
+  const calls = createConnection({
+    page: {
+      async onChange(topics, next) {
+        snapshot = next;
+        changes.send(topics);
+      },
+      requestPermission: tray.requestPermission,
+      show: tray.show,
+      withdraw: tray.withdraw,
+    },
+    onFault(fault) {
+      outage = fault;
+      if (fault) changes.send(['status']);
+      // If attaching fails, the screens' own queries will say why.
+      else void Promise.allSettled([attach()]).then(() => changes.send(TOPICS));
+    },
+  });
+
+  const describe = (): Promise<void> =>
+    calls.launcher.describe({
+      locales: expoDevice.locales(),
+      zone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      permission: tray.permission(),
+    });
+
+  async function attach(): Promise<void> {
+    await describe();
+    ({ snapshot, pictureToken } = await calls.launcher.attach(await tray.listShown()));
+  }
+
+  /** An outage shows as the reason why indexing stands still. */
+  async function status(): Promise<IndexStatus> {
+    try {
+      return (lastStatus = await calls.indexing.status());
+    } catch (error) {
+      if (!outage || !lastStatus) throw error;
+      return { ...lastStatus, phase: 'blocked', fault: outage };
+    }
+  }
+
+  // Without a launcher these two fail. The next `attach` describes again, and the reminder stays listed.
+  expoDevice.onForegroundChange((inForeground) => inForeground && Promise.allSettled([describe()]));
+  tray.onResponse((response) =>
+    response.action === 'open'
+      ? opened.send(response.target)
+      : Promise.allSettled([calls.launcher.respond(response)]),
+  );
+
+  const { library, search, review, collections, spending, cleanup, backup, diagnostics } = calls;
+  const app: App = {
+    ...{ library, search, review, collections, spending, cleanup, backup, diagnostics },
+    indexing: alongside(calls.indexing, { status }),
+    settings: alongside(calls.settings, { current: () => snapshot.settings }),
+    premium: alongside(calls.premium, { current: () => snapshot.entitlement }),
+    reminders: alongside(calls.reminders, {
+      onOpen: opened.listen,
+      save(draft) {
+        // Browsers ask only during a click. Until they allow it, the system shows the reminder.
+        if (tray.permission() === 'undetermined')
+          void Promise.allSettled([tray.requestPermission().then(describe)]);
+        return calls.reminders.save(draft);
+      },
+    } satisfies Partial<App['reminders']>),
+    traits: () => snapshot.traits,
+    onChange: changes.listen,
+    deleteAll: calls.launcher.deleteAll,
+  };
+  return { app, calls, attach, pictureToken: () => pictureToken };
+}

@@ -1,1 +1,0 @@
-export { createPorts } from './phone/host';

@@ -1,1 +1,0 @@
-export { createPorts } from './browser/host';

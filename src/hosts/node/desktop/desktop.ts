@@ -1,0 +1,85 @@
+import { join } from 'node:path';
+import type { Worker } from 'node:worker_threads';
+import type { NotificationTarget, Ports } from '@/core/api/ports';
+import type { Page } from '@/hosts/shared/protocol';
+import { wallClock } from '../adapters/clock';
+import { createNodeDatabase } from '../adapters/database';
+import { createFolderLibrary, type FolderLibrary } from '../adapters/folder-library';
+import { createLocalStore } from '../adapters/local-store';
+import { createFilePreferences } from '../adapters/preferences';
+import { loadLastVisitor, type LastVisitor } from '../adapters/visitor';
+import type { WatchedFolder } from '../folders/places';
+import {
+  createDesktopNotifications,
+  type DesktopNotifications,
+} from '../notifications/notifications';
+import type { SystemTray } from '../notifications/system-tray';
+import { createFileRecognizer } from '../reader/file-reader';
+import { keepApp, snapshotOf, type AppKeeper } from './app-keeper';
+
+export interface DesktopOptions {
+  /** The library's own directory. The caller holds its lock. */
+  directory: string;
+  folders: readonly WatchedFolder[];
+  systemTray: SystemTray;
+  startReadingThread(): Worker;
+  /** The user clicked one of the system's notifications. */
+  openInBrowser(target: NotificationTarget): void;
+}
+
+/** One library, open in this process. */
+export interface Desktop extends AppKeeper {
+  directory: string;
+  ports: Ports;
+  photos: FolderLibrary;
+  notifications: DesktopNotifications;
+  visitor: LastVisitor;
+  /** The open pages, oldest first. Each hears of every change. */
+  pages: Set<Page>;
+}
+
+/** The desktop's composition root: the core on a file, folders and reading threads. */
+export async function openDesktop(options: DesktopOptions): Promise<Desktop> {
+  const preferences = createFilePreferences(join(options.directory, 'preferences'));
+  const visitor = await loadLastVisitor(preferences);
+  const pages = new Set<Page>();
+  const photos = createFolderLibrary(options.folders, preferences);
+  const notifications = createDesktopNotifications({
+    clock: wallClock,
+    visitor,
+    pages,
+    system: options.systemTray,
+  });
+  const ports: Ports = {
+    photos,
+    preferences,
+    notifications,
+    recognizer: createFileRecognizer(options.startReadingThread, photos.fileOf),
+    database: createNodeDatabase(join(options.directory, 'index')),
+    purchases: createLocalStore(preferences),
+    system: { ...visitor, clearCaches: async () => undefined },
+    clock: wallClock,
+  };
+  // A page that is just closing cannot be told, and need not be.
+  const keeper = keepApp(ports, {
+    onChange: (topics, app) =>
+      void Promise.allSettled(
+        [...pages].map(async (page) => page.onChange(topics, snapshotOf(app))),
+      ),
+    onOpen: options.openInBrowser,
+  });
+  return {
+    ...keeper,
+    directory: options.directory,
+    ports,
+    photos,
+    notifications,
+    visitor,
+    pages,
+    async close() {
+      await keeper.close();
+      notifications.close();
+      await photos.close();
+    },
+  };
+}

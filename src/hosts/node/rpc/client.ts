@@ -1,0 +1,21 @@
+import { newWebSocketRpcSession } from 'capnweb';
+import { WebSocket as NodeWebSocket } from 'ws';
+import { knock, passFor } from '@/hosts/shared/admission';
+import type { Calls, Dispatch, Page } from '@/hosts/shared/protocol';
+import { remoteCalls } from '@/hosts/shared/remote-calls';
+
+export interface LauncherClient {
+  calls: Calls;
+  close(): void;
+}
+
+/** Calls a running launcher from another process. `page` is needed only by one that attaches. */
+export async function connectToLauncher(
+  origin: string,
+  key: string,
+  page?: Partial<Page>,
+): Promise<LauncherClient> {
+  const socket = new NodeWebSocket(await knock(origin, [await passFor(key, origin)]), { origin });
+  const dispatch = newWebSocketRpcSession(socket as unknown as WebSocket, page);
+  return { calls: remoteCalls(dispatch as unknown as Dispatch), close: () => socket.close() };
+}

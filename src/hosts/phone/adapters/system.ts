@@ -1,0 +1,11 @@
+import { getRandomValues } from 'expo-crypto';
+import type { System } from '@/core/api/ports';
+import { expoDevice } from '@/hosts/shared/expo-device';
+import { clearCaches } from './files';
+
+export const phoneSystem: System = {
+  locales: expoDevice.locales,
+  onForegroundChange: expoDevice.onForegroundChange,
+  randomBytes: (length) => getRandomValues(new Uint8Array(length)),
+  clearCaches,
+};

@@ -1,0 +1,64 @@
+import type { App, Entitlement, Settings, Topic, Traits } from '@/core/api';
+import type { Locales } from '@/core/api/model';
+import type {
+  NotificationPermission,
+  NotificationResponse,
+  PlannedNotification,
+} from '@/core/api/ports';
+
+// What the launcher and a page say to each other. The command line speaks as a page does.
+
+/** What screens read while they draw, and so cannot wait for. A page keeps a copy. */
+export interface Snapshot {
+  settings: Settings;
+  entitlement: Entitlement;
+  traits: Traits;
+}
+
+/** What only a browser knows of its user. */
+export interface Visitor {
+  locales: Locales;
+  /** An IANA name. */
+  zone: string;
+  permission: NotificationPermission;
+}
+
+/** A notification whose time has come. */
+export interface DueNotification extends Omit<PlannedNotification, 'trigger'> {
+  buttons: { action: 'snooze' | 'done'; title: string }[];
+}
+
+/** What the launcher asks of a page. */
+export interface Page {
+  onChange(topics: readonly Topic[], snapshot: Snapshot): Promise<void>;
+  requestPermission(): Promise<NotificationPermission>;
+  /** False when the browser does not allow it. */
+  show(notification: DueNotification): Promise<boolean>;
+  withdraw(id: string): Promise<void>;
+}
+
+/** The methods that answer with a promise. The others are served from the snapshot. */
+type Asynchronous<Service> = {
+  [
+    Name in keyof Service as Service[Name] extends (...args: never[]) => Promise<unknown>
+      ? Name
+      : never
+  ]: Service[Name];
+};
+
+export type ServiceName = Exclude<keyof App, 'traits' | 'onChange' | 'deleteAll'>;
+
+/** What can be asked of the launcher. `node/rpc/schemas.ts` checks the arguments of each call. */
+export type Calls = { [Name in ServiceName]: Asynchronous<App[Name]> } & {
+  launcher: {
+    /** From now on the caller is a `Page`. `shown` names the notifications that it has on show. */
+    attach(shown: readonly string[]): Promise<{ snapshot: Snapshot; pictureToken: string }>;
+    describe(visitor: Visitor): Promise<void>;
+    respond(response: NotificationResponse): Promise<void>;
+    deleteAll(): Promise<void>;
+    setDatabaseAside(): Promise<void>;
+  };
+};
+
+/** The launcher's end of the connection. */
+export type Dispatch = (service: string, method: string, args: unknown[]) => Promise<unknown>;
