@@ -481,4 +481,22 @@ export const de: Strings = {
   'erase.prompt': 'Gib zur Bestätigung {{word}} ein',
   'erase.confirm': 'Alles löschen',
   'erase.done': 'Alle indexierten Daten wurden gelöscht',
+
+  'carry.working': 'Deine Mediathek zieht um',
+  'carry.workingHint':
+    'Sie wandert aus diesem Browser in eine Datei auf diesem Computer. Lass diesen Tab geöffnet.',
+  'carry.ask': 'In diesem Browser liegt noch eine frühere Mediathek',
+  'carry.askHint':
+    '„Alles löschen“ hat sie nicht erreicht. Übernimm ihre Texte, Notizen und Erinnerungen, oder lösche sie endgültig.',
+  'carry.bring': 'Übernehmen',
+  'carry.erase': 'Endgültig löschen',
+  'carry.erased': 'Die frühere Mediathek wurde gelöscht',
+  'carry.done': 'Deine Mediathek wurde übernommen',
+  'carry.doneHint': 'Sie ist jetzt in jedem Browser auf diesem Computer dieselbe.',
+  'carry.damagedKept': 'Ein beschädigter Index wird in {{path}} aufbewahrt',
+  'carry.failed': 'Deine frühere Mediathek wurde noch nicht übernommen',
+  'carry.failedHint': 'Sie bleibt in diesem Browser. Beim nächsten Besuch wird es erneut versucht.',
+  'carry.inUse': 'Sie ist in einem anderen Tab geöffnet. Schließe ihn zuerst',
+  'carry.unverified': 'Die Kopie hat die Prüfung nicht bestanden',
+  'carry.setAside': 'Als Datei aufbewahren',
 };

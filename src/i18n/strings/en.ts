@@ -469,4 +469,22 @@ export const en = {
   'erase.prompt': 'Type {{word}} to confirm',
   'erase.confirm': 'Delete all',
   'erase.done': 'All indexed data was deleted',
+
+  'carry.working': 'Bringing your library along',
+  'carry.workingHint':
+    'It is moving from this browser into a file on this computer. Keep this tab open.',
+  'carry.ask': 'This browser still holds an earlier library',
+  'carry.askHint':
+    '“Delete all” did not reach it. Bring its text, notes and reminders along, or erase them for good.',
+  'carry.bring': 'Bring it along',
+  'carry.erase': 'Erase it',
+  'carry.erased': 'The earlier library was erased',
+  'carry.done': 'Your library has come along',
+  'carry.doneHint': 'It is now the same in every browser on this computer.',
+  'carry.damagedKept': 'A damaged index is kept in {{path}}',
+  'carry.failed': 'Your earlier library has not come along yet',
+  'carry.failedHint': 'It stays in this browser, and is tried again at your next visit.',
+  'carry.inUse': 'It is open in another tab. Close that tab first',
+  'carry.unverified': 'The copy did not pass its check',
+  'carry.setAside': 'Keep it aside as a file',
 } as const;

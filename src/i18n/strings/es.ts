@@ -473,4 +473,22 @@ export const es: Strings = {
   'erase.prompt': 'Escribe {{word}} para confirmar',
   'erase.confirm': 'Eliminar todo',
   'erase.done': 'Se eliminaron todos los datos indexados',
+
+  'carry.working': 'Trasladando tu biblioteca',
+  'carry.workingHint':
+    'Pasa de este navegador a un archivo de este equipo. No cierres esta pestaña.',
+  'carry.ask': 'Este navegador aún guarda una biblioteca anterior',
+  'carry.askHint':
+    '«Eliminar todo» no llegó hasta ella. Traslada su texto, sus notas y sus recordatorios, o elimínalos para siempre.',
+  'carry.bring': 'Trasladarla',
+  'carry.erase': 'Eliminarla',
+  'carry.erased': 'Se eliminó la biblioteca anterior',
+  'carry.done': 'Tu biblioteca se ha trasladado',
+  'carry.doneHint': 'Ahora es la misma en todos los navegadores de este equipo.',
+  'carry.damagedKept': 'Se guarda un índice dañado en {{path}}',
+  'carry.failed': 'Tu biblioteca anterior aún no se ha trasladado',
+  'carry.failedHint': 'Sigue en este navegador y se intentará de nuevo en tu próxima visita.',
+  'carry.inUse': 'Está abierta en otra pestaña. Ciérrala primero',
+  'carry.unverified': 'La copia no superó la comprobación',
+  'carry.setAside': 'Guardarla aparte como archivo',
 };

@@ -484,4 +484,23 @@ export const fr: Strings = {
   'erase.prompt': 'Tapez {{word}} pour confirmer',
   'erase.confirm': 'Tout supprimer',
   'erase.done': 'Toutes les données indexées ont été supprimées',
+
+  'carry.working': 'Transfert de votre bibliothèque',
+  'carry.workingHint':
+    'Elle passe de ce navigateur à un fichier sur cet ordinateur. Gardez cet onglet ouvert.',
+  'carry.ask': 'Ce navigateur contient encore une ancienne bibliothèque',
+  'carry.askHint':
+    '« Tout supprimer » ne l’a pas atteinte. Transférez son texte, ses notes et ses rappels, ou supprimez-les définitivement.',
+  'carry.bring': 'La transférer',
+  'carry.erase': 'La supprimer',
+  'carry.erased': 'L’ancienne bibliothèque a été supprimée',
+  'carry.done': 'Votre bibliothèque a été transférée',
+  'carry.doneHint': 'Elle est désormais la même dans tous les navigateurs de cet ordinateur.',
+  'carry.damagedKept': 'Un index endommagé est conservé dans {{path}}',
+  'carry.failed': 'Votre ancienne bibliothèque n’est pas encore transférée',
+  'carry.failedHint':
+    'Elle reste dans ce navigateur. Un nouvel essai aura lieu à votre prochaine visite.',
+  'carry.inUse': 'Elle est ouverte dans un autre onglet. Fermez-le d’abord',
+  'carry.unverified': 'La copie a échoué à la vérification',
+  'carry.setAside': 'La mettre de côté dans un fichier',
 };

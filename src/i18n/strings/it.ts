@@ -472,4 +472,22 @@ export const it: Strings = {
   'erase.prompt': 'Scrivi {{word}} per confermare',
   'erase.confirm': 'Elimina tutto',
   'erase.done': 'Tutti i dati indicizzati sono stati eliminati',
+
+  'carry.working': 'Trasferimento della libreria',
+  'carry.workingHint':
+    'Passa da questo browser a un file su questo computer. Tieni aperta questa scheda.',
+  'carry.ask': 'Questo browser contiene ancora una libreria precedente',
+  'carry.askHint':
+    '«Elimina tutto» non l’ha raggiunta. Trasferisci testo, note e promemoria, oppure eliminali per sempre.',
+  'carry.bring': 'Trasferiscila',
+  'carry.erase': 'Eliminala',
+  'carry.erased': 'La libreria precedente è stata eliminata',
+  'carry.done': 'La tua libreria è stata trasferita',
+  'carry.doneHint': 'Ora è la stessa in ogni browser di questo computer.',
+  'carry.damagedKept': 'Un indice danneggiato è conservato in {{path}}',
+  'carry.failed': 'La libreria precedente non è ancora stata trasferita',
+  'carry.failedHint': 'Resta in questo browser. Alla prossima visita ci sarà un nuovo tentativo.',
+  'carry.inUse': 'È aperta in un’altra scheda. Prima chiudila',
+  'carry.unverified': 'La copia non ha superato la verifica',
+  'carry.setAside': 'Mettila da parte come file',
 };

@@ -445,4 +445,22 @@ export const ja: StringsWithoutSingular = {
   'erase.prompt': '確認のため「{{word}}」と入力',
   'erase.confirm': 'すべて削除',
   'erase.done': '登録データをすべて削除しました',
+
+  'carry.working': 'ライブラリを引き継いでいます',
+  'carry.workingHint':
+    'このブラウザから、このコンピュータ上のファイルに移しています。このタブは開いたままにしてください。',
+  'carry.ask': 'このブラウザに以前のライブラリが残っています',
+  'carry.askHint':
+    '「すべて削除」では削除されませんでした。テキスト、メモ、リマインダーを引き継ぐか、完全に削除してください。',
+  'carry.bring': '引き継ぐ',
+  'carry.erase': '完全に削除',
+  'carry.erased': '以前のライブラリを削除しました',
+  'carry.done': 'ライブラリを引き継ぎました',
+  'carry.doneHint': 'このコンピュータのどのブラウザでも同じ内容になります。',
+  'carry.damagedKept': '壊れたインデックスは {{path}} に保管しています',
+  'carry.failed': '以前のライブラリはまだ引き継がれていません',
+  'carry.failedHint': 'このブラウザに残っています。次に開いたときにもう一度試します。',
+  'carry.inUse': '別のタブで開いています。先にそのタブを閉じてください',
+  'carry.unverified': 'コピーの検証に失敗しました',
+  'carry.setAside': 'ファイルとして保管',
 };

@@ -438,4 +438,21 @@ export const ko: StringsWithoutSingular = {
   'erase.prompt': '확인하려면 ‘{{word}}’ 입력',
   'erase.confirm': '모두 삭제',
   'erase.done': '색인 데이터를 모두 삭제했습니다',
+
+  'carry.working': '보관함을 옮기는 중',
+  'carry.workingHint': '이 브라우저에서 이 컴퓨터의 파일로 옮기고 있습니다. 이 탭을 열어 두세요.',
+  'carry.ask': '이 브라우저에 이전 보관함이 남아 있습니다',
+  'carry.askHint':
+    '‘모두 삭제’로 지워지지 않았습니다. 텍스트, 메모, 리마인더를 가져오거나 영구히 삭제하세요.',
+  'carry.bring': '가져오기',
+  'carry.erase': '영구 삭제',
+  'carry.erased': '이전 보관함을 삭제했습니다',
+  'carry.done': '보관함을 옮겼습니다',
+  'carry.doneHint': '이제 이 컴퓨터의 모든 브라우저에서 똑같이 보입니다.',
+  'carry.damagedKept': '손상된 색인은 {{path}}에 보관되어 있습니다',
+  'carry.failed': '이전 보관함을 아직 옮기지 못했습니다',
+  'carry.failedHint': '이 브라우저에 그대로 있으며, 다음에 열 때 다시 시도합니다.',
+  'carry.inUse': '다른 탭에서 열려 있습니다. 그 탭을 먼저 닫으세요',
+  'carry.unverified': '사본이 검증을 통과하지 못했습니다',
+  'carry.setAside': '파일로 따로 보관',
 };

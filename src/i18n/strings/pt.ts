@@ -469,4 +469,23 @@ export const pt: Strings = {
   'erase.prompt': 'Digite {{word}} para confirmar',
   'erase.confirm': 'Apagar tudo',
   'erase.done': 'Todos os dados indexados foram apagados',
+
+  'carry.working': 'Transferindo sua biblioteca',
+  'carry.workingHint':
+    'Ela está passando deste navegador para um arquivo neste computador. Mantenha esta aba aberta.',
+  'carry.ask': 'Este navegador ainda guarda uma biblioteca anterior',
+  'carry.askHint':
+    '“Apagar tudo” não chegou até ela. Transfira o texto, as notas e os lembretes, ou apague-os para sempre.',
+  'carry.bring': 'Transferir',
+  'carry.erase': 'Apagar para sempre',
+  'carry.erased': 'A biblioteca anterior foi apagada',
+  'carry.done': 'Sua biblioteca foi transferida',
+  'carry.doneHint': 'Agora ela é a mesma em todos os navegadores deste computador.',
+  'carry.damagedKept': 'Um índice danificado está guardado em {{path}}',
+  'carry.failed': 'Sua biblioteca anterior ainda não foi transferida',
+  'carry.failedHint':
+    'Ela continua neste navegador. Haverá uma nova tentativa na sua próxima visita.',
+  'carry.inUse': 'Ela está aberta em outra aba. Feche essa aba primeiro',
+  'carry.unverified': 'A cópia não passou na verificação',
+  'carry.setAside': 'Guardar à parte como arquivo',
 };
