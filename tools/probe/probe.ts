@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { LANGUAGES, type Recognition } from '@/core/api/model';
-import { takeTurns } from '@/core/rules/turns';
 import { openApp } from '@/core/services/open-app';
 import { notificationTexts } from '@/i18n/notification-texts';
 import { createStandIns } from '@test/fakes/ports';
@@ -37,7 +37,7 @@ export async function openProbe(directory: string): Promise<Probe> {
   const app = await openApp(ports, { notificationTexts });
   await app.premium.purchase('yearly');
   const database = await ports.database.open();
-  const inTurn = takeTurns();
+  const inTurn = pLimit(1);
   const reading = new Set<Promise<unknown>>();
   let edits = 0;
 

@@ -1,9 +1,7 @@
-export function chunksOf<Item>(items: readonly Item[], size: number): Item[][] {
-  const chunks: Item[][] = [];
-  for (let at = 0; at < items.length; at += size) chunks.push(items.slice(at, at + size));
-  return chunks;
-}
-
+/**
+ * `Map.groupBy`, which a phone's engine may lack. es-toolkit's `groupBy` fills a plain object,
+ * which throws on the key "__proto__" and turns null into a string.
+ */
 export function groupBy<Item, Key>(
   items: Iterable<Item>,
   keyOf: (item: Item) => Key,
@@ -18,26 +16,7 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
-/** The first of the items with the highest score. */
-export function bestOf<Item>(
-  items: Iterable<Item>,
-  scoreOf: (item: Item) => number,
-): Item | undefined {
-  let best: Item | undefined;
-  let highest = -Infinity;
-  for (const item of items) {
-    const score = scoreOf(item);
-    if (score > highest) [best, highest] = [item, score];
-  }
-  return best;
-}
-
-export function sumOf<Item>(items: Iterable<Item>, valueOf: (item: Item) => number): number {
-  let sum = 0;
-  for (const item of items) sum += valueOf(item);
-  return sum;
-}
-
-export function median(values: readonly number[]): number {
+/** Always one of the values: of 10 and 30 it is 30, where es-toolkit's `median` is 20. Of none it is 0. */
+export function upperMedian(values: readonly number[]): number {
   return [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
 }

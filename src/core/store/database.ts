@@ -1,3 +1,4 @@
+import { Mutex } from 'es-toolkit/promise/mutex';
 import {
   Kysely,
   SqliteAdapter,
@@ -9,7 +10,6 @@ import {
 } from 'kysely';
 import { Fault } from '@/core/api/faults';
 import type { Clock, DatabaseFile, SqlConnection, SqlValue } from '@/core/api/ports';
-import { takeTurns } from '@/core/rules/turns';
 import { migrate } from './migrations';
 import type { Db } from './schema';
 
@@ -57,8 +57,7 @@ async function connect(file: DatabaseFile, clock: Clock): Promise<SqlConnection>
 /** One connection, lent to one statement or transaction at a time. */
 export async function openDatabase(file: DatabaseFile, clock: Clock): Promise<Database> {
   let connection = await connect(file, clock);
-  const inTurn = takeTurns();
-  let giveBack = (): void => undefined;
+  const loan = new Mutex();
 
   async function execute(sql: string, parameters: readonly unknown[] = []): Promise<unknown[]> {
     try {
@@ -79,34 +78,28 @@ export async function openDatabase(file: DatabaseFile, clock: Clock): Promise<Da
   const driver: Driver = {
     init: async () => undefined,
     destroy: async () => undefined,
-    acquireConnection: () =>
-      new Promise((lend) => {
-        void inTurn(
-          () =>
-            new Promise<void>((returned) => {
-              giveBack = returned;
-              lend(lent);
-            }),
-        );
-      }),
-    releaseConnection: async () => giveBack(),
+    acquireConnection: () => loan.acquire().then(() => lent),
+    releaseConnection: async () => loan.release(),
     beginTransaction: async () => void (await execute('begin immediate')),
     commitTransaction: async () => void (await execute('commit')),
     // A full disk rolls back by itself. Its error must reach the caller, not this one.
     rollbackTransaction: async () => void (await execute('rollback').catch(() => undefined)),
   };
 
+  const db: Db = new Kysely({
+    dialect: {
+      createDriver: () => driver,
+      createAdapter: () => new SqliteAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (database) => new SqliteIntrospector(database),
+    },
+  });
+
+  // `db.connection()` takes the loan, so that no statement runs meanwhile.
   return {
-    db: new Kysely({
-      dialect: {
-        createDriver: () => driver,
-        createAdapter: () => new SqliteAdapter(),
-        createQueryCompiler: () => new SqliteQueryCompiler(),
-        createIntrospector: (db) => new SqliteIntrospector(db),
-      },
-    }),
+    db,
     replace: () =>
-      inTurn(async () => {
+      db.connection().execute(async () => {
         await connection.close();
         try {
           await file.destroy();
@@ -114,6 +107,6 @@ export async function openDatabase(file: DatabaseFile, clock: Clock): Promise<Da
           connection = await connect(file, clock);
         }
       }),
-    close: () => inTurn(() => connection.close()),
+    close: () => db.connection().execute(() => connection.close()),
   };
 }

@@ -1,6 +1,6 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import { sql } from 'kysely';
 import type { Fingerprint, Instant, Look } from '@/core/api/model';
-import { chunksOf } from '@/core/rules/lists';
 import { listOf, rowsOf, type Where } from './bulk';
 import type { Db, Flag } from './schema';
 import { PRESENT, REMOVED } from './states';
@@ -39,7 +39,7 @@ export async function manyKnownPictures(
   keys: readonly number[],
 ): Promise<KnownPicture[]> {
   const pictures: KnownPicture[] = [];
-  for (const step of chunksOf(keys, LOADED_A_STEP)) {
+  for (const step of chunk(keys, LOADED_A_STEP)) {
     if (pictures.length > 0) await breathe();
     pictures.push(...(await knownPictures(db, sql`s.key in ${listOf(step)}`)));
   }

@@ -1,7 +1,7 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import { sql } from 'kysely';
 import type { Analysis, Page, PlacedLine } from '@/core/api/model';
 import { RULES_VERSION } from '@/core/rules/analysis/version';
-import { chunksOf } from '@/core/rules/lists';
 import { insertRows, listOf, updateRows } from './bulk';
 import type { Db, PageRow } from './schema';
 
@@ -23,7 +23,7 @@ export function packPage({ text, lines, codes }: Page): PackedPage {
 }
 
 export function unpackPage({ text, lines, codes }: PackedPage): Page {
-  const placed = chunksOf<number>(JSON.parse(lines), NUMBERS_A_LINE).map(
+  const placed = chunk<number>(JSON.parse(lines), NUMBERS_A_LINE).map(
     ([start = 0, end = 0, x = 0, y = 0, width = 0, height = 0]): PlacedLine => ({
       start,
       end,

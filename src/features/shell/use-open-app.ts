@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import { useEffect, useState } from 'react';
 import type { App, Host, OpenApp } from '@/core/api';
-import { takeTurns } from '@/core/rules/turns';
 
 type Outcome = { app: App } | { error: unknown } | null;
 
@@ -12,7 +12,7 @@ interface Opener {
 }
 
 function createOpener(host: Host, report: (outcome: Outcome) => void): Opener {
-  const inTurn = takeTurns();
+  const inTurn = pLimit(1);
   let app: OpenApp | undefined;
 
   async function close(): Promise<void> {

@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit/math/sum';
 import {
   LANGUAGES,
   type Category,
@@ -8,7 +9,7 @@ import {
 import { isCurrency } from '../details/money';
 import type { Scan } from '../details/scan';
 import { inAllLanguages, lazy, VOCABULARIES } from '../languages';
-import { groupBy, sumOf } from '../lists';
+import { groupBy } from '../lists';
 import { countWords, foldWords, isCjk, splitWords } from '../text/words';
 
 interface Keyword {
@@ -68,9 +69,7 @@ function keywordScores(words: string, language: Language): Map<Category, number>
       weights.set(category, found.set(needle, Math.max(found.get(needle) ?? 0, onlyIn ? 1 : SURE)));
     }
   }
-  return new Map(
-    [...weights].map(([category, found]) => [category, sumOf(found.values(), (weight) => weight)]),
-  );
+  return new Map([...weights].map(([category, found]) => [category, sum([...found.values()])]));
 }
 
 function hasRoute(plain: string): boolean {

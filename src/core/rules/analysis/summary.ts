@@ -1,5 +1,5 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Detail, Span } from '@/core/api/model';
-import { sumOf } from '../lists';
 import { overlap, spanOf } from '../text/spans';
 import { shorten, substanceOf } from './title';
 
@@ -38,11 +38,11 @@ export function summarize({ masked, title, details }: Material): string | null {
     const held = key.filter((detail) => overlap(detail, part));
     if (part.text.includes('•••') || (substance < 3 && held.length === 0))
       return { ...part, score: 0 };
-    const recurring = sumOf(part.words, (word) => Number((uses.get(word) ?? 0) > 1));
+    const recurring = sumBy(part.words, (word) => Number((uses.get(word) ?? 0) > 1));
     const score =
       Math.min(substance, 60) / 30 +
       Math.min(recurring, 4) / 4 +
-      sumOf(held, (detail) => (detail.isTotal ? 4 : detail.kind === 'price' ? 0.5 : 1.5)) +
+      sumBy(held, (detail) => (detail.isTotal ? 4 : detail.kind === 'price' ? 0.5 : 1.5)) +
       (title && part.text.includes(title) ? 2 : 0) +
       1 / (2 + place);
     return { ...part, score };

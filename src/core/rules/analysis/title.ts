@@ -1,6 +1,7 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
 import type { Detail, PlacedLine, Span } from '@/core/api/model';
 import { inAllLanguages, lazy } from '../languages';
-import { bestOf, median } from '../lists';
+import { upperMedian } from '../lists';
 import { fold } from '../text/fold';
 import { spanOf } from '../text/spans';
 
@@ -42,7 +43,7 @@ export function chooseTitle(
 ): string | null {
   const lines: (Span & Partial<PlacedLine>)[] =
     placed.length > 0 ? [...placed] : [...masked.matchAll(/.+/g)].map(spanOf);
-  const usual = median(placed.map((line) => line.frame.height)) || 1;
+  const usual = upperMedian(placed.map((line) => line.frame.height)) || 1;
   const candidates = lines.slice(0, LINES_TRIED).flatMap(({ start, end, frame }, place) => {
     const text = masked.slice(start, end).trim();
     const substance = substanceOf(text);
@@ -55,6 +56,6 @@ export function chooseTitle(
     const flaws = Number(isDetail) + Number(text.length > LONGEST) + Number(/^[a-z]/.test(text));
     return [{ text, score: (size * wordiness * 0.65 ** flaws) / (1 + place / 12) }];
   });
-  const best = bestOf(candidates, ({ score }) => score);
+  const best = maxBy(candidates, ({ score }) => score);
   return best ? shorten(best.text.replace(/^[<‹←•·\s]+|[>›:\s]+$/g, ''), LONGEST) : null;
 }

@@ -1,5 +1,5 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { inAllLanguages, lazy, type Selector } from '../languages';
-import { bestOf } from '../lists';
 import { lexiconOf } from '../text/lexicon';
 import { lineAfter, lineBefore } from '../text/spans';
 import type { Finding, Scan } from './scan';
@@ -45,7 +45,7 @@ export function findTotal<Price extends Finding>(
     .map((price, at) => ({ price, weight: weightOf(scan, price, prices[at - 1]) }))
     .filter(({ weight }) => weight > 0);
   if (labelled.length > 0)
-    return bestOf(labelled, ({ price, weight }) => weight * 1e14 + parseFloat(price.normalized))
+    return maxBy(labelled, ({ price, weight }) => weight * 1e14 + parseFloat(price.normalized))
       ?.price;
   return new Set(prices.map((price) => price.normalized)).size === 1 ? prices[0] : undefined;
 }

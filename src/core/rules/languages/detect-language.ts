@@ -1,5 +1,7 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Language } from '@/core/api/model';
-import { bestOf, groupBy, sumOf } from '../lists';
+import { groupBy } from '../lists';
 import { entriesOf, lazy, VOCABULARIES } from '.';
 
 const LATIN = ['en', 'es', 'fr', 'de', 'it', 'pt'] as const;
@@ -53,12 +55,12 @@ function latinLanguage(plain: string, lower: string, own: Language | undefined):
       accented && SPELLINGS[language] ? (plain.match(SPELLINGS[language])?.length ?? 0) : 0;
     return (scores.get(language) ?? 0) + Math.min(spellings, 4) + (language === own ? 0.7 : 0);
   };
-  return bestOf(LATIN, scoreOf) ?? 'en';
+  return maxBy(LATIN, scoreOf) ?? 'en';
 }
 
 function hanLanguage(plain: string, own: Language | undefined): Language {
   const scoreOf = (language: Language): number =>
-    sumOf(VOCABULARIES[language].common.split(', '), (word) => Number(plain.includes(word))) +
+    sumBy(VOCABULARIES[language].common.split(', '), (word) => Number(plain.includes(word))) +
     (language === own ? 0.5 : 0);
   return scoreOf('ja') > scoreOf('zh') ? 'ja' : 'zh';
 }

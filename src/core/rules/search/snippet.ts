@@ -1,7 +1,7 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
 import type { Snippet } from '@/core/api';
 import type { Secret, Span } from '@/core/api/model';
 import { NOTE_MARK } from '@/core/store/search-index/search-index';
-import { bestOf } from '../lists';
 import { maskNote, maskSecrets } from '../secrets';
 import { highlightsIn } from './highlights';
 
@@ -20,7 +20,7 @@ const PLACES_TRIED = 12;
 function bestPlace(found: readonly Span[][]): Span[] {
   const reach = LENGTH - LEAD;
   const tried = found.flatMap((spans) => spans.slice(0, found.length > 1 ? PLACES_TRIED : 1));
-  const anchor = bestOf(tried, ({ start }) => {
+  const anchor = maxBy(tried, ({ start }) => {
     let score = 0;
     for (const spans of found) {
       const distance = (spans.find((span) => span.start >= start)?.start ?? Infinity) - start;

@@ -1,6 +1,6 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Secret } from '@/core/api/model';
 import type { Role } from '../languages/secrets/types';
-import { sumOf } from '../lists';
 import { matchesIn, type Written } from './candidates';
 import { detailAt, distanceTo, type Clues } from './clues';
 import { isLabelledAs } from './place';
@@ -30,7 +30,7 @@ function isLike(word: Written, code: Written | undefined): boolean {
 
 function isRecoveryList(clues: Clues, list: readonly Written[]): boolean {
   const codes = list.filter(({ text }) => text.length > 3 && !isYear(text));
-  const characters = sumOf(codes, ({ text }) => text.length);
+  const characters = sumBy(codes, ({ text }) => text.length);
   const isNear = (...roles: Role[]): boolean =>
     codes.some((code) => distanceTo(clues, code, ...roles) <= REACH);
   if (codes.length < 2 || characters < FEWEST_CHARACTERS) return false;

@@ -1,6 +1,6 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { wordsFor } from '../details/scan';
 import type { Role } from '../languages/secrets/types';
-import { sumOf } from '../lists';
 import { lineAfter, lineBefore } from '../text/spans';
 import { isCjk } from '../text/words';
 import { namesAnotherCode, type Candidate, type Written } from './candidates';
@@ -69,7 +69,7 @@ function followsANoun(clues: Clues, value: Written): boolean {
 
 function contextPoints(clues: Clues, value: Written): number {
   const has = (role: Role): boolean => distanceTo(clues, value, role) <= SAME_MESSAGE;
-  const inFavour = sumOf(CONTEXT_POINTS, ([role, points]) => (has(role) ? points : 0));
+  const inFavour = sumBy(CONTEXT_POINTS, ([role, points]) => (has(role) ? points : 0));
   const against = has('otherTopic') ? (HAS_LETTERS.test(value.text) ? 7 : 3) : 0;
   return Math.min(inFavour, MOST_FOR_CONTEXT) - against;
 }

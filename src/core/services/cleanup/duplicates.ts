@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import { sql } from 'kysely';
 import type { DuplicateGroup, OnProgress } from '@/core/api';
 import {
@@ -11,7 +12,6 @@ import type { Look } from '@/core/rules/cleanup/likeness';
 import { profileOf, type Profile, type ProfileSource } from '@/core/rules/cleanup/profile';
 import { createRarity } from '@/core/rules/cleanup/rarity';
 import { steadyLinesOf } from '@/core/rules/cleanup/steady-lines';
-import { chunksOf } from '@/core/rules/lists';
 import { listOf, rowsOf } from '@/core/store/bulk';
 import { unpackPage, type PackedPage } from '@/core/store/pages';
 import type { Db, Flag } from '@/core/store/schema';
@@ -84,7 +84,7 @@ async function proposePairs(db: Db, total: number, pause: Pause): Promise<Pair[]
 
   const pairsOf = createPairFinder(rarity);
   const pairs: Pair[] = [];
-  const steps = chunksOf(profiles, ROWS_A_STEP);
+  const steps = chunk(profiles, ROWS_A_STEP);
   for (const [done, step] of steps.entries()) {
     await pause('pairing', done / steps.length);
     pairs.push(...step.flatMap(pairsOf));
@@ -102,7 +102,7 @@ async function groupCopies(
   for (const clue of CLUES) {
     const ranked = pairs.filter((pair) => pair.clue === clue).sort(strongestFirst);
     let refusals = 0;
-    for (const step of chunksOf(ranked, PAIRS_A_STEP)) {
+    for (const step of chunk(ranked, PAIRS_A_STEP)) {
       if (refusals >= MOST_REFUSALS) break;
       await pause('comparing', done / pairs.length);
       const looks = await loadLooks(db, step.flatMap(grouping.keysNeededFor));
@@ -120,7 +120,7 @@ async function groupCopies(
 /** Leaves out what was archived or removed while the search ran. */
 async function loadMembers(core: Core, keys: readonly number[]): Promise<Map<number, MemberRow>> {
   const members = new Map<number, MemberRow>();
-  for (const step of chunksOf(keys, ROWS_A_STEP)) {
+  for (const step of chunk(keys, ROWS_A_STEP)) {
     const rows = await rowsOf<MemberRow>(
       core.db,
       sql`

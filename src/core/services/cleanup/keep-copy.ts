@@ -1,8 +1,8 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import { sql } from 'kysely';
 import type { Copies, Undo } from '@/core/api';
 import type { Choices } from '@/core/api/model';
 import { joinNotes } from '@/core/rules/identity/merge-choices';
-import { chunksOf } from '@/core/rules/lists';
 import { listOf, rowsOf } from '@/core/store/bulk';
 import { editChoices, type ChoicesById } from '@/core/store/edit-choices';
 import type { Db } from '@/core/store/schema';
@@ -103,6 +103,6 @@ export async function archiveCopies(core: Core, groups: readonly Copies[]): Prom
         for (const write of steps) await step(write);
       }),
     );
-  await run(chunksOf(groups, ROWS_A_STEP).map((some) => (tx) => clear(tx, some)));
+  await run(chunk(groups, ROWS_A_STEP).map((some) => (tx) => clear(tx, some)));
   return () => run(undoSteps);
 }

@@ -1,10 +1,11 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { sql } from 'kysely';
 import Papa from 'papaparse';
 import type { MonthSpending, Spending } from '@/core/api';
 import type { Period } from '@/core/api/model';
 import { isoDay, periodAround } from '@/core/rules/calendar';
 import { formatMoney, isCurrency, parseAmount, parseMoney } from '@/core/rules/details/money';
-import { groupBy, sumOf } from '@/core/rules/lists';
+import { groupBy } from '@/core/rules/lists';
 import { maskNote } from '@/core/rules/secrets';
 import { toUtf8 } from '@/core/rules/text/bytes';
 import { rowsOf } from '@/core/store/bulk';
@@ -33,7 +34,7 @@ async function monthOf(db: Db, period: Period): Promise<MonthSpending> {
   const totals = receipts.flatMap(({ total }) => (total ? [parseMoney(total)] : []));
   const sums = [...groupBy(totals, (money) => money.currency)]
     .sort(([, some], [, others]) => others.length - some.length)
-    .map(([currency, amounts]) => ({ currency, minor: sumOf(amounts, (money) => money.minor) }));
+    .map(([currency, amounts]) => ({ currency, minor: sumBy(amounts, (money) => money.minor) }));
   return { start: period.from, receipts: receipts.length, sums };
 }
 

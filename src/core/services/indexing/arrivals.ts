@@ -1,8 +1,8 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import type { Asset, Instant } from '@/core/api/model';
 import { stampOf } from '@/core/rules/identity/fingerprint';
 import { matchPictures } from '@/core/rules/identity/match';
 import { ANYWHERE } from '@/core/rules/identity/rules';
-import { chunksOf } from '@/core/rules/lists';
 import { insertRows, listOf } from '@/core/store/bulk';
 import { firstKeyAt, freeKeys } from '@/core/store/keys';
 import type { Db, ScreenshotRow } from '@/core/store/schema';
@@ -95,7 +95,7 @@ export async function admit(core: Core, listed: Listed[], onQueued: () => void):
     core.db,
     listed.map(({ createdAt }) => firstKeyAt(createdAt)),
   );
-  for (const places of chunksOf([...listed.keys()].reverse(), ROWS_A_STEP)) {
+  for (const places of chunk([...listed.keys()].reverse(), ROWS_A_STEP)) {
     const arrivals = places.reverse().map((at): Arrival => {
       const picture = listed[at] as Listed;
       return { ...picture, key: keys[at] as number, claim: claims.get(picture) };

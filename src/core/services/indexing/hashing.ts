@@ -1,9 +1,9 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import { sql } from 'kysely';
 import type { OnProgress } from '@/core/api';
 import { HASHED_A_STEP } from '@/core/api/limits';
 import type { Asset, Fingerprint, PictureRef } from '@/core/api/model';
 import { fingerprintOf, sizeIn, stampOf } from '@/core/rules/identity/fingerprint';
-import { chunksOf } from '@/core/rules/lists';
 import { listOf, rowsOf } from '@/core/store/bulk';
 import { keysWhere } from '@/core/store/shots';
 import { PRESENT } from '@/core/store/states';
@@ -18,7 +18,7 @@ const LISTED_A_STEP = 2_000;
 
 export async function toListed(core: Core, assets: readonly Asset[]): Promise<Listed[]> {
   const listed: Listed[] = [];
-  for (const step of chunksOf(assets, LISTED_A_STEP)) {
+  for (const step of chunk(assets, LISTED_A_STEP)) {
     if (listed.length > 0) await core.breathe();
     for (const asset of step) listed.push({ ...fingerprintOf(asset), asset });
   }
@@ -39,7 +39,7 @@ export async function hashCandidates(
     ({ hash, asset, name, origin }) =>
       !hash && (marks.has(asset.file?.size) || marks.has(name) || marks.has(origin)),
   );
-  for (const step of chunksOf(candidates, HASHED_A_STEP)) {
+  for (const step of chunk(candidates, HASHED_A_STEP)) {
     const hashes = await photos.hashesOf(
       step.map(({ asset }) => ({ id: asset.id, stamp: stampOf(asset) })),
     );
@@ -56,7 +56,7 @@ export async function hashTheRest(
   if (!photos.hashesOf) return 0;
   const unhashed = sql`+${PRESENT} and s.key in (select key from fingerprints where hash is null)`;
   const keys = (await keysWhere(db, unhashed)).sort((a, b) => b - a);
-  for (const [at, step] of chunksOf(keys, HASHED_A_STEP).entries()) {
+  for (const [at, step] of chunk(keys, HASHED_A_STEP).entries()) {
     if (!isWanted()) break;
     onProgress?.(at * HASHED_A_STEP, keys.length);
     const pictures = await rowsOf<PictureRef & { key: number }>(

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Indexing, IndexStatus, OnProgress, Topic } from '@/core/api';
 import { Fault, faultCodeOf, type FaultCode } from '@/core/api/faults';
 import type { PhotoAccess } from '@/core/api/ports';
-import { coalesce } from '@/core/rules/turns';
+import { coalesce } from '@/core/rules/coalesce';
 import { keysOf } from '@/core/store/shots';
 import {
   countStates,

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { sql } from 'kysely';
 import { Fault, RecognitionFailure, type FailureCode } from '@/core/api/faults';
 import { MAX_PIXELS, MAX_TEXT_LENGTH } from '@/core/api/limits';
@@ -5,7 +6,6 @@ import type { Recognition } from '@/core/api/model';
 import { analyze } from '@/core/rules/analysis/analyze';
 import { lookOf } from '@/core/rules/identity/fingerprint';
 import { composePage } from '@/core/rules/layout/compose-page';
-import { sumOf } from '@/core/rules/lists';
 import { saveLook } from '@/core/store/fingerprints';
 import { dropPages, packPage, saveAnalysis } from '@/core/store/pages';
 import { updateSearchIndex } from '@/core/store/search-index/search-index';
@@ -94,7 +94,7 @@ export async function readOne(
   if (!(await beginAttempt(core.db, job))) return 'dropped';
   try {
     const recognition = await recognize(core, job, stop);
-    if (sumOf(recognition.lines, (line) => line.text.length) > MAX_TEXT_LENGTH)
+    if (sumBy(recognition.lines, (line) => line.text.length) > MAX_TEXT_LENGTH)
       throw new RecognitionFailure('too_large');
     await save(core, job, recognition);
     return 'read';

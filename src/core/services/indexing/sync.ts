@@ -1,9 +1,10 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import { sql } from 'kysely';
 import type { Asset } from '@/core/api/model';
 import { stampOf } from '@/core/rules/identity/fingerprint';
 import { matchPictures } from '@/core/rules/identity/match';
 import { IN_A_FOLDER, ON_A_PHONE } from '@/core/rules/identity/rules';
-import { chunksOf, groupBy } from '@/core/rules/lists';
+import { groupBy } from '@/core/rules/lists';
 import { rowsOf, updateRows } from '@/core/store/bulk';
 import { HAS_CHOICES } from '@/core/store/choices';
 import { manyKnownPictures, type KnownPicture } from '@/core/store/fingerprints';
@@ -142,7 +143,7 @@ export async function applyListing(core: Core, listing: readonly Asset[]): Promi
     // One transaction: with half of a renumbering saved, the rest would look saved over.
     await core.write(['screenshots', 'reminders'], async (tx) => {
       await markAbsent(tx, unlisted, 'unlisted', core.ports.clock.now());
-      for (const [at, step] of chunksOf([...pairs], ROWS_A_STEP).entries()) {
+      for (const [at, step] of chunk([...pairs], ROWS_A_STEP).entries()) {
         if (at > 0) await core.breathe();
         await follow(tx, step);
       }

@@ -1,7 +1,7 @@
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { Premium } from '@/core/api';
 import type { Ports, Subscription } from '@/core/api/ports';
-import { takeTurns } from '@/core/rules/turns';
 import { loadValue } from '../shared/stored-value';
 
 export interface PremiumKeeper extends Premium {
@@ -28,7 +28,7 @@ export async function loadPremium(
   onChange: () => void,
 ): Promise<PremiumKeeper> {
   const cache = await loadValue(preferences, 'entitlement', schema);
-  const inTurn = takeTurns();
+  const inTurn = pLimit(1);
   let cancelTimer = (): void => undefined;
   let closed = false;
 

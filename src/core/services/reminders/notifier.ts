@@ -1,9 +1,9 @@
 import type { AppOptions, NotificationTexts, Reminder } from '@/core/api';
 import type { Language } from '@/core/api/model';
 import type { PlannedNotification } from '@/core/api/ports';
+import { coalesce } from '@/core/rules/coalesce';
 import { interfaceLanguage } from '@/core/rules/locale';
 import { MORNING_HOUR } from '@/core/rules/reminder-times';
-import { coalesce } from '@/core/rules/turns';
 import type { Core } from '../shared/core';
 import { createReminderList } from './listed';
 

@@ -1,10 +1,10 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { sql } from 'kysely';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { SettingsStore, Topic } from '@/core/api';
 import { Fault, faultCodeOf } from '@/core/api/faults';
 import type { Ports } from '@/core/api/ports';
 import { createSignal, type Signal } from '@/core/rules/signal';
-import { takeTurns, type InTurn } from '@/core/rules/turns';
 import { openDatabase, type Database } from '@/core/store/database';
 import type { Db } from '@/core/store/schema';
 import { loadPremium, type PremiumKeeper } from '../premium/premium';
@@ -29,7 +29,7 @@ export interface Core {
   /** Empties the write-ahead log, which still holds deleted text. */
   checkpoint(): Promise<void>;
   /** For commands of many transactions, which must not run into each other. */
-  alone: InTurn;
+  alone: LimitFunction;
   requirePremium(): void;
   /** Lets the screen draw in the middle of long work. */
   breathe(): Promise<void>;
@@ -74,7 +74,7 @@ export async function openCore(ports: Ports): Promise<Core> {
       return value;
     },
     checkpoint,
-    alone: takeTurns(),
+    alone: pLimit(1),
     requirePremium() {
       if (!premium.current().isPremium) throw new Fault('premium_required');
     },

@@ -1,7 +1,7 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import { sql } from 'kysely';
 import type { OnProgress, Topic } from '@/core/api';
 import { faultCodeOf } from '@/core/api/faults';
-import { chunksOf } from '@/core/rules/lists';
 import { compact } from '@/core/store/compact';
 import type { Db } from '@/core/store/schema';
 import { sweep, withErasingDeferred } from '@/core/store/search-index/sweep';
@@ -77,7 +77,7 @@ export async function eraseInSteps<Item>(
   // The sweep is the last quarter of the bar.
   const options = { erasures: items.length, onSweep: stage(onProgress, 3, 4) };
   await workInSteps(core, options, async (step) => {
-    for (const [at, some] of chunksOf(items, ROWS_A_STEP).entries()) {
+    for (const [at, some] of chunk(items, ROWS_A_STEP).entries()) {
       onProgress?.(3 * at * ROWS_A_STEP, 4 * items.length);
       await step((tx) => write(tx, some));
     }

@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import type { z } from 'zod';
 import type { Preferences } from '@/core/api/ports';
-import { takeTurns } from '@/core/rules/turns';
 
 export interface StoredValue<Value> {
   get(): Value;
@@ -23,7 +23,7 @@ export async function loadValue<Value>(
   schema: z.ZodType<Value>,
 ): Promise<StoredValue<Value>> {
   let value = schema.parse(parsed(await preferences.get(key)));
-  const inTurn = takeTurns();
+  const inTurn = pLimit(1);
   return {
     get: () => value,
     change: (next) =>

@@ -1,6 +1,6 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { sql, type RawBuilder } from 'kysely';
 import type { Filter } from '@/core/api';
-import { sumOf } from '@/core/rules/lists';
 import { allOf, anyOf, HIGHEST_COUNT, type Condition } from '@/core/rules/search/index-terms';
 import type { Term } from '@/core/rules/search/query';
 import { foundTimes, needleOf } from '@/core/rules/search/readings';
@@ -108,7 +108,7 @@ export async function rankFirstTier(
         allOf([foundTimes(level.term, times), ...others]);
       level.times = await commonCount(db, conditionOf, { filter, wanted, atMost: level.times });
     }
-    const bound = sumOf(levels, (level) => level.times);
+    const bound = sumBy(levels, (level) => level.times);
     const exceeding = anyOf(levels.map(({ term, times }) => foundTimes(term, times + 1)));
     above = above.concat(
       await score((terms.length > 1 ? allOf([exceeding, all]) : exceeding) + seen, -1),

@@ -1,7 +1,7 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { sql } from 'kysely';
 import type { IndexStatus } from '@/core/api';
 import type { IndexState } from '@/core/api/model';
-import { sumOf } from '@/core/rules/lists';
 import { rowsOf, type Where } from '../bulk';
 import type { Db, ScreenshotRow } from '../schema';
 
@@ -47,9 +47,9 @@ export async function countStates(db: Db): Promise<StateCounts> {
   };
   return {
     ...counts,
-    total: sumOf(Object.values(counts), (count) => count),
+    total: sumBy(Object.values(counts), (count) => count),
     failed: counts.failed + (groups[0]?.failedAgain ?? 0),
     removed: present('removed'),
-    vanished: sumOf(groups, (group) => (group.absence === 'vanished' ? group.count : 0)),
+    vanished: sumBy(groups, (group) => (group.absence === 'vanished' ? group.count : 0)),
   };
 }

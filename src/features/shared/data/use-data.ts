@@ -7,9 +7,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import pLimit from 'p-limit';
 import { useMemo, useState } from 'react';
 import type { App, Cursor, IndexStatus, Slice, SliceRequest, Topic } from '@/core/api';
-import { takeTurns } from '@/core/rules/turns';
 import { useApp } from './app-context';
 import type { QueryTraits } from './query-client';
 
@@ -29,7 +29,7 @@ export function useData<Value>(
   { keepPrevious = false, heavy = false, enabled = true }: DataOptions = {},
 ): UseQueryResult<Value> {
   const app = useApp();
-  const [inTurn] = useState(takeTurns);
+  const [inTurn] = useState(() => pLimit(1));
   // The core finishes a reading that was cancelled, so quick changes would pile heavy ones up.
   const readInTurn = (cancelled: AbortSignal): Promise<Value> =>
     inTurn(() => (cancelled.aborted ? Promise.reject(new CancelledError()) : read(app)));

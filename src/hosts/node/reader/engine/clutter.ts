@@ -1,4 +1,4 @@
-import { sumOf } from '@/core/rules/lists';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { lengthOf, type Cutout } from './cut-out';
 import { heightOf, widthOf, type Box, type Gray } from './gray';
 import type { Mark } from './marks';
@@ -16,7 +16,7 @@ export const isIconLike = (candidate: Candidate): boolean =>
 export function isLegible({ box, marks, plainness, ink }: Candidate): boolean {
   if (plainness < 0.55 || marks.length > 9 * lengthOf({ ink })) return false;
   const tall = marks.filter((mark) => heightOf(mark) >= 0.35 * heightOf(box));
-  return sumOf(tall, widthOf) >= 0.4 * widthOf(box);
+  return sumBy(tall, widthOf) >= 0.4 * widthOf(box);
 }
 
 /** Surely text, whatever its script. */

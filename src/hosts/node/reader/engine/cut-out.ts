@@ -1,4 +1,4 @@
-import { sumOf } from '@/core/rules/lists';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Strip } from './find-lines';
 import { cropOf, type Box, type Gray } from './gray';
 
@@ -37,10 +37,9 @@ function toInk(line: Gray, dark: boolean, inked: number): Omit<Cutout, 'box'> {
   const data = new Uint8Array(line.data.length);
   for (let at = 0; at < data.length; at++) data[at] = stretched[line.data[at]!]!;
   const tolerance = Math.max(3, Math.ceil(0.06 * contrast));
-  const plain = sumOf(
-    histogram.subarray(Math.max(0, ground - tolerance), ground + tolerance + 1),
-    Number,
-  );
+  const plain = histogram
+    .subarray(Math.max(0, ground - tolerance), ground + tolerance + 1)
+    .reduce((pixels, count) => pixels + count, 0);
   return { ink: { ...line, data }, plainness: plain / (data.length - inked) };
 }
 
@@ -49,7 +48,7 @@ export function cutOut(gray: Gray, { left, top, right, bottom, dark, marks }: St
   const line = cropOf(gray, box, 1);
   const inked = Math.min(
     0.7 * line.data.length,
-    sumOf(marks, (mark) => mark.area),
+    sumBy(marks, (mark) => mark.area),
   );
   return { box, ...toInk(line, dark, inked) };
 }

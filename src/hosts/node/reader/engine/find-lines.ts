@@ -1,4 +1,4 @@
-import { median } from '@/core/rules/lists';
+import { upperMedian } from '@/core/rules/lists';
 import {
   areaOf,
   gapBetween,
@@ -103,7 +103,7 @@ function isStoreyOf(strip: Strip, core: Box, piece: Strip): boolean {
   return (
     strip.marks.length > 1 &&
     heightOf(piece) < heightOf(core) &&
-    together <= 1.3 * median(strip.marks.map(widthOf))
+    together <= 1.3 * upperMedian(strip.marks.map(widthOf))
   );
 }
 

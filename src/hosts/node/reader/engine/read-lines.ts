@@ -1,5 +1,6 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { RecognizedLine } from '@/core/api/model';
-import { median, sumOf } from '@/core/rules/lists';
+import { upperMedian } from '@/core/rules/lists';
 import { busyAreas, isClear, isIconLike, isLegible, isWordLike, type Candidate } from './clutter';
 import { cutOut, lengthOf } from './cut-out';
 import { boxOf, detectLines, straighten, type Slanted } from './detector';
@@ -31,7 +32,7 @@ const [KEPT, SETTLED] = [0.4, 0.7];
 
 async function readPlainGround(strips: Candidate[], { read, isMinor }: Job): Promise<Line[]> {
   const lines: Line[] = [];
-  const usualHeight = median(strips.filter(isClear).map((strip) => strip.ink.height));
+  const usualHeight = upperMedian(strips.filter(isClear).map((strip) => strip.ink.height));
   // Long lines first: they tell the language best.
   for (const strip of strips.filter(isLegible).sort((a, b) => lengthOf(b) - lengthOf(a))) {
     if (
@@ -86,7 +87,7 @@ async function withDetected(
   const settled = rivals.filter(
     (line) => isSettled(line) && heightOf(line.box) < 1.5 * heightOf(box),
   );
-  const unread = slanted.length - sumOf(settled, (line) => -gapBetween(line.box, box));
+  const unread = slanted.length - sumBy(settled, (line) => -gapBetween(line.box, box));
   if (unread < 1.3 * slanted.thickness) return lines;
   const clear = rivals.some(({ first }) => first && isClear(first.strip));
   const line = { ...(await readScene(straighten(gray, slanted), clear, read, models)), box };
@@ -95,7 +96,7 @@ async function withDetected(
     (rival) => widthOf(rival.box) + gapBetween(rival.box, box) < 2 * heightOf(rival.box),
   );
   const wins =
-    line.confidence >= 0.5 && worth(line) > sumOf(new Set([...within, ...settled]), worth);
+    line.confidence >= 0.5 && worth(line) > sumBy([...new Set([...within, ...settled])], worth);
   return wins ? [...lines.filter((other) => !within.includes(other)), line] : lines;
 }
 

@@ -1,4 +1,4 @@
-import { sumOf } from '@/core/rules/lists';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 /** What stands between two spaces. */
 export interface Word {
@@ -15,8 +15,8 @@ export const textOf = (reading: Reading): string => reading.map((word) => word.t
 /** Each word counts by its length, so that a misread icon costs a long line little. */
 export function confidenceOf(reading: Reading): number {
   return (
-    sumOf(reading, (word) => word.confidence * word.text.length) /
-    (sumOf(reading, (word) => word.text.length) || 1)
+    sumBy(reading, (word) => word.confidence * word.text.length) /
+    (sumBy(reading, (word) => word.text.length) || 1)
   );
 }
 
