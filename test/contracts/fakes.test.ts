@@ -1,11 +1,11 @@
 import { mkdtempSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createStandIns } from '@test/fakes/ports';
+import { createFakePorts } from '@test/fakes/ports';
 import { PORT_CONTRACTS, runContract } from './ports';
 
-test.each(PORT_CONTRACTS)('the stand-in keeps the contract of the %s', async (name) => {
-  const ports = createStandIns(mkdtempSync(join(tmpdir(), 'contract-')));
+test.each(PORT_CONTRACTS)('the fake keeps the contract of the %s', async (name) => {
+  const ports = createFakePorts(mkdtempSync(join(tmpdir(), 'contract-')));
   ports.photos.access = 'undetermined';
   const { found, expected } = await runContract(name, {
     ports,

@@ -4,7 +4,7 @@ import { assetOf } from '@/hosts/node/folders/assets';
 /** No two folders share an inode. */
 let inodes = 0;
 
-/** Turns the stand-in's library into a folder. A file's bytes are the text that it shows. */
+/** Turns the fake library into a folder. A file's bytes are the text that it shows. */
 export function createFolder(ports) {
   const files = new Map();
   let changes = 0;

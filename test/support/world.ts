@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { openApp } from '@/core/services/open-app';
 import { notificationTexts } from '@/i18n/notification-texts';
-import { createStandIns, written } from '@test/fakes/ports';
+import { createFakePorts, written } from '@test/fakes/ports';
 import { createFolder } from './folder';
 
 export const [MINUTE, HOUR, DAY] = [60_000, 3_600_000, 86_400_000];
@@ -38,7 +38,7 @@ export async function createWorld(
   { premium = false, inFolder = false, prepare = () => {} } = {},
 ) {
   const directory = mkdtempSync(join(tmpdir(), 'screenshot-search-test-'));
-  const ports = Object.assign(createStandIns(directory), { clock: createClock() });
+  const ports = Object.assign(createFakePorts(directory), { clock: createClock() });
   if (premium) ports.purchases.subscription = { plan: 'yearly', expiresAt: null };
   const folder = inFolder ? createFolder(ports) : undefined;
   for (const [id, scene] of Object.entries(scenes)) (folder?.write ?? ports.put)(id, scene);

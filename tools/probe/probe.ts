@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LANGUAGES, type Recognition } from '@/core/api/model';
 import { openApp } from '@/core/services/open-app';
 import { notificationTexts } from '@/i18n/notification-texts';
-import { createStandIns } from '@test/fakes/ports';
+import { createFakePorts } from '@test/fakes/ports';
 import { recognitionOf } from '@test/fakes/ports/recognizer';
 import { createFileReader } from '@tools/reader/from-source';
 import { describePicture, describeSearch } from './answers';
@@ -32,7 +32,7 @@ export interface Probe {
 
 /** The app's own core on an empty premium library, with the web target's recogniser. */
 export async function openProbe(directory: string): Promise<Probe> {
-  const ports = createStandIns(directory);
+  const ports = createFakePorts(directory);
   const reader = createFileReader();
   const app = await openApp(ports, { notificationTexts });
   await app.premium.purchase('yearly');

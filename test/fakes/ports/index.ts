@@ -5,17 +5,17 @@ import type { Ports, Preferences } from '@/core/api/ports';
 import { createSignal } from '@/core/rules/signal';
 import { createNodeDatabase } from '@/hosts/node/adapters/database';
 import { clock } from '@/hosts/phone/adapters/clock';
-import { createNotificationsStandIn, type NotificationsStandIn } from './notifications';
-import { createPhotosStandIn, type PhotosStandIn } from './photos';
-import { createPurchasesStandIn, type PurchasesStandIn } from './purchases';
-import { createRecognizerStandIn, type RecognizerStandIn, type Scene } from './recognizer';
+import { createFakeNotifications, type FakeNotifications } from './notifications';
+import { createFakePhotos, type FakePhotos } from './photos';
+import { createFakePurchases, type FakePurchases } from './purchases';
+import { createFakeRecognizer, type FakeRecognizer, type Scene } from './recognizer';
 
 /** A device in memory, with real SQLite: for the tests, the probe and the benchmark. */
-export interface StandIns extends Ports {
-  photos: PhotosStandIn;
-  recognizer: RecognizerStandIn;
-  notifications: NotificationsStandIn;
-  purchases: PurchasesStandIn;
+export interface FakePorts extends Ports {
+  photos: FakePhotos;
+  recognizer: FakeRecognizer;
+  notifications: FakeNotifications;
+  purchases: FakePurchases;
   locale: string;
   /** Puts a screenshot in the library, without announcing it. */
   put(id: string, scene: Scene, asset?: Partial<Asset>): void;
@@ -23,7 +23,7 @@ export interface StandIns extends Ports {
   toBackground(): void;
 }
 
-function createPreferencesStandIn(): Preferences {
+function createFakePreferences(): Preferences {
   const values = new Map<string, string>();
   return {
     get: async (key) => values.get(key) ?? null,
@@ -46,18 +46,18 @@ export async function written(fill: OutgoingFile['fill']): Promise<PickedFile> {
   return fileOf(Buffer.concat(chunks));
 }
 
-export function createStandIns(directory: string): StandIns {
+export function createFakePorts(directory: string): FakePorts {
   const foreground = createSignal<boolean>();
-  const recognizer = createRecognizerStandIn();
-  const ports: StandIns = {
+  const recognizer = createFakeRecognizer();
+  const ports: FakePorts = {
     locale: 'en-US',
     clock,
     database: createNodeDatabase(directory),
-    photos: createPhotosStandIn(recognizer.scenes),
+    photos: createFakePhotos(recognizer.scenes),
     recognizer,
-    notifications: createNotificationsStandIn(),
-    purchases: createPurchasesStandIn(),
-    preferences: createPreferencesStandIn(),
+    notifications: createFakeNotifications(),
+    purchases: createFakePurchases(),
+    preferences: createFakePreferences(),
     system: {
       locales: () => [ports.locale],
       randomBytes: (length) => new Uint8Array(randomBytes(length)),

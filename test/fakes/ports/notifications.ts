@@ -6,7 +6,7 @@ import type {
 } from '@/core/api/ports';
 import { createSignal } from '@/core/rules/signal';
 
-export interface NotificationsStandIn extends Notifications {
+export interface FakeNotifications extends Notifications {
   scheduled: Map<string, PlannedNotification>;
   shown: Map<string, PlannedNotification>;
   /** Shows what is due by then. */
@@ -15,9 +15,9 @@ export interface NotificationsStandIn extends Notifications {
   respond(response: NotificationResponse): void;
 }
 
-export function createNotificationsStandIn(): NotificationsStandIn {
+export function createFakeNotifications(): FakeNotifications {
   const responses = createSignal<NotificationResponse>();
-  const self: NotificationsStandIn = {
+  const self: FakeNotifications = {
     scheduled: new Map(),
     shown: new Map(),
     deliver(now) {

@@ -4,7 +4,7 @@ import { createSignal } from '@/core/rules/signal';
 import { printLines } from './pixels';
 import { recognitionOf, type Scene } from './recognizer';
 
-export interface PhotosStandIn extends PhotoLibrary {
+export interface FakePhotos extends PhotoLibrary {
   assets: Map<string, Asset>;
   access: PhotoAccess;
   /** What the listing holds under limited access. */
@@ -16,9 +16,9 @@ export interface PhotosStandIn extends PhotoLibrary {
   announce(): void;
 }
 
-export function createPhotosStandIn(scenes: ReadonlyMap<string, Scene>): PhotosStandIn {
+export function createFakePhotos(scenes: ReadonlyMap<string, Scene>): FakePhotos {
   const changes = createSignal();
-  const photos: PhotosStandIn = {
+  const photos: FakePhotos = {
     assets: new Map(),
     access: 'all',
     selected: new Set(),

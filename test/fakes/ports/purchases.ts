@@ -1,7 +1,7 @@
 import type { PurchaseOutcome, Purchases, Subscription } from '@/core/api/ports';
 import { createSignal } from '@/core/rules/signal';
 
-export interface PurchasesStandIn extends Purchases {
+export interface FakePurchases extends Purchases {
   subscription: Subscription | null;
   online: boolean;
   /** What the next purchase comes to. */
@@ -9,13 +9,13 @@ export interface PurchasesStandIn extends Purchases {
   announce(): void;
 }
 
-export function createPurchasesStandIn(): PurchasesStandIn {
+export function createFakePurchases(): FakePurchases {
   const changes = createSignal();
   const reached = async <Value>(value: Value): Promise<Value> => {
     if (!store.online) throw new Error('The store cannot be reached.');
     return value;
   };
-  const store: PurchasesStandIn = {
+  const store: FakePurchases = {
     subscription: null,
     online: true,
     outcome: 'purchased',

@@ -5,7 +5,7 @@ import type { Recognizer } from '@/core/api/ports';
 /** What a picture shows: its text, or what reading it comes to. */
 export type Scene = string | (() => Promise<Recognition>);
 
-export interface RecognizerStandIn extends Recognizer {
+export interface FakeRecognizer extends Recognizer {
   scenes: Map<string, Scene>;
   /** The ids that it was asked for, in order. */
   asked: string[];
@@ -20,8 +20,8 @@ export function recognitionOf(text: string): Recognition {
   return { width: 1080, height: 2400, lines, barcodes: [], visualHash: null };
 }
 
-export function createRecognizerStandIn(concurrency = 2): RecognizerStandIn {
-  const recognizer: RecognizerStandIn = {
+export function createFakeRecognizer(concurrency = 2): FakeRecognizer {
+  const recognizer: FakeRecognizer = {
     scenes: new Map(),
     asked: [],
     concurrency,
