@@ -13,8 +13,17 @@ export interface Picture {
   pixelsOf(tile: Tile): Pixels;
 }
 
-/** A sign of life goes out after this many lines, so that a dense page is not taken for a stuck one. */
-const LINES_A_REPORT = 20;
+const REPORT_MS = 500;
+
+/** Passes on a few of very many steps. A timer would not do: the work leaves none a turn. */
+function nowAndThen(report: () => void): () => void {
+  let due = 0;
+  return () => {
+    if (performance.now() < due) return;
+    due = performance.now() + REPORT_MS;
+    report();
+  };
+}
 
 export async function readPicture(
   picture: Picture,
@@ -23,12 +32,13 @@ export async function readPicture(
   onProgress: () => void,
 ): Promise<Recognition> {
   let hash: string | null = null;
-  let linesRead = 0;
-  const onLine = (): void => void (linesRead++ % LINES_A_REPORT === 0 && onProgress());
+  // Only a finished step is a sign of life, so a reading that is stuck still runs out of time.
+  const onStep = nowAndThen(onProgress);
   const sighting = await readInTiles(picture, async (tile) => {
     const pixels = picture.pixelsOf(tile);
     hash ??= visualHash(pixels);
     const gray = toGray(pixels);
+    onStep();
     const barcodes = await (await models.barcodes())(gray);
     const minor = barcodes.flatMap(({ frame }) =>
       frame
@@ -41,8 +51,7 @@ export async function readPicture(
         : [],
     );
     minor.push({ left: 0, top: 0, right: gray.width, bottom: statusBarDepth(picture) - tile.top });
-    const lines = await readLines(gray, minor, models, locale, onLine);
-    onProgress();
+    const lines = await readLines(gray, minor, models, locale, onStep);
     return { lines, barcodes };
   });
   return { width: picture.width, height: picture.height, ...sighting, visualHash: hash };

@@ -70,7 +70,7 @@ function createBands<Item>(): {
 }
 
 /** Chains marks of like size, from left to right. */
-function chain(marks: Mark[]): Strip[] {
+function chain(marks: Mark[], onStep: () => void): Strip[] {
   const strips: Strip[] = [];
   const placed = createBands<{ mark: Mark; strip: Strip }>();
   for (const mark of marks.sort((a, b) => a.left - b.left)) {
@@ -87,6 +87,7 @@ function chain(marks: Mark[]): Strip[] {
     if (strip) absorb(strip, single);
     else strips.push(single);
     placed.add({ mark, strip: strip ?? single }, (top + bottom) >> 1);
+    onStep();
   }
   return strips;
 }
@@ -126,7 +127,7 @@ function belongsTo(strip: Strip, core: Box, piece: Strip): boolean {
 }
 
 /** The largest strips take in their dots, accents, punctuation, radicals and further words. */
-function gather(strips: Strip[]): Strip[] {
+function gather(strips: Strip[], onStep: () => void): Strip[] {
   const bands = createBands<Strip>();
   for (const strip of strips) bands.add(strip, (strip.top + strip.bottom) >> 1);
   const weight = (strip: Strip): number =>
@@ -142,6 +143,7 @@ function gather(strips: Strip[]): Strip[] {
       if (piece !== strip && piece.marks.length > 0 && belongsTo(strip, core, piece))
         absorb(strip, piece);
     }
+    onStep();
   }
   return strips.filter((strip) => strip.marks.length > 0 && heightOf(strip) >= LOWEST_LINE);
 }
@@ -168,16 +170,28 @@ function isInside(inner: Strip, outer: Strip): boolean {
   );
 }
 
-/** Where lines of text may be, found without a model. */
-export function findLines(gray: Gray): Strip[] {
+/** Where lines of text may be, found without a model. On a large textured picture it takes a minute. */
+export function findLines(gray: Gray, onStep: () => void): Strip[] {
   // A phone's text grows with the capture's width. A desktop's does not.
   const block =
     gray.height > gray.width ? Math.max(3, Math.min(8, Math.round(gray.width / 200))) : 4;
   const tallest = Math.max(200, gray.width / 4);
-  const marks = findMarks(gray, block).filter((mark, _, all) => mayBeWriting(mark, all, tallest));
+  const marks = findMarks(gray, block, onStep).filter((mark, _, all) => {
+    onStep();
+    return mayBeWriting(mark, all, tallest);
+  });
   const strips = [true, false].flatMap((dark) =>
-    gather(chain(marks.filter((mark) => mark.dark === dark))),
+    gather(
+      chain(
+        marks.filter((mark) => mark.dark === dark),
+        onStep,
+      ),
+      onStep,
+    ),
   );
   const wide = strips.filter((strip) => widthOf(strip) > 10);
-  return strips.filter((strip) => !wide.some((outer) => isInside(strip, outer)));
+  return strips.filter((strip) => {
+    onStep();
+    return !wide.some((outer) => isInside(strip, outer));
+  });
 }

@@ -83,7 +83,7 @@ function merge(one: Patch, other: Patch): Patch {
 }
 
 /** Finds marks of both shades in one pass, so dark mode and text on buttons need no special case. */
-export function findMarks(gray: Gray, block: number): Mark[] {
+export function findMarks(gray: Gray, block: number, onStep: () => void): Mark[] {
   const { width, height, data } = gray;
   const levels = thresholds(gray, block);
   const columns = Math.ceil(width / block);
@@ -130,6 +130,7 @@ export function findMarks(gray: Gray, block: number): Mark[] {
       runs.push({ left, right, patch });
     }
     above = runs;
+    onStep();
   }
   return patches.filter((patch) => !patch.mergedInto && patch.edgedLeft && patch.edgedRight);
 }

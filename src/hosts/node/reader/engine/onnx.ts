@@ -1,4 +1,3 @@
-import { env, InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 import type { EngineFile, LoadFile } from './files';
 import type { Gray } from './gray';
 
@@ -6,6 +5,9 @@ import type { Gray } from './gray';
 export type Network = (gray: Gray) => Promise<{ data: Float32Array; dims: readonly number[] }>;
 
 export async function loadOnnx(load: LoadFile): Promise<(file: EngineFile) => Promise<Network>> {
+  // Some builds of ONNX Runtime report to their maker unless this is set before they load.
+  process.env.ORT_DISABLE_TELEMETRY = '1';
+  const { env, InferenceSession, Tensor } = await import('onnxruntime-web/wasm');
   env.logLevel = 'error';
   env.wasm.numThreads = 1;
   env.wasm.wasmBinary = await load('onnxruntime.wasm');

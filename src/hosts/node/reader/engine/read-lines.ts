@@ -120,16 +120,19 @@ export async function readLines(
   minor: readonly Box[],
   models: Models,
   locale: string,
-  onLine: () => void,
+  onStep: () => void,
 ): Promise<RecognizedLine[]> {
   const read = createPageReader(locale, models);
   const job: Job = {
     gray,
     models,
-    read: (ink, clear) => read(ink, clear).finally(onLine),
+    read: (ink, clear) => read(ink, clear).finally(onStep),
     isMinor: (box) => minor.some((area) => sharedArea(area, box) > 0.7 * areaOf(box)),
   };
-  const strips = findLines(gray).map((strip) => ({ ...cutOut(gray, strip), marks: strip.marks }));
+  const strips = findLines(gray, onStep).map((strip) => {
+    onStep();
+    return { ...cutOut(gray, strip), marks: strip.marks };
+  });
   let lines = await readPlainGround(strips, job);
 
   const settled = new Set(lines.filter(isSettled).map((line) => line.first?.strip));
@@ -141,13 +144,14 @@ export async function readLines(
       !job.isMinor(strip.box),
   );
   for (const area of busyAreas(unread, gray)) {
-    for (const slanted of await detectLines(await models.detector(), gray, area))
+    const detector = await models.detector();
+    for (const slanted of await detectLines((band) => detector(band).finally(onStep), gray, area))
       lines = await withDetected(lines, slanted, job);
   }
 
   const recognized: RecognizedLine[] = [];
   for (const line of lines.filter((one) => !isPartOfAnother(one.box, lines))) {
-    const { box, text, confidence } = await checked(line, job);
+    const { box, text, confidence } = await checked(line, job).finally(onStep);
     if (confidence >= KEPT)
       recognized.push({
         text,
