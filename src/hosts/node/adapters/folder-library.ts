@@ -8,7 +8,8 @@ import { listPictures, locate, stampOf } from '../folders/folder';
 import { hashOf } from '../folders/hashes';
 import { placeOf, type WatchedFolder } from '../folders/places';
 import { watchFolder } from '../folders/watch';
-import { greyPixelsOf } from '../pictures/routes';
+import type { Gallery } from '../pictures/gallery';
+import { greyPixelsOf } from '../pictures/renderings';
 
 export interface FolderLibrary extends PhotoLibrary {
   /** The file that an id names. Null when there is none, or it is anything but a picture in a folder. */
@@ -22,6 +23,7 @@ export interface FolderLibrary extends PhotoLibrary {
 export function createFolderLibrary(
   first: readonly WatchedFolder[],
   preferences: Preferences,
+  gallery: Gallery,
 ): FolderLibrary {
   const changes = createSignal();
   let folders = first;
@@ -73,7 +75,10 @@ export function createFolderLibrary(
     async greyPixels({ id, stamp }, view) {
       const file = await fileOf(id);
       if (!file) return null;
-      const pixels = await greyPixelsOf(file, view).catch(() => null);
+      const pixels = await gallery
+        .open(file)
+        .then((picture) => greyPixelsOf(picture, view))
+        .catch(() => null);
       // Checked after reading, so that a file written meanwhile is not taken for the one asked for.
       return pixels && stampOf(await stat(file)) === stamp ? pixels : null;
     },

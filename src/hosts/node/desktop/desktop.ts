@@ -14,7 +14,8 @@ import {
   type DesktopNotifications,
 } from '../notifications/notifications';
 import type { SystemTray } from '../notifications/system-tray';
-import { createFileRecognizer } from '../reader/file-reader';
+import { createGallery, type Gallery } from '../pictures/gallery';
+import { createFileRecognizer, createHeicDecoder } from '../reader/file-reader';
 import { keepApp, snapshotOf, type AppKeeper } from './app-keeper';
 
 export interface DesktopOptions {
@@ -32,6 +33,7 @@ export interface Desktop extends AppKeeper {
   directory: string;
   ports: Ports;
   photos: FolderLibrary;
+  gallery: Gallery;
   notifications: DesktopNotifications;
   visitor: LastVisitor;
   /** The open pages, oldest first. Each hears of every change. */
@@ -43,7 +45,9 @@ export async function openDesktop(options: DesktopOptions): Promise<Desktop> {
   const preferences = createFilePreferences(join(options.directory, 'preferences'));
   const visitor = await loadLastVisitor(preferences);
   const pages = new Set<Page>();
-  const photos = createFolderLibrary(options.folders, preferences);
+  const heic = createHeicDecoder(options.startReadingThread);
+  const gallery = createGallery(heic.decode);
+  const photos = createFolderLibrary(options.folders, preferences, gallery);
   const notifications = createDesktopNotifications({
     clock: wallClock,
     visitor,
@@ -57,7 +61,7 @@ export async function openDesktop(options: DesktopOptions): Promise<Desktop> {
     recognizer: createFileRecognizer(options.startReadingThread, photos.fileOf),
     database: createNodeDatabase(join(options.directory, 'index')),
     purchases: createLocalStore(preferences),
-    system: { ...visitor, clearCaches: async () => undefined },
+    system: { ...visitor, clearCaches: async () => gallery.forgetThumbnails() },
     clock: wallClock,
   };
   // A page that is just closing cannot be told, and need not be.
@@ -73,13 +77,14 @@ export async function openDesktop(options: DesktopOptions): Promise<Desktop> {
     directory: options.directory,
     ports,
     photos,
+    gallery,
     notifications,
     visitor,
     pages,
     async close() {
       await keeper.close();
       notifications.close();
-      await photos.close();
+      await Promise.all([photos.close(), heic.release()]);
     },
   };
 }

@@ -1,9 +1,8 @@
 import { lstatSync, type Dirent, type Stats } from 'node:fs';
 import { readdir, realpath, stat } from 'node:fs/promises';
 import { isAbsolute, join, posix, relative, sep } from 'node:path';
+import { hasReadableEnding } from '@/hosts/shared/picture-formats';
 import type { ListedFile } from './assets';
-
-const PICTURE = /\.(png|jpe?g|webp)$/i;
 
 /** Systems keep thumbnails, resource forks and half-written captures under such names. */
 export const isHidden = (name: string): boolean => name.startsWith('.');
@@ -26,7 +25,7 @@ export async function listPictures(root: string, within = ''): Promise<ListedFil
   for (const entry of entries.filter(({ name }) => !isHidden(name))) {
     const path = posix.join(within, entry.name);
     if (entry.isDirectory()) files = files.concat(await listPictures(root, path));
-    const found = PICTURE.test(path) && lstatSync(join(root, path), { throwIfNoEntry: false });
+    const found = hasReadableEnding(path) && lstatSync(join(root, path), { throwIfNoEntry: false });
     if (found && found.isFile())
       files.push({
         path,
@@ -50,6 +49,7 @@ export async function locate(root: string, path: string): Promise<string | null>
     return root;
   });
   const inside = relative(root, file);
-  if (isAbsolute(inside) || inside.split(sep).some(isHidden) || !PICTURE.test(inside)) return null;
+  if (isAbsolute(inside) || inside.split(sep).some(isHidden) || !hasReadableEnding(inside))
+    return null;
   return (await stat(file)).isFile() ? file : null;
 }

@@ -57,7 +57,7 @@ function apiRoutes({ desktop, key }: ServerOptions): Hono {
         ? next()
         : c.body(null, 401),
     )
-    .route('/pictures', pictureRoutes(desktop.photos.fileOf))
+    .route('/pictures', pictureRoutes(desktop.photos.fileOf, desktop.gallery))
     .onError((_error, c) => c.body(null, 503));
 }
 

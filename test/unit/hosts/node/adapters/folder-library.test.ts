@@ -5,6 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { createFolderLibrary } from '@/hosts/node/adapters/folder-library';
 import { stampOf } from '@/hosts/node/folders/folder';
+import { createGallery } from '@/hosts/node/pictures/gallery';
 import { temporaryHome } from '@test/support/desktop';
 
 let photos;
@@ -12,7 +13,7 @@ afterEach(() => photos.close());
 
 function open(files) {
   const home = temporaryHome(files);
-  photos = createFolderLibrary([{ path: join(home, 'shots'), prefix: '' }]);
+  photos = createFolderLibrary([{ path: join(home, 'shots'), prefix: '' }], null, createGallery());
   return home;
 }
 
