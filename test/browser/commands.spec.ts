@@ -90,7 +90,7 @@ test('an Undo outlives a message and a fault, but not Delete all', async ({
   await startWith(app, BAKERY, RECIPE);
   await pressAll(app, RECIPE, 'Remove from index', 'Corner Bakery', 'Copy text');
   await app.seeText('Copied');
-  await desk.context.route('**/api/pictures/full*', (route) => route.abort());
+  await desk.context.route('**/api/pictures/original*', (route) => route.abort());
   await app.press('Share');
   await app.seeText('The launcher has stopped');
   await desk.context.unrouteAll();

@@ -1,4 +1,5 @@
 import type { Device } from '@/core/api';
+import type { PictureRef } from '@/core/api/model';
 import { expoDevice } from '@/hosts/shared/expo-device';
 import { offerEvent } from './calendar';
 import { pickFile, saveFile } from './files';
@@ -9,13 +10,13 @@ async function openUrl(url: string): Promise<void> {
 }
 
 export function createBrowserDevice(pictureToken: () => string): Device {
-  const pictureUri: Device['pictureUri'] = ({ id, stamp }, size) =>
-    `/api/pictures/${size}?${new URLSearchParams({ path: id, version: stamp, token: pictureToken() })}`;
+  const pictureUri = ({ id, stamp }: PictureRef, form: 'thumbnail' | 'full' | 'original'): string =>
+    `/api/pictures/${form}?${new URLSearchParams({ path: id, version: stamp, token: pictureToken() })}`;
   return {
     ...expoDevice,
     pictureUri,
     sharePictures: (pictures) =>
-      sharePictures(pictures.map((one) => ({ name: one.name, uri: pictureUri(one, 'full') }))),
+      sharePictures(pictures.map((one) => ({ name: one.name, uri: pictureUri(one, 'original') }))),
     openUrl,
     openMaps: (query) =>
       openUrl(`https://www.openstreetmap.org/search?${new URLSearchParams({ query })}`),
