@@ -59,3 +59,11 @@ export async function openLauncher(files = {}) {
   }
   return { home, folder, desktop, server, origin, tray, opened, connect };
 }
+
+/** A launcher with one screenshot, `a.png`, which it does not read, and a page's calls to it. */
+export async function openPausedLauncher(page = {}) {
+  const launcher = await openLauncher({ 'shots/a.png': 'a picture' });
+  const client = await launcher.connect(page);
+  for (const step of ['pause', 'requestAccess', 'settled']) await client.calls.indexing[step]();
+  return { ...launcher, ...client };
+}

@@ -59,13 +59,12 @@ export function createLinuxTray(icon: string): SystemTray {
     return call('GetCapabilities');
   }
 
-  let available: Promise<boolean> | undefined;
   return {
     isAvailable: () =>
-      (available ??= capabilities().then(
+      capabilities().then(
         () => true,
         () => false,
-      )),
+      ),
     async show({ id, title, body, buttons }, onAction) {
       const text = (await capabilities()).includes('body-markup') ? escapeMarkup(body) : body;
       const actions = [CLICK, title, ...buttons.flatMap((button) => [button.action, button.title])];
