@@ -89,6 +89,6 @@ export interface Host {
   open(): Promise<OpenApp>;
   /** Keeps a damaged database under another name, so that the next `open` starts a new one. */
   setDatabaseAside(): Promise<void>;
-  /** Where what made `open` fail can mend by itself, as when the launcher returns. */
-  onWorthRetrying?(listener: () => void): Unsubscribe;
+  /** Where the core runs in another process. After a change, an `open` that failed is worth another try. */
+  launcher?: { isLost(): boolean; onChange(listener: () => void): Unsubscribe };
 }

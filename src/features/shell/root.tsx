@@ -50,7 +50,7 @@ export function Root({ host }: { host: Host }): ReactElement {
               ('app' in outcome ? (
                 // Inside the layout, so that the open app and its hold on the database outlive a crash.
                 <Boundary fallback={(error, retry) => <BrokenApp error={error} retry={retry} />}>
-                  <Shell app={outcome.app} />
+                  <Shell app={outcome.app} launcher={host.launcher} />
                 </Boundary>
               ) : (
                 <BrokenApp error={outcome.error} retry={open} />

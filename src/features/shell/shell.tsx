@@ -8,7 +8,7 @@ import {
   type ReactElement,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import type { App } from '@/core/api';
+import type { App, Host } from '@/core/api';
 import { interfaceLanguage } from '@/core/rules/locale';
 import { BoardContext } from '@/features/shared/commands/board-context';
 import { createCommandBoard } from '@/features/shared/commands/command-board';
@@ -23,6 +23,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { layout } from '@/ui/layout';
 import { Body, Screen } from '@/ui/screen';
 import { Navigator } from './navigator';
+import { OutageBar } from './outage-bar';
 import { useAppLock } from './use-app-lock';
 
 function Lockable(): ReactElement {
@@ -57,7 +58,7 @@ function Lockable(): ReactElement {
 }
 
 /** All that the screens of an open app stand on. */
-export function Shell({ app }: { app: App }): ReactElement {
+export function Shell({ app, launcher }: { app: App } & Pick<Host, 'launcher'>): ReactElement {
   const [client] = useState(createQueryClient);
   const [board] = useState(createCommandBoard);
   useEffect(() => followChanges(app, client), [app, client]);
@@ -71,6 +72,7 @@ export function Shell({ app }: { app: App }): ReactElement {
       <QueryClientProvider client={client}>
         <I18nProvider language={language} deviceLocales={device.locales()}>
           <BoardContext value={board}>
+            {launcher && <OutageBar launcher={launcher} />}
             <Lockable />
           </BoardContext>
         </I18nProvider>

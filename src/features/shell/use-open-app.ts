@@ -46,7 +46,7 @@ export function useOpenApp(host: Host): Opener & { outcome: Outcome } {
   }, [opener]);
   const failed = outcome !== null && 'error' in outcome;
   useEffect(
-    () => (failed ? host.onWorthRetrying?.(opener.open) : undefined),
+    () => (failed ? host.launcher?.onChange(opener.open) : undefined),
     [failed, host, opener],
   );
   return { ...opener, outcome };

@@ -17,7 +17,7 @@ const PAUSE_MS = 600;
 export function NoteField({ shot }: { shot: ShotDetail }): ReactElement {
   const { t } = useI18n();
   const { run } = useCommand({ repeatable: true, label: null });
-  const { library, onChange } = useApp();
+  const { library } = useApp();
   const device = useDevice();
   const [typed, setTyped] = useState<string | null>(null);
   const unsaved = useRef<string | null>(null);
@@ -43,8 +43,10 @@ export function NoteField({ shot }: { shot: ShotDetail }): ReactElement {
   }, [typed]);
   useEffect(() => device.onForegroundChange(() => saveNow()), [device]);
   useEffect(() => () => saveNow(), []);
-  // A launcher that was away announces every topic on its return.
-  useEffect(() => onChange((topics) => topics.includes('day') && saveNow()), [onChange]);
+  // Another tab may have written the note since. Typing on in the old text would undo that.
+  useEffect(() => {
+    if (unsaved.current === null) setTyped((own) => (own?.trim() === shot.note ? own : null));
+  }, [shot.note]);
 
   return (
     <Section title={t('shot.note')}>

@@ -5,7 +5,7 @@ import { createRemoteApp } from './launcher/remote-app';
 
 /** In a browser the screens call the core in the launcher's process, and store nothing of the user's. */
 export function createBrowserHost(): Host {
-  const { app, calls, attach, pictureToken } = createRemoteApp(createTray());
+  const { app, calls, attach, isLost, pictureToken } = createRemoteApp(createTray());
   return {
     device: createBrowserDevice(pictureToken),
     async open() {
@@ -14,7 +14,6 @@ export function createBrowserHost(): Host {
       return { ...app, close: async () => undefined };
     },
     setDatabaseAside: calls.launcher.setDatabaseAside,
-    // Until the app is open, only a change in the connection sends anything.
-    onWorthRetrying: app.onChange,
+    launcher: { isLost, onChange: app.onChange },
   };
 }

@@ -41,8 +41,11 @@ export async function isProof(
   return crypto.subtle.verify('HMAC', pass, fromHex(proof), bytesOf(`${side} ${challenge}`));
 }
 
-/** Checks that the launcher knows one of these passes. Answers with a socket's address, good for one use. */
-export async function knock(origin: string, passes: readonly CryptoKey[]): Promise<string> {
+/** Checks that the launcher knows one of these passes. The socket's address is good for one use. */
+export async function knock(
+  origin: string,
+  passes: readonly CryptoKey[],
+): Promise<{ pass: CryptoKey; address: string }> {
   const own = crypto.randomUUID();
   const { proof, challenge }: Greeting = await fetch(`${origin}/api/challenge?challenge=${own}`)
     .then((response) => response.json())
@@ -52,7 +55,7 @@ export async function knock(origin: string, passes: readonly CryptoKey[]): Promi
   for (const pass of passes) {
     if (!(await isProof(pass, 'launcher', { proof, challenge: own }))) continue;
     const answer = new URLSearchParams({ challenge, proof: await prove(pass, 'page', challenge) });
-    return `${origin.replace('http', 'ws')}/api/socket?${answer}`;
+    return { pass, address: `${origin.replace('http', 'ws')}/api/socket?${answer}` };
   }
   throw new Fault('not_admitted');
 }

@@ -1,3 +1,5 @@
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import type { Undo } from '@/core/api';
 import { Fault, type FaultCode } from '@/core/api/faults';
 import type { Calls, Dispatch } from './protocol';
@@ -18,12 +20,15 @@ function ownUndo(stub: Undo): Undo {
   return undo;
 }
 
-/** A command answers with its undo, or with an object that has one. */
-export function withUndo(answer: unknown, wrap: (undo: Undo) => Undo): unknown {
+/**
+ * Copies an answer, and wraps each function in it, all of which are undos. The copy is made of
+ * ordinary objects: SQLite's rows have no prototype, and could not be sent.
+ */
+export function withUndos(answer: unknown, wrap: (undo: Undo) => Undo): unknown {
+  const copy = (part: unknown): unknown => withUndos(part, wrap);
   if (typeof answer === 'function') return wrap(answer as Undo);
-  if (answer && typeof answer === 'object' && 'undo' in answer)
-    return { ...answer, undo: wrap(answer.undo as Undo) };
-  return answer;
+  if (Array.isArray(answer)) return Array.from(answer, copy);
+  return isPlainObject(answer) ? mapValues(answer, copy) : answer;
 }
 
 /** An object with a member of any name. It has no `then`, so that it does not pass for a promise. */
@@ -39,7 +44,7 @@ function withAnyMember(make: (name: string) => unknown): object {
 /** Turns `calls.library.get(id)` into `dispatch('library', 'get', [id])`. */
 export function remoteCalls(dispatch: Dispatch): Calls {
   const call: Dispatch = async (service, method, args) =>
-    withUndo(await dispatch(service, method, args), ownUndo);
+    withUndos(await dispatch(service, method, args), ownUndo);
   return withAnyMember((service) =>
     withAnyMember(
       (method) =>

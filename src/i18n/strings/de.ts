@@ -129,8 +129,7 @@ export const de: Strings = {
   'fault.storage_unavailable.hint':
     'Erlaube der App, Daten zu speichern. Ein privates Fenster kann das verhindern.',
   'fault.launcher_stopped': 'Der Launcher wurde beendet',
-  'fault.launcher_stopped.hint':
-    'Starte ihn erneut, um deine Bilder zu sehen. Die Suche funktioniert weiter.',
+  'fault.launcher_stopped.hint': 'Starte ihn erneut. Diese Seite verbindet sich dann von selbst.',
   'fault.not_admitted': 'Diesem Browser fehlt der Schlüssel zum Ordner',
   'fault.not_admitted.hint': 'Öffne die vollständige Adresse, die der Launcher ausgegeben hat.',
   'fault.library_unavailable': 'Deine Screenshots sind nicht erreichbar',
@@ -302,7 +301,8 @@ export const de: Strings = {
     'Erinnerungen werden gespeichert. Erlaube im Browser Mitteilungen für diese Seite.',
   'reminder.inexact': 'Erinnerungen können sich verspäten',
   'reminder.inexactHint': 'Erlaube Wecker und Erinnerungen, damit sie pünktlich kommen.',
-  'reminder.whileOpen': 'Im Browser melden sich Erinnerungen nur, solange diese Seite offen ist.',
+  'reminder.whileOpen':
+    'Erinnerungen melden sich, solange der Launcher läuft, auch bei geschlossener Seite.',
 
   'notification.reminderTitle': 'Screenshot-Erinnerung',
   'notification.reminderBody': 'Tippe, um deinen Screenshot zu sehen.',
@@ -405,7 +405,7 @@ export const de: Strings = {
   'premium.buy': 'Abonnieren',
   'premium.restore': 'Kauf wiederherstellen',
   'premium.terms': 'Verlängert sich automatisch, bis du in deinem Store-Konto kündigst.',
-  'premium.noCharge': 'Im Browser gibt es keinen Store, daher wird nichts berechnet.',
+  'premium.noCharge': 'Am Computer gibt es keinen Store, daher wird nichts berechnet.',
   'premium.offline': 'Verbinde dich für das Upgrade mit dem Internet.',
   'premium.pending': 'Dein Kauf wartet auf Freigabe. Danach startet Premium sofort.',
   'premium.failed': 'Der Store konnte den Kauf nicht abschließen.',

@@ -123,7 +123,7 @@ export const en = {
   'fault.storage_unavailable.hint':
     'Allow this app to store data. A private browser window may not allow it.',
   'fault.launcher_stopped': 'The launcher has stopped',
-  'fault.launcher_stopped.hint': 'Start it again to see your pictures. Search still works.',
+  'fault.launcher_stopped.hint': 'Start it again, and this page reconnects by itself.',
   'fault.not_admitted': 'This browser has no key to the folder',
   'fault.not_admitted.hint': 'Open the full address that the launcher printed.',
   'fault.library_unavailable': 'Your screenshots cannot be reached',
@@ -293,7 +293,7 @@ export const en = {
     'Reminders are saved. Allow notifications in the browser’s settings for this site.',
   'reminder.inexact': 'Reminders may arrive late',
   'reminder.inexactHint': 'Allow alarms and reminders to get them on time.',
-  'reminder.whileOpen': 'In a browser, reminders alert you only while this page is open.',
+  'reminder.whileOpen': 'Reminders alert you while the launcher runs, also with this page closed.',
 
   'notification.reminderTitle': 'Screenshot reminder',
   'notification.reminderBody': 'Tap to see the screenshot you saved.',
@@ -395,7 +395,7 @@ export const en = {
   'premium.buy': 'Subscribe',
   'premium.restore': 'Restore purchase',
   'premium.terms': 'Renews automatically until you cancel it in your store account.',
-  'premium.noCharge': 'There is no store in the browser, so nothing is charged.',
+  'premium.noCharge': 'There is no store on a computer, so nothing is charged.',
   'premium.offline': 'Connect to the internet to upgrade.',
   'premium.pending':
     'Your purchase is waiting for approval. Premium starts as soon as it goes through.',

@@ -124,8 +124,7 @@ export const es: Strings = {
   'fault.storage_unavailable.hint':
     'Permite que esta app guarde datos. Una ventana privada puede impedirlo.',
   'fault.launcher_stopped': 'El lanzador se ha detenido',
-  'fault.launcher_stopped.hint':
-    'Inícialo de nuevo para ver tus imágenes. La búsqueda sigue funcionando.',
+  'fault.launcher_stopped.hint': 'Vuelve a iniciarlo y esta página se reconectará sola.',
   'fault.not_admitted': 'Este navegador no tiene la clave de la carpeta',
   'fault.not_admitted.hint': 'Abre la dirección completa que mostró el lanzador.',
   'fault.library_unavailable': 'No se puede acceder a tus capturas',
@@ -296,7 +295,8 @@ export const es: Strings = {
     'Los recordatorios se guardan. Permite las notificaciones de este sitio en el navegador.',
   'reminder.inexact': 'Los recordatorios pueden llegar tarde',
   'reminder.inexactHint': 'Permite alarmas y recordatorios para recibirlos a tiempo.',
-  'reminder.whileOpen': 'En un navegador, los recordatorios solo avisan con esta página abierta.',
+  'reminder.whileOpen':
+    'Los recordatorios avisan mientras el lanzador esté en marcha, aunque cierres esta página.',
 
   'notification.reminderTitle': 'Recordatorio de captura',
   'notification.reminderBody': 'Toca para ver la captura que guardaste.',
@@ -399,7 +399,7 @@ export const es: Strings = {
   'premium.buy': 'Suscribirse',
   'premium.restore': 'Restaurar compra',
   'premium.terms': 'Se renueva automáticamente hasta que la canceles en tu cuenta de la tienda.',
-  'premium.noCharge': 'En el navegador no hay tienda, así que no se cobra nada.',
+  'premium.noCharge': 'En el ordenador no hay tienda, así que no se cobra nada.',
   'premium.offline': 'Conéctate a internet para mejorar tu plan.',
   'premium.pending': 'Tu compra espera aprobación. Premium empezará en cuanto se complete.',
   'premium.failed': 'La tienda no pudo completar la compra.',

@@ -131,8 +131,7 @@ export const fr: Strings = {
   'fault.storage_unavailable.hint':
     'Autorisez cette app à stocker des données. Une fenêtre privée peut l’empêcher.',
   'fault.launcher_stopped': 'Le lanceur s’est arrêté',
-  'fault.launcher_stopped.hint':
-    'Relancez-le pour voir vos images. La recherche fonctionne toujours.',
+  'fault.launcher_stopped.hint': 'Relancez-le, et cette page se reconnectera toute seule.',
   'fault.not_admitted': 'Ce navigateur n’a pas la clé du dossier',
   'fault.not_admitted.hint': 'Ouvrez l’adresse complète affichée par le lanceur.',
   'fault.library_unavailable': 'Vos captures sont inaccessibles',
@@ -305,7 +304,7 @@ export const fr: Strings = {
   'reminder.inexact': 'Les rappels peuvent arriver en retard',
   'reminder.inexactHint': 'Autorisez les alarmes et rappels pour les recevoir à l’heure.',
   'reminder.whileOpen':
-    'Dans un navigateur, les rappels n’avertissent que si cette page est ouverte.',
+    'Les rappels vous préviennent tant que le lanceur tourne, même si cette page est fermée.',
 
   'notification.reminderTitle': 'Rappel de capture',
   'notification.reminderBody': 'Touchez pour voir la capture enregistrée.',
@@ -409,7 +408,7 @@ export const fr: Strings = {
   'premium.restore': 'Restaurer l’achat',
   'premium.terms':
     'Renouvelé automatiquement jusqu’à résiliation dans votre compte de la boutique.',
-  'premium.noCharge': 'Il n’y a pas de boutique dans le navigateur : rien n’est facturé.',
+  'premium.noCharge': 'Il n’y a pas de boutique sur ordinateur : rien n’est facturé.',
   'premium.offline': 'Connectez-vous à Internet pour passer à Premium.',
   'premium.pending': 'Votre achat attend une validation. Premium démarrera aussitôt après.',
   'premium.failed': 'La boutique n’a pas pu finaliser l’achat.',

@@ -125,7 +125,7 @@ export const it: Strings = {
   'fault.storage_unavailable.hint':
     'Consenti all’app di salvare dati. Una finestra privata può impedirlo.',
   'fault.launcher_stopped': 'Il launcher si è fermato',
-  'fault.launcher_stopped.hint': 'Riavvialo per vedere le immagini. La ricerca funziona ancora.',
+  'fault.launcher_stopped.hint': 'Riavvialo e questa pagina si ricollegherà da sola.',
   'fault.not_admitted': 'Questo browser non ha la chiave della cartella',
   'fault.not_admitted.hint': 'Apri l’indirizzo completo mostrato dal launcher.',
   'fault.library_unavailable': 'Gli screenshot non sono raggiungibili',
@@ -295,7 +295,8 @@ export const it: Strings = {
     'I promemoria vengono salvati. Consenti le notifiche di questo sito nel browser.',
   'reminder.inexact': 'I promemoria possono tardare',
   'reminder.inexactHint': 'Consenti sveglie e promemoria per riceverli puntuali.',
-  'reminder.whileOpen': 'Nel browser i promemoria avvisano solo con questa pagina aperta.',
+  'reminder.whileOpen':
+    'I promemoria avvisano finché il launcher è attivo, anche con questa pagina chiusa.',
 
   'notification.reminderTitle': 'Promemoria screenshot',
   'notification.reminderBody': 'Tocca per vedere lo screenshot salvato.',
@@ -397,7 +398,7 @@ export const it: Strings = {
   'premium.buy': 'Abbonati',
   'premium.restore': 'Ripristina acquisto',
   'premium.terms': 'Si rinnova automaticamente finché non lo disdici nel tuo account dello store.',
-  'premium.noCharge': 'Nel browser non c’è uno store, quindi non viene addebitato nulla.',
+  'premium.noCharge': 'Sul computer non c’è uno store, quindi non viene addebitato nulla.',
   'premium.offline': 'Connettiti a Internet per passare a Premium.',
   'premium.pending': 'L’acquisto attende l’approvazione. Premium partirà subito dopo.',
   'premium.failed': 'Lo store non ha completato l’acquisto.',

@@ -118,8 +118,7 @@ export const ja: StringsWithoutSingular = {
   'fault.storage_unavailable.hint':
     'データの保存を許可してください。プライベートウィンドウでは使えないことがあります。',
   'fault.launcher_stopped': 'ランチャーが停止しました',
-  'fault.launcher_stopped.hint':
-    '画像を見るには、もう一度起動してください。検索はそのまま使えます。',
+  'fault.launcher_stopped.hint': 'もう一度起動すると、このページは自動で再接続します。',
   'fault.not_admitted': 'このブラウザにはフォルダの鍵がありません',
   'fault.not_admitted.hint': 'ランチャーに表示されたアドレス全体を開いてください。',
   'fault.library_unavailable': 'スクショにアクセスできません',
@@ -276,7 +275,7 @@ export const ja: StringsWithoutSingular = {
     'リマインダーは保存されます。ブラウザでこのサイトの通知を許可してください。',
   'reminder.inexact': '通知が遅れることがあります',
   'reminder.inexactHint': '時間どおりに受け取るには、アラームとリマインダーを許可してください。',
-  'reminder.whileOpen': 'ブラウザでは、このページを開いている間だけ通知します。',
+  'reminder.whileOpen': 'ランチャーの実行中は、このページを閉じていても通知します。',
 
   'notification.reminderTitle': 'スクショのリマインダー',
   'notification.reminderBody': 'タップして保存したスクショを表示します。',
@@ -375,7 +374,7 @@ export const ja: StringsWithoutSingular = {
   'premium.buy': '登録する',
   'premium.restore': '購入を復元',
   'premium.terms': 'ストアのアカウントで解約するまで自動更新されます。',
-  'premium.noCharge': 'ブラウザにはストアがないため、料金はかかりません。',
+  'premium.noCharge': 'パソコンにはストアがないため、料金はかかりません。',
   'premium.offline': 'アップグレードするにはインターネットに接続してください。',
   'premium.pending': '購入は承認待ちです。完了するとプレミアムが始まります。',
   'premium.failed': 'ストアで購入を完了できませんでした。',

@@ -116,7 +116,7 @@ export const ko: StringsWithoutSingular = {
   'fault.storage_unavailable.hint':
     '데이터 저장을 허용해 주세요. 비공개 창에서는 안 될 수 있습니다.',
   'fault.launcher_stopped': '런처가 중지되었습니다',
-  'fault.launcher_stopped.hint': '이미지를 보려면 다시 시작하세요. 검색은 계속 됩니다.',
+  'fault.launcher_stopped.hint': '다시 시작하면 이 페이지가 자동으로 다시 연결됩니다.',
   'fault.not_admitted': '이 브라우저에는 폴더의 키가 없습니다',
   'fault.not_admitted.hint': '런처에 표시된 전체 주소를 여세요.',
   'fault.library_unavailable': '스크린샷에 접근할 수 없습니다',
@@ -271,7 +271,7 @@ export const ko: StringsWithoutSingular = {
   'reminder.offInBrowser': '리마인더는 저장됩니다. 브라우저에서 이 사이트의 알림을 허용하세요.',
   'reminder.inexact': '알림이 늦을 수 있습니다',
   'reminder.inexactHint': '제때 받으려면 알람 및 리마인더를 허용하세요.',
-  'reminder.whileOpen': '브라우저에서는 이 페이지가 열려 있을 때만 알립니다.',
+  'reminder.whileOpen': '런처가 실행 중이면 이 페이지를 닫아도 알립니다.',
 
   'notification.reminderTitle': '스크린샷 리마인더',
   'notification.reminderBody': '탭하여 저장한 스크린샷을 보세요.',
@@ -370,7 +370,7 @@ export const ko: StringsWithoutSingular = {
   'premium.buy': '구독',
   'premium.restore': '구매 복원',
   'premium.terms': '스토어 계정에서 해지할 때까지 자동으로 갱신됩니다.',
-  'premium.noCharge': '브라우저에는 스토어가 없어 요금이 청구되지 않습니다.',
+  'premium.noCharge': '컴퓨터에는 스토어가 없어 요금이 청구되지 않습니다.',
   'premium.offline': '업그레이드하려면 인터넷에 연결하세요.',
   'premium.pending': '구매 승인을 기다리는 중입니다. 완료되면 프리미엄이 시작됩니다.',
   'premium.failed': '스토어에서 구매를 완료하지 못했습니다.',

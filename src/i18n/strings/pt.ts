@@ -124,8 +124,7 @@ export const pt: Strings = {
   'fault.storage_unavailable.hint':
     'Permita que este app guarde dados. Uma janela privada pode impedir isso.',
   'fault.launcher_stopped': 'O iniciador parou',
-  'fault.launcher_stopped.hint':
-    'Inicie-o de novo para ver suas imagens. A busca continua funcionando.',
+  'fault.launcher_stopped.hint': 'Inicie-o de novo e esta página se reconecta sozinha.',
   'fault.not_admitted': 'Este navegador não tem a chave da pasta',
   'fault.not_admitted.hint': 'Abra o endereço completo que o iniciador mostrou.',
   'fault.library_unavailable': 'Não é possível acessar suas capturas',
@@ -295,7 +294,8 @@ export const pt: Strings = {
     'Os lembretes são salvos. Permita as notificações deste site no navegador.',
   'reminder.inexact': 'Os lembretes podem atrasar',
   'reminder.inexactHint': 'Permita alarmes e lembretes para recebê-los na hora.',
-  'reminder.whileOpen': 'No navegador, os lembretes só avisam com esta página aberta.',
+  'reminder.whileOpen':
+    'Os lembretes avisam enquanto o iniciador estiver rodando, mesmo com esta página fechada.',
 
   'notification.reminderTitle': 'Lembrete de captura',
   'notification.reminderBody': 'Toque para ver a captura que você salvou.',
@@ -397,7 +397,7 @@ export const pt: Strings = {
   'premium.buy': 'Assinar',
   'premium.restore': 'Restaurar compra',
   'premium.terms': 'Renova automaticamente até você cancelar na sua conta da loja.',
-  'premium.noCharge': 'Não há loja no navegador, então nada é cobrado.',
+  'premium.noCharge': 'Não há loja no computador, então nada é cobrado.',
   'premium.offline': 'Conecte-se à internet para assinar.',
   'premium.pending': 'Sua compra aguarda aprovação. O Premium começa assim que ela for concluída.',
   'premium.failed': 'A loja não conseguiu concluir a compra.',

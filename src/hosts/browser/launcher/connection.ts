@@ -1,5 +1,7 @@
 import { newWebSocketRpcSession } from 'capnweb';
-import { Fault, faultCodeOf, type FaultCode } from '@/core/api/faults';
+import { Fault } from '@/core/api/faults';
+import type { Unsubscribe } from '@/core/api/ports';
+import { createSignal } from '@/core/rules/signal';
 import { knock } from '@/hosts/shared/admission';
 import type { Calls, Dispatch, Page } from '@/hosts/shared/protocol';
 import { remoteCalls } from '@/hosts/shared/remote-calls';
@@ -7,46 +9,70 @@ import { loadPasses, takeKeyFromAddress } from './passes';
 
 const RETRY_MS = 1000;
 
-interface Options {
-  page: Page;
-  /** The launcher was lost for this reason, or is back. */
-  onFault(fault: FaultCode | null): void;
+/** A call connects if need be, and a lost launcher is sought until it is back. */
+export interface Connection {
+  calls: Calls;
+  isLost(): boolean;
+  /** The launcher was lost, or is back. */
+  onChange(listener: (isLost: boolean) => void): Unsubscribe;
+  /** For what the user typed: makes the call again when a lost launcher is back. */
+  persist(call: () => Promise<void>): Promise<void>;
 }
 
-/** Calls the launcher. A call connects if need be, and a lost launcher is sought until it is back. */
-export function createConnection({ page, onFault }: Options): Calls {
+export function createConnection(page: Page): Connection {
   const key = takeKeyFromAddress();
-  let passes: CryptoKey[] | undefined;
+  const changes = createSignal<boolean>();
+  let ownPass: CryptoKey | undefined;
   let session: Promise<Dispatch> | undefined;
-  let fault: FaultCode | null = null;
+  let lost = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function report(next: FaultCode | null): void {
-    if (next !== fault) onFault((fault = next));
+  async function socketAddress(): Promise<string> {
+    // Once let in, the page stays with its library. What was typed for it must not reach another.
+    const passes = ownPass ? [ownPass] : await loadPasses(key);
+    const { pass, address } = await knock(location.origin, passes).catch((cause: unknown) => {
+      throw ownPass ? new Fault('launcher_stopped', { cause }) : cause;
+    });
+    ownPass = pass;
+    return address;
   }
 
-  function lose(error: unknown): void {
+  function report(isLost: boolean): void {
+    if (isLost !== lost) changes.send((lost = isLost));
+  }
+
+  function lose(): void {
     session = undefined;
-    report(faultCodeOf(error));
+    report(true);
     clearTimeout(timer);
     timer = setTimeout(connected, RETRY_MS);
   }
 
-  async function connect(): Promise<Dispatch> {
-    // Another tab may have been given the key since.
-    if (!passes || fault === 'not_admitted') passes = await loadPasses(key);
-    const launcher = newWebSocketRpcSession(await knock(location.origin, passes), page);
-    launcher.onRpcBroken((cause) => lose(new Fault('launcher_stopped', { cause })));
-    return launcher as unknown as Dispatch;
-  }
-
   function connected(): Promise<Dispatch> {
-    if (!session) {
-      session = connect();
-      session.then(() => report(null), lose);
-    }
+    if (session) return session;
+    session = socketAddress().then((address) => {
+      const launcher = newWebSocketRpcSession(address, page);
+      launcher.onRpcBroken(lose);
+      return launcher as unknown as Dispatch;
+    });
+    session.then(() => report(false), lose);
     return session;
   }
 
-  return remoteCalls(async (...call) => (await connected())(...call));
+  const nextChange = (): Promise<void> =>
+    new Promise((resolve) => {
+      const unsubscribe = changes.listen(() => resolve(unsubscribe()));
+    });
+
+  const persist: Connection['persist'] = (call) =>
+    call().catch((error: unknown) =>
+      lost ? nextChange().then(() => persist(call)) : Promise.reject(error),
+    );
+
+  return {
+    calls: remoteCalls(async (...call) => (await connected())(...call)),
+    isLost: () => lost,
+    onChange: changes.listen,
+    persist,
+  };
 }

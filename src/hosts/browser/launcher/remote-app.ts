@@ -1,5 +1,4 @@
-import { TOPICS, type App, type IndexStatus, type Topic } from '@/core/api';
-import type { FaultCode } from '@/core/api/faults';
+import { TOPICS, type App, type Topic } from '@/core/api';
 import type { NotificationTarget } from '@/core/api/ports';
 import { createMailbox, createSignal } from '@/core/rules/signal';
 import { expoDevice } from '@/hosts/shared/expo-device';
@@ -13,6 +12,7 @@ export interface RemoteApp {
   app: App;
   calls: Calls;
   attach(): Promise<void>;
+  isLost(): boolean;
   pictureToken(): string;
 }
 
@@ -29,25 +29,15 @@ export function createRemoteApp(tray: Tray): RemoteApp {
   const opened = createMailbox<NotificationTarget>();
   let snapshot: Snapshot;
   let pictureToken = '';
-  let outage: FaultCode | null = null;
-  let lastStatus: IndexStatus | undefined;
 
-  const calls = createConnection({
-    page: {
-      async onChange(topics, next) {
-        snapshot = next;
-        changes.send(topics);
-      },
-      requestPermission: tray.requestPermission,
-      show: tray.show,
-      withdraw: tray.withdraw,
+  const { calls, isLost, onChange, persist } = createConnection({
+    async onChange(topics, next) {
+      snapshot = next;
+      changes.send(topics);
     },
-    onFault(fault) {
-      outage = fault;
-      if (fault) changes.send(['status']);
-      // If attaching fails, the screens' own queries will say why.
-      else void Promise.allSettled([attach()]).then(() => changes.send(TOPICS));
-    },
+    requestPermission: tray.requestPermission,
+    show: tray.show,
+    withdraw: tray.withdraw,
   });
 
   const describe = (): Promise<void> =>
@@ -62,15 +52,12 @@ export function createRemoteApp(tray: Tray): RemoteApp {
     ({ snapshot, pictureToken } = await calls.launcher.attach(await tray.listShown()));
   }
 
-  /** An outage shows as the reason why indexing stands still. */
-  async function status(): Promise<IndexStatus> {
-    try {
-      return (lastStatus = await calls.indexing.status());
-    } catch (error) {
-      if (!outage || !lastStatus) throw error;
-      return { ...lastStatus, phase: 'blocked', fault: outage };
-    }
-  }
+  onChange(async (lost) => {
+    if (lost) return changes.send([]);
+    // If attaching fails, the screens' own queries will say why.
+    await Promise.allSettled([attach()]);
+    changes.send(TOPICS);
+  });
 
   // Without a launcher these two fail. The next `attach` describes again, and the reminder stays listed.
   expoDevice.onForegroundChange((inForeground) => inForeground && Promise.allSettled([describe()]));
@@ -80,10 +67,13 @@ export function createRemoteApp(tray: Tray): RemoteApp {
       : Promise.allSettled([calls.launcher.respond(response)]),
   );
 
-  const { library, search, review, collections, spending, cleanup, backup, diagnostics } = calls;
+  const { indexing, search, review, collections, spending, cleanup, backup, diagnostics } = calls;
   const app: App = {
-    ...{ library, search, review, collections, spending, cleanup, backup, diagnostics },
-    indexing: alongside(calls.indexing, { status }),
+    ...{ indexing, search, review, collections, spending, cleanup, backup, diagnostics },
+    library: alongside(calls.library, {
+      draftNote: (id, text) => persist(() => calls.library.draftNote(id, text)),
+      setNote: (id, text) => persist(() => calls.library.setNote(id, text)),
+    } satisfies Partial<App['library']>),
     settings: alongside(calls.settings, { current: () => snapshot.settings }),
     premium: alongside(calls.premium, { current: () => snapshot.entitlement }),
     reminders: alongside(calls.reminders, {
@@ -99,5 +89,5 @@ export function createRemoteApp(tray: Tray): RemoteApp {
     onChange: changes.listen,
     deleteAll: calls.launcher.deleteAll,
   };
-  return { app, calls, attach, pictureToken: () => pictureToken };
+  return { app, calls, attach, isLost, pictureToken: () => pictureToken };
 }

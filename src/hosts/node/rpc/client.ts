@@ -15,7 +15,8 @@ export async function connectToLauncher(
   key: string,
   page?: Partial<Page>,
 ): Promise<LauncherClient> {
-  const socket = new NodeWebSocket(await knock(origin, [await passFor(key, origin)]), { origin });
+  const { address } = await knock(origin, [await passFor(key, origin)]);
+  const socket = new NodeWebSocket(address, { origin });
   const dispatch = newWebSocketRpcSession(socket as unknown as WebSocket, page);
   return { calls: remoteCalls(dispatch as unknown as Dispatch), close: () => socket.close() };
 }

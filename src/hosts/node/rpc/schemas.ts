@@ -12,7 +12,7 @@ import {
   onProgress,
   pickedFile,
   question,
-  settings,
+  settingsChange,
   slice,
   text,
 } from './values';
@@ -109,7 +109,7 @@ export const SCHEMAS: {
     deleteCopies: [copies],
   },
   premium: { products: [], purchase: [z.enum(['monthly', 'yearly'])], restore: [], manage: [] },
-  settings: { update: [settings.partial()] },
+  settings: { update: [settingsChange] },
   backup: {
     export: [write, exportOptions],
     restore: [pickedFile, exportOptions.extend({ isStopped: question(z.boolean()).optional() })],

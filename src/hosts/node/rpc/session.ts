@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { Undo } from '@/core/api';
 import { Fault, faultCodeOf } from '@/core/api/faults';
 import type { Calls, Dispatch, Page, ServiceName } from '@/hosts/shared/protocol';
-import { withUndo } from '@/hosts/shared/remote-calls';
+import { withUndos } from '@/hosts/shared/remote-calls';
 import { snapshotOf } from '../desktop/app-keeper';
 import type { Desktop } from '../desktop/desktop';
 import { SCHEMAS } from './schemas';
@@ -49,9 +49,9 @@ export function serveSession(socket: WebSocket, desktop: Desktop, pictureToken: 
   const launcher: Calls['launcher'] = {
     async attach(shown) {
       desktop.notifications.noteShown(shown);
-      const snapshot = snapshotOf(await desktop.app());
+      // Also where the app does not open, so that this page hears when another has mended that.
       if (socket.readyState === socket.OPEN) desktop.pages.add(page);
-      return { snapshot, pictureToken };
+      return { snapshot: snapshotOf(await desktop.app()), pictureToken };
     },
     describe: desktop.visitor.describe,
     respond: async (response) => desktop.notifications.respond(response),
@@ -66,7 +66,7 @@ export function serveSession(socket: WebSocket, desktop: Desktop, pictureToken: 
     const values = checked(name, SCHEMAS_BY_NAME.get(name), args);
     const owner: object = service in own ? own : await desktop.app();
     const methods = Reflect.get(owner, service) as Record<string, Method>;
-    return withUndo(await methods[method]?.(...values), guardUndo);
+    return withUndos(await methods[method]?.(...values), guardUndo);
   };
   const dispatch: Dispatch = (...call) => run(...call).catch(explain);
 

@@ -1,6 +1,7 @@
 import { withTimeout } from 'es-toolkit';
 import { z } from 'zod';
 import type { OnProgress } from '@/core/api';
+import { Fault } from '@/core/api/faults';
 import { CATEGORIES, LANGUAGES } from '@/core/api/model';
 
 // The values that calls are made of.
@@ -14,6 +15,11 @@ const LAST_INSTANT = 8.64e15;
 type Callback = (...args: unknown[]) => unknown;
 const callback = z.custom<Callback>((value) => typeof value === 'function');
 
+/** A tab may close at any time, and that is no bug to print. */
+function unanswered(cause: unknown): never {
+  throw new Fault('unexpected', { cause });
+}
+
 /** A function of the page's, whose answer is checked too. */
 export function question<Answer>(
   answer: z.ZodType<Answer>,
@@ -21,7 +27,9 @@ export function question<Answer>(
   return callback.transform(
     (ask) =>
       async (...args: unknown[]) =>
-        answer.parse(await withTimeout(async () => ask(...args), PAGE_PATIENCE_MS)),
+        answer.parse(
+          await withTimeout(async () => ask(...args), PAGE_PATIENCE_MS).catch(unanswered),
+        ),
   );
 }
 
@@ -54,16 +62,19 @@ export const filter = z
   })
   .partial();
 
-export const settings = z.object({
-  language: z.enum([...LANGUAGES, 'system']),
-  autoIndex: z.boolean(),
-  weeklyReview: z.boolean(),
-  diagnostics: z.boolean(),
-  appLock: z.boolean(),
-  hideInSwitcher: z.boolean(),
-  extraFolders: z.array(text),
-  onboarded: z.boolean(),
-});
+export const settingsChange = z
+  .object({
+    language: z.enum([...LANGUAGES, 'system']),
+    autoIndex: z.boolean(),
+    weeklyReview: z.boolean(),
+    diagnostics: z.boolean(),
+    appLock: z.boolean(),
+    hideInSwitcher: z.boolean(),
+    extraFolders: z.array(text),
+    onboarded: z.boolean(),
+  })
+  .partial()
+  .refine((change) => Object.values(change).every((value) => value !== undefined));
 
 export const pickedFile = z.object({
   name: text,
