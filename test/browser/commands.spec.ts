@@ -2,7 +2,7 @@ import { rm } from 'node:fs/promises';
 import { expectInbox, onboard, remind, search, startWith } from '@test/acceptance/steps';
 import { drawText } from '@tools/samples/text-picture';
 import { expect, test } from './fixtures';
-import { button, holdDatabase } from './hasty-input';
+import { button, holdAnswers } from './hasty-input';
 
 const [BAKERY, RECIPE] = ['Corner Bakery\nTotal $12.50', 'Plum cake recipe'];
 
@@ -25,7 +25,7 @@ test('removing many asks first, shows its work, runs once, and is undone whole',
   for (const text of ['Remove 2 screenshots from the index?', '1 note', '1 reminder'])
     await app.seeText(text);
 
-  const database = await holdDatabase(page);
+  const answers = await holdAnswers(page);
   await app.press('Remove from index');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await app.seeText('Removing 2 screenshots…');
@@ -36,10 +36,10 @@ test('removing many asks first, shows its work, runs once, and is undone whole',
   await expect(page.getByRole('dialog')).toContainText('Removing 2 screenshots…');
   await pressAll(app, 'Close', 'Cancel');
   await expect(async () => {
-    await database.step();
+    await answers.step();
     await expect(page.getByRole('progressbar', { name: /^Removing/ })).toBeVisible({ timeout: 50 });
   }).toPass({ intervals: [0] });
-  await database.release();
+  await answers.release();
 
   await expect(shots).toHaveCount(0);
   await pressAll(app, 'Undo', RECIPE);
@@ -69,11 +69,11 @@ test('a slow command runs once, and does not take away a screen opened since', a
   await startWith(app, RECIPE);
   await app.press(RECIPE);
   await app.seeControl('Archive');
-  const database = await holdDatabase(page);
+  const answers = await holdAnswers(page);
   await pressAll(app, 'Archive', 'Archive');
   await app.seeText('Working…');
   await pressAll(app, 'Back', 'Settings');
-  await database.release();
+  await answers.release();
   await app.press('Undo');
   await app.seeText('Undone');
   await app.seeControl('Language');

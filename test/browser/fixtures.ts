@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { createBrowserDriver, onScreen } from '@test/acceptance/browser-driver';
 import { openDesk } from '@test/desk/desk';
+import { tapSockets } from './hasty-input';
 
 export { expect };
 
@@ -10,6 +11,7 @@ export { expect };
 export const test = base.extend({
   desk: async ({ viewport, locale, colorScheme }, provide) => {
     const desk = await openDesk({ viewport, locale, colorScheme });
+    await desk.context.addInitScript(tapSockets);
     const problems = [];
     desk.context.on('request', (request) => {
       const { origin, protocol } = new URL(request.url());

@@ -61,19 +61,31 @@ export async function holdKey(page, key) {
   await page.keyboard.up(key);
 }
 
-/** Makes every command slow: the database hears nothing more but what `step` and `release` let through. */
-export async function holdDatabase(page) {
-  await page.evaluate(() => {
-    const { postMessage } = Worker.prototype;
-    const held = [];
-    Worker.prototype.postMessage = function (...message) {
-      held.push(() => postMessage.apply(this, message));
-    };
-    window.step = () => held.shift()?.();
-    window.release = () => {
-      Worker.prototype.postMessage = postMessage;
-      while (held.length > 0) window.step();
-    };
-  });
-  return { step: () => page.evaluate('step()'), release: () => page.evaluate('release()') };
+/** Runs in every page before the app, so that `holdAnswers` can step in later. */
+export function tapSockets() {
+  window.WebSocket = class extends WebSocket {
+    constructor(address) {
+      super(address);
+      this.addEventListener('message', (event) => {
+        if (!window.held || !event.isTrusted) return;
+        event.stopImmediatePropagation();
+        window.held.push(() =>
+          this.dispatchEvent(new MessageEvent('message', { data: event.data })),
+        );
+      });
+    }
+  };
+}
+
+/** Makes every command slow: the page hears nothing more but what `step` and `release` let through. */
+export async function holdAnswers(page) {
+  await page.evaluate(() => (window.held = []));
+  return {
+    step: () => page.evaluate(() => window.held.shift()?.()),
+    release: () =>
+      page.evaluate(() => {
+        for (const deliver of window.held) deliver();
+        window.held = null;
+      }),
+  };
 }

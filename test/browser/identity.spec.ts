@@ -79,17 +79,12 @@ test('a backup restores in a copy of the folder, under other names', async ({
   await expect(page.getByText(/Nov 3, 2026/).last()).toBeVisible();
 });
 
-test('reloads during a reading do not fail the picture', async ({ app, desk, page }) => {
-  const full = /pictures\/full/;
-  await desk.context.route(full, () => {});
+test('stopping the launcher during a reading does not fail the picture', async ({ app, desk }) => {
+  await desk.control('holdReading');
   await app.takeScreenshot(TEXT);
-  for (const load of [() => onboard(app), ...Array(3).fill(() => page.reload())])
-    await Promise.all([
-      desk.context.waitForEvent('request', (request) => full.test(request.url())),
-      load(),
-    ]);
-  await page.goto('about:blank');
-  await desk.context.unroute(full);
-  await page.goto('/');
+  await onboard(app);
+  await app.seeText('0 of 1 indexed');
+  for (let stops = 0; stops < 3; stops++)
+    await desk.stopLauncher('SIGINT').then(() => desk.startLauncher());
   await app.seeControl(TEXT);
 });

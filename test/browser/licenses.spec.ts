@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 
-test('the build holds the licences of the page, its workers and the launcher', async () => {
+test('the build holds the licences of the page and of the launcher', async () => {
   for (const [file, name] of [
     ['web/licenses.txt', 'react-dom'],
     ['web/licenses.txt', 'ics'],
-    ['web/licenses.txt', 'tesseract.js-core'],
+    ['launcher-licenses.txt', 'tesseract.js-core'],
     ['launcher-licenses.txt', 'hono'],
   ]) {
     const entries = (await readFile(`dist/${file}`, 'utf8')).split(/^==== /m);

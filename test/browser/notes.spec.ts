@@ -1,6 +1,6 @@
 import { search, startWith } from '@test/acceptance/steps';
 import { expect, test } from './fixtures';
-import { holdDatabase } from './hasty-input';
+import { holdAnswers } from './hasty-input';
 
 const noteIn = (page) => page.getByLabel('Note', { exact: true });
 const wouldAsk = (page) =>
@@ -23,10 +23,10 @@ test('a note typed without a pause outlives a reload, and the closing of its tab
   await expect(noteIn(page)).toBeVisible();
   const address = page.url();
 
-  const database = await holdDatabase(page);
+  const answers = await holdAnswers(page);
   await typeWithoutPause(page, 'For Sunday');
   expect(await wouldAsk(page)).toBe(true);
-  await database.release();
+  await answers.release();
   await expect.poll(() => wouldAsk(page)).toBe(false);
   await page.reload();
   await expect(noteIn(page)).toHaveValue('For Sunday');

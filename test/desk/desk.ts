@@ -8,7 +8,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { chromiumOptions } from './chromium';
-import { environmentIn, runLauncher } from './launcher';
+import { environmentIn, runLauncher, type RunningLauncher } from './launcher';
 
 /** An empty folder, the launcher on it, and a browser that has never seen the app. */
 export interface Desk {
@@ -22,7 +22,8 @@ export interface Desk {
   page: Page;
   /** Moves the page's clock and the launcher's. */
   passTime(milliseconds: number): Promise<void>;
-  stopLauncher(): Promise<void>;
+  control: RunningLauncher['control'];
+  stopLauncher: RunningLauncher['stop'];
   /** On the same port. Answers with the address to open. */
   startLauncher(folder?: string): Promise<URL>;
   close(): Promise<void>;
@@ -55,9 +56,10 @@ export async function openDesk(options: BrowserContextOptions = {}): Promise<Des
     page: context.pages()[0]!,
     async passTime(milliseconds) {
       await context.clock.fastForward(milliseconds);
-      await launcher.passTime(milliseconds);
+      await launcher.control('passTime', milliseconds);
     },
-    stopLauncher: () => launcher.stop(),
+    control: (name, value) => launcher.control(name, value),
+    stopLauncher: (signal) => launcher.stop(signal),
     startLauncher: async (other = folder) =>
       (launcher = await runLauncher([other, '--port', address.port], environmentIn(home))).address,
     async close() {

@@ -5,7 +5,8 @@ import { createInterface } from 'node:readline';
 export interface RunningLauncher {
   address: URL;
   pid: number;
-  passTime(milliseconds: number): Promise<void>;
+  /** Calls one of those in `controls.cjs`. */
+  control(name: string, value?: unknown): Promise<void>;
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
@@ -26,7 +27,7 @@ export async function runLauncher(
 ): Promise<RunningLauncher> {
   const child = spawn(
     process.execPath,
-    ['--require', './test/desk/movable-clock.cjs', 'dist/launcher.mjs', ...args, '--no-open'],
+    ['--require', './test/desk/controls.cjs', 'dist/launcher.mjs', ...args, '--no-open'],
     { env, stdio: ['ignore', 'pipe', 'inherit', 'ipc'] },
   );
   const exited = once(child, 'exit');
@@ -36,8 +37,8 @@ export async function runLauncher(
     return {
       address: new URL(address),
       pid: child.pid!,
-      async passTime(milliseconds) {
-        child.send(milliseconds);
+      async control(name, value) {
+        child.send([name, value]);
         await once(child, 'message');
       },
       stop: async (signal) => void (child.kill(signal) && (await exited)),
