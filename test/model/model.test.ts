@@ -96,6 +96,9 @@ async function run(sequence, inFolder) {
   const prepare = (ports) => {
     ports.notifications.permission = 'granted';
     power = crashable(ports.database);
+    const { reportError } = ports.system;
+    // A process that was killed reports nothing.
+    ports.system.reportError = (error) => power.writesLeft < 0 || reportError(error);
   };
   const world = await createWorld({}, { prepare, inFolder });
   const model = createModel();

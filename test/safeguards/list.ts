@@ -18,7 +18,7 @@ const [FOLDER, PURGE, LATER] = [
 
 // prettier-ignore
 const BY_FILE: Record<string, Row[]> = {
-  'rules/identity/rules': [
+  'rules/identity/criteria': [
     ['A renamed file is known by its bytes', '...SAME_BYTES,', '', FOLDER],
     ['An edited and renamed file is known by its origin', "keyOf: by('origin')", 'keyOf: () => null', FOLDER],
     ['A picture is known by its look', '...SAME_LOOK,', '', PURGE],
@@ -48,11 +48,15 @@ const BY_FILE: Record<string, Row[]> = {
     ['A large share waits for the user', 'many ||', '', PURGE],
     ['The second sync comes a minute later', 'now - since >= GRACE', 'true', 'services/indexing/sync'],
     ['What the user made outlives a purge', '+ SHELF_LIFE', '', PURGE],
-    ['A purge waits for what may be an edit', '${AWAITS_A_READING} is not true', 'true', FOLDER],
-    ['Nothing expires while pictures are unread', '${PENDING} and ${PRESENT}`)) > 0', 'false`)) > 0', PURGE],
+    ['Nothing expires while pictures are unread', '(await countPending(store.db)) > 0', 'false', PURGE],
   ],
-  'services/indexing/copies': [
+  'store/listing/purge': [
+    ['A purge waits for what may be an edit', '${AWAITS_A_READING} is not true', 'true', FOLDER],
+  ],
+  'store/listing/copies': [
     ['A copy with work of its own takes nothing over', 'and not ${CARED_FOR}', '', FOLDER],
+  ],
+  'rules/identity/succession': [
     ['Putting one copy away spares the other', '(putAwayAt ?? 0) < copy.seenAt', 'true', FOLDER],
     ['Only a later copy takes over', 'copy.seenAt <= original.seenAt', 'false', FOLDER],
   ],
@@ -62,9 +66,9 @@ const BY_FILE: Record<string, Row[]> = {
     ['Read again reads one picture', '[...askedFor] :', '(askedFor.size ? undefined : []) :', 'services/indexing/reading'],
     ['A failed restore leaves indexing stopped', 'restoring = true;', 'await hold.change(() => null);', LATER],
   ],
-  'services/backup/write': [['Hidden text is not exported', '${VISIBLE} and', '', 'services/backup/elsewhere']],
-  'services/reminders/listed': [
-    ['A hidden screenshot does not remind', 'where ${VISIBLE}', '', PURGE],
+  'store/backup/write': [['Hidden text is not exported', '${VISIBLE} and', '', 'services/backup/elsewhere']],
+  'store/choices/reminders': [
+    ['A hidden screenshot does not remind', 'where ${VISIBLE}', 'where true', PURGE],
   ],
   'services/reminders/notifier': [
     ['A notification goes with its reminder', 'await notifications.listShown()', '[]', 'services/reminders/reminders'],
@@ -82,8 +86,8 @@ const BY_FILE: Record<string, Row[]> = {
     ['The sweep merges into the top level', 'beginMerge(tx))', "tell(tx, 'merge', -1))", 'services/library/remove'],
   ],
   'services/shared/steps': [
-    ['A long removal sweeps the index', 'await sweep(core, onSweep);', '', 'services/library/remove'],
-    ['A removal writes the file anew', 'compact(core.db, erasures)', 'compact(core.db, 0)', 'services/library/remove'],
+    ['A long removal sweeps the index', 'await sweep(store, breathe, onSweep);', '', 'services/library/remove'],
+    ['A removal writes the file anew', 'compact(store.db, erasures)', 'compact(store.db, 0)', 'services/library/remove'],
   ],
 };
 

@@ -39,6 +39,8 @@ export async function createWorld(
 ) {
   const directory = mkdtempSync(join(tmpdir(), 'screenshot-search-test-'));
   const ports = Object.assign(createFakePorts(directory), { clock: createClock() });
+  const errors = [];
+  ports.system.reportError = (error) => errors.push(error);
   if (premium) ports.purchases.subscription = { plan: 'yearly', expiresAt: null };
   const folder = inFolder ? createFolder(ports) : undefined;
   for (const [id, scene] of Object.entries(scenes)) (folder?.write ?? ports.put)(id, scene);
@@ -49,6 +51,8 @@ export async function createWorld(
     folder,
     directory,
     app: undefined,
+    /** Takes the unexpected errors so far. Any that no test takes fails it at the world's end. */
+    takeErrors: () => errors.splice(0),
     settle: () => world.app.indexing.settled(),
     async launch() {
       await world.app?.close();
@@ -89,6 +93,7 @@ export async function createWorld(
     async end() {
       await world.app?.close();
       rmSync(directory, { recursive: true, force: true });
+      if (errors.length > 0) throw errors[0];
     },
   };
   await prepare(ports, directory);

@@ -26,6 +26,11 @@ export function faultCodeOf(error: unknown): FaultCode {
   return error instanceof Fault ? error.code : 'unexpected';
 }
 
+/** Any other error becomes the cause of an `unexpected` fault, and so keeps its stack. */
+export function asFault(error: unknown): Fault {
+  return error instanceof Fault ? error : new Fault('unexpected', { cause: error });
+}
+
 /** Why one picture was not read. `in_cloud` uses no retry. */
 export type FailureCode =
   'empty_file' | 'unreadable' | 'not_permitted' | 'too_large' | 'in_cloud' | 'timeout' | 'crashed';

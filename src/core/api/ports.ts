@@ -54,7 +54,10 @@ export interface RecognizeOptions {
 export interface Recognizer {
   /** How many pictures it reads at once. */
   readonly concurrency: number;
-  /** Rejects with a `RecognitionFailure` for this picture, or a `Fault` when it can read none. */
+  /**
+   * Rejects with a `RecognitionFailure` for this picture, or a `Fault` when it can read none.
+   * Any other error is taken for a bug: it is reported, and the picture is not blamed.
+   */
   recognize(asset: Asset, options: RecognizeOptions): Promise<Recognition>;
   /** Frees workers and forgets all it has read. The next `recognize` starts afresh. */
   release(): Promise<void>;
@@ -173,6 +176,8 @@ export interface System {
   onForegroundChange(listener: (inForeground: boolean) => void): Unsubscribe;
   /** Empties every cache of pictures and of saved or picked files. */
   clearCaches(): Promise<void>;
+  /** Hears of a bug in work that no caller waits for, as it was thrown and with its stack. */
+  reportError(error: unknown): void;
 }
 
 export interface Clock {

@@ -63,6 +63,7 @@ export function createFakePorts(directory: string): FakePorts {
       randomBytes: (length) => new Uint8Array(randomBytes(length)),
       onForegroundChange: foreground.listen,
       clearCaches: async () => undefined,
+      reportError: console.error,
     },
     put(id, scene, asset = {}) {
       const { createdAt = ports.clock.now() - 60_000 + ports.photos.assets.size } = asset;

@@ -11,11 +11,11 @@ import {
   type SavedCollection,
   type SavedReminder,
   type SavedScreenshot,
-} from './format';
+} from './backup-format';
 import type { ListEntry } from './json-lists';
 
 /** All of a backup but its screenshots' texts and notes, which stay in the file until they are merged. */
-export interface Contents {
+export interface BackupContents {
   exportedAt: Instant;
   /** In the file's order. */
   pictures: Sought[];
@@ -23,7 +23,7 @@ export interface Contents {
   collections: SavedCollection[];
 }
 
-export const noContents = (): Contents => ({
+export const noContents = (): BackupContents => ({
   exportedAt: 0,
   pictures: [],
   reminders: [],
@@ -50,7 +50,7 @@ function pictureOf(saved: SavedScreenshot): Sought {
 }
 
 /** Checks one entry of the file, and notes it in the contents. */
-export function gather(contents: Contents, { list, value }: ListEntry): void {
+export function gather(contents: BackupContents, { list, value }: ListEntry): void {
   if (list === 'screenshots') contents.pictures.push(pictureOf(screenshotSchema.parse(value)));
   if (list === 'reminders') contents.reminders.push(reminderSchema.parse(value));
   if (list === 'collections') contents.collections.push(collectionSchema.parse(value));
@@ -59,7 +59,7 @@ export function gather(contents: Contents, { list, value }: ListEntry): void {
 
 /** Answers with the way to gather a screenshot's choices, some of which stand in lists of their own. */
 export function choicesIn(
-  { reminders, collections, exportedAt }: Contents,
+  { reminders, collections, exportedAt }: BackupContents,
   collectionIdsHere: ReadonlyMap<string, string>,
 ): (saved: SavedScreenshot) => Choices {
   const here = (id: string): string => collectionIdsHere.get(id) ?? id;

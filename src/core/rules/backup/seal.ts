@@ -2,7 +2,7 @@ import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { chacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { toUtf8 } from '../text/bytes';
-import { FORMAT, VERSION } from './format';
+import { FORMAT, VERSION } from './backup-format';
 
 /** Fixed by the format's version, so that no file can ask for more memory or time. */
 const SCRYPT = { N: 2 ** 16, r: 8, p: 1, dkLen: 32 };

@@ -1,4 +1,4 @@
-import { isSameFormat, isSameShape } from './format';
+import { isSameFormat, isSameShape } from './picture-format';
 import type { Profile } from './profile';
 import type { Rarity } from './rarity';
 

@@ -1,7 +1,7 @@
-import { fileTypeOf, type Format } from './format';
+import { fileTypeOf, type PictureFormat } from './picture-format';
 
 /** A screenshot in under a kilobyte, so that a whole library fits in memory without its text. */
-export interface Profile extends Format {
+export interface Profile extends PictureFormat {
   key: number;
   fileHash: string | null;
   visualHash: string | null;

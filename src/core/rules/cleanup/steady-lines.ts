@@ -1,7 +1,7 @@
 import type { Page } from '@/core/api/model';
 import { statusBarDepth } from '../layout/system-bars';
 import { withoutAges } from './ages';
-import type { Format } from './format';
+import type { PictureFormat } from './picture-format';
 
 /** Runs across a picture. Its edges are shares of the height, so that resizing moves neither. */
 export interface Strip {
@@ -23,11 +23,11 @@ const MENU_BAR = 0.025;
 /** Also a clock that lost a digit, as "9:4", which is why the page still holds it. */
 const CLOCK_OR_BATTERY = /\b\d\d?:\d\d?(?: ?[AP]M)?|\b\d{1,3} ?%/g;
 
-function statusBarOf(format: Format): Strip {
+function statusBarOf(format: PictureFormat): Strip {
   return { top: 0, bottom: statusBarDepth(format) / format.height || MENU_BAR };
 }
 
-export function steadyLinesOf(page: Page, format: Format): SteadyLine[] {
+export function steadyLinesOf(page: Page, format: PictureFormat): SteadyLine[] {
   const firstBarcode = page.codes[0]?.start ?? Infinity;
   const bar = statusBarOf(format);
   return page.lines
@@ -65,7 +65,7 @@ export function disputedLines(
 export function tickingStrips(
   one: readonly SteadyLine[],
   other: readonly SteadyLine[],
-  format: Format,
+  format: PictureFormat,
 ): Strip[] {
   const changed = [...disputedLines(one, other), ...disputedLines(other, one)];
   return [

@@ -1,5 +1,5 @@
-import { isSameFormat } from './format';
-import type { Look } from './likeness';
+import type { ComparedPicture } from './likeness';
+import { isSameFormat } from './picture-format';
 import { REACH, type Stretch, type Tolerance } from './same-pixels';
 import { smallPrintOf } from './small-print';
 import { tickingStrips, type Strip } from './steady-lines';
@@ -17,7 +17,10 @@ const IN_SMALL_PRINT: Tolerance = { anywhere: 5, byContrast: 0.05 };
 const JPEG_BLOCK = 8;
 
 /** How far two pictures may differ in a row, when both are shown with so many rows. */
-export function tolerancesFor(one: Look, other: Look): (row: number, rows: number) => Stretch[] {
+export function tolerancesFor(
+  one: ComparedPicture,
+  other: ComparedPicture,
+): (row: number, rows: number) => Stretch[] {
   const ticking = tickingStrips(one.lines, other.lines, one);
   const sameFormat = isSameFormat(one, other);
   const smallPrint = sameFormat ? [] : smallPrintOf(one, other);

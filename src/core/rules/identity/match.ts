@@ -1,4 +1,5 @@
 import type { Fingerprint } from '@/core/api/model';
+import type { Breathe } from '../breathe';
 
 /** A picture that was known, and is looked for. */
 export interface Sought extends Fingerprint {
@@ -10,8 +11,8 @@ export interface Sought extends Fingerprint {
 }
 
 /** One way to tell that a picture which was known is one that is here now. */
-export interface Rule {
-  /** Only pictures with the same key are compared. Without a key, the rule does not apply. */
+export interface Criterion {
+  /** Only pictures with the same key are compared. Without a key, the criterion does not apply. */
   keyOf(picture: Fingerprint): string | null;
   holds?(known: Sought, found: Fingerprint): boolean;
   /** The pictures with one key are identical, so that any pairing of them is right. */
@@ -24,8 +25,8 @@ const PICTURES_A_BREATH = 5_000;
 
 async function grouped<Picture extends Fingerprint>(
   pictures: Iterable<Picture>,
-  { keyOf }: Rule,
-  breathe?: () => Promise<void>,
+  { keyOf }: Criterion,
+  breathe?: Breathe,
 ): Promise<Map<string, Picture[]>> {
   const groups = new Map<string, Picture[]>();
   let done = 0;
@@ -40,7 +41,7 @@ async function grouped<Picture extends Fingerprint>(
 function pairsAmong<Known extends Sought, Found extends Fingerprint>(
   known: readonly Known[],
   found: readonly Found[],
-  { holds, inAnyOrder }: Rule,
+  { holds, inAnyOrder }: Criterion,
 ): [Known, Found][] {
   if (inAnyOrder) return found.slice(0, known.length).map((one, at) => [known[at] as Known, one]);
   if (known.length * found.length > MOST_PAIRS) return [];
@@ -53,23 +54,23 @@ function pairsAmong<Known extends Sought, Found extends Fingerprint>(
   return fitting.filter((pair) => !fitting.some((other) => areRivals(pair, other)));
 }
 
-/** Pairs known pictures with found ones. Each rule sees only what the surer ones before it left. */
+/** Pairs known pictures with found ones. Each criterion sees only what the surer ones before it left. */
 export async function matchPictures<Known extends Sought, Found extends Fingerprint>(
   known: readonly Known[],
   found: readonly Found[],
-  rules: readonly Rule[],
-  breathe?: () => Promise<void>,
+  criteria: readonly Criterion[],
+  breathe?: Breathe,
 ): Promise<Map<Known, Found>> {
   const pairs = new Map<Known, Found>();
   const [unpaired, free] = [new Set(known), new Set(found)];
-  for (const rule of rules) {
-    const groups = await grouped(unpaired, rule, breathe);
+  for (const criterion of criteria) {
+    const groups = await grouped(unpaired, criterion, breathe);
     if (groups.size === 0) continue;
-    const candidates = await grouped(free, rule, breathe);
+    const candidates = await grouped(free, criterion, breathe);
     let done = 0;
     for (const [key, group] of groups) {
       if (++done % PICTURES_A_BREATH === 0) await breathe?.();
-      for (const [one, other] of pairsAmong(group, candidates.get(key) ?? [], rule)) {
+      for (const [one, other] of pairsAmong(group, candidates.get(key) ?? [], criterion)) {
         pairs.set(one, other);
         unpaired.delete(one);
         free.delete(other);

@@ -1,6 +1,9 @@
 import type { Choices, Instant } from '@/core/api/model';
 import { secondOf } from '../calendar';
 
+/** The choices of several screenshots, under their ids. */
+export type ChoicesById = Map<string, Choices>;
+
 export const NO_CHOICES: Choices = {
   note: '',
   category: null,

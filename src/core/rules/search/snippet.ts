@@ -1,9 +1,9 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import type { Snippet } from '@/core/api';
 import type { Secret, Span } from '@/core/api/model';
-import { NOTE_MARK } from '@/core/store/search-index/search-index';
 import { maskNote, maskSecrets } from '../secrets';
 import { highlightsIn } from './highlights';
+import { NOTE_MARK } from './searched-words';
 
 export interface Searched {
   text: string;

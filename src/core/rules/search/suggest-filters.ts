@@ -9,7 +9,7 @@ import type { PeriodName } from '../languages/types';
 import { lexiconOf, phrasesOf, type Found, type Lexicon } from '../text/lexicon';
 import { matchAt, skipBack, skipOn, spanOf, withoutOverlaps } from '../text/spans';
 
-type Reading = Found<Filter>;
+type FilterPhrase = Found<Filter>;
 
 interface Grammar {
   phrases: Lexicon<(now: Instant) => Filter>;
@@ -70,7 +70,7 @@ function monthFilter(month: number, year: string | undefined, now: Instant): Fil
   };
 }
 
-function periods({ lower, takenAt: now }: Scan, grammar: Grammar): Reading[] {
+function periods({ lower, takenAt: now }: Scan, grammar: Grammar): FilterPhrase[] {
   const named = grammar.months.all(lower).map(({ start, end, value }) => {
     const [tail = '', year] = matchAt(/ (?:del? )?(20\d\d)\b/y, lower, end) ?? [];
     return { start, end: end + tail.length, value: monthFilter(value, year, now) };
@@ -88,7 +88,7 @@ function periods({ lower, takenAt: now }: Scan, grammar: Grammar): Reading[] {
   return [...named, ...numbered, ...years];
 }
 
-function amounts(scan: Scan, { bounds }: Grammar): Reading[] {
+function amounts(scan: Scan, { bounds }: Grammar): FilterPhrase[] {
   const { lower } = scan;
   const priced = findPrices(scan).map(({ start, end, normalized }) => ({
     start,
@@ -114,11 +114,11 @@ function amounts(scan: Scan, { bounds }: Grammar): Reading[] {
   );
 }
 
-function withFillers({ lower }: Scan, { fillers }: Grammar, reading: Span): Span {
-  let { start } = reading;
+function withFillers({ lower }: Scan, { fillers }: Grammar, phrase: Span): Span {
+  let { start } = phrase;
   for (let lead; (lead = fillers.before(lower, skipBack(lower, start, ' ')));) start = lead.start;
   // Particles follow their word, with no space.
-  return { start, end: fillers.at(lower, reading.end)?.end ?? reading.end };
+  return { start, end: fillers.at(lower, phrase.end)?.end ?? phrase.end };
 }
 
 /** The filters that a query's words may mean: all of them together, then each alone. */
@@ -134,21 +134,21 @@ export function suggestFilters(
     .map((found) => ({ ...found, value: found.value(now) }));
   const numeric = /\d/.test(scan.lower) ? amounts(scan, grammar) : [];
   const all = withoutOverlaps([...numeric, ...phrases, ...periods(scan, grammar)], query.length);
-  const kindOf = (reading: Reading): string => Object.keys(reading.value).join();
-  const readings = all.filter(
-    (reading) => all.find((other) => kindOf(other) === kindOf(reading)) === reading,
+  const kindOf = (phrase: FilterPhrase): string => Object.keys(phrase.value).join();
+  const offered = all.filter(
+    (phrase) => all.find((other) => kindOf(other) === kindOf(phrase)) === phrase,
   );
 
-  const suggest = (taken: Reading[]): Suggestion => {
+  const suggest = (taken: FilterPhrase[]): Suggestion => {
     let rest = query;
-    for (const { start, end } of taken.map((reading) => withFillers(scan, grammar, reading)))
+    for (const { start, end } of taken.map((phrase) => withFillers(scan, grammar, phrase)))
       rest = rest.slice(0, start) + ' '.repeat(end - start) + rest.slice(end);
     return {
-      filter: Object.assign({}, ...taken.map((reading) => reading.value)),
+      filter: Object.assign({}, ...taken.map((phrase) => phrase.value)),
       rest: rest.replace(/\s+/g, ' ').trim(),
     };
   };
-  return [...(readings.length > 1 ? [readings] : []), ...readings.map((reading) => [reading])].map(
+  return [...(offered.length > 1 ? [offered] : []), ...offered.map((phrase) => [phrase])].map(
     suggest,
   );
 }

@@ -1,43 +1,46 @@
-import { sql } from 'kysely';
-import type { Cleanup, Shot } from '@/core/api';
-import { listOf } from '@/core/store/bulk';
-import { VISIBLE } from '@/core/store/states';
-import { picturesOf, deleteFromPhotos } from '../library/photos';
-import { setField } from '../library/set-field';
-import type { Core } from '../shared/core';
+import type { Cleanup } from '@/core/api';
+import type { PhotoLibrary } from '@/core/api/ports';
+import type { Breathe } from '@/core/rules/breathe';
+import { dismissedIds } from '@/core/store/choices/fields';
+import { picturesOf } from '@/core/store/screenshots/fingerprints';
+import { choose } from '../library/choose';
+import { deleteFromPhotos, type DeletionDeps } from '../library/photos';
 import { findDuplicates } from './duplicates';
 import { archiveCopies } from './keep-copy';
 import { findStale } from './stale';
+import { rememberVerdicts } from './verdicts';
 
-export function createCleanup(core: Core): Cleanup {
-  async function dismissals(): Promise<(shot: Shot) => boolean> {
-    const rows = await core.db
-      .selectFrom('screenshots')
-      .select('id')
-      .where('cleanup', '=', 'dismissed')
-      .execute();
-    const ids = new Set(rows.map(({ id }) => id));
-    return ({ id }) => ids.has(id);
-  }
+interface CleanupDeps extends DeletionDeps {
+  photos: Pick<PhotoLibrary, 'deleteAssets' | 'greyPixels' | 'affordablePixels'>;
+  breathe: Breathe;
+}
+
+export function createCleanup(deps: CleanupDeps): Cleanup {
+  const { store, photos, clock, breathe } = deps;
+  const { db } = store;
+  const haveSamePixels = rememberVerdicts(photos);
 
   return {
     async duplicates(onProgress) {
-      const [groups, isDismissed] = [await findDuplicates(core, onProgress), await dismissals()];
+      const groups = await findDuplicates({ db, breathe, haveSamePixels }, onProgress);
+      const dismissed = await dismissedIds(db);
       // A further copy makes a dismissed group a new suggestion.
-      return groups.filter(({ best, others }) => ![best, ...others].every(isDismissed));
+      return groups.filter(
+        ({ best, others }) => ![best, ...others].every(({ id }) => dismissed.has(id)),
+      );
     },
     async stale() {
-      const [stale, isDismissed] = [await findStale(core), await dismissals()];
-      return stale.filter(({ shot }) => !isDismissed(shot));
+      const stale = await findStale(db, clock.now(), breathe);
+      const dismissed = await dismissedIds(db);
+      return stale.filter(({ shot }) => !dismissed.has(shot.id));
     },
     dismiss: async (ids) =>
-      (await setField(core, sql`${VISIBLE} and s.id in ${listOf(ids)}`, 'cleanup', 'dismissed'))
-        .undo,
-    archiveCopies: (groups) => archiveCopies(core, groups),
+      (await choose(deps, { ids }, { field: 'cleanup', value: 'dismissed' })).undo,
+    archiveCopies: (groups) => archiveCopies(deps, groups),
     async deleteCopies(group) {
       // The suggestion may be older than the kept copy's deletion elsewhere.
-      await picturesOf(core.db, [group.keep]);
-      return deleteFromPhotos(core, group.others, () => archiveCopies(core, [group]));
+      await picturesOf(db, [group.keep]);
+      return deleteFromPhotos(deps, group.others, () => archiveCopies(deps, [group]));
     },
   };
 }

@@ -1,38 +1,54 @@
+import { SMART_COLLECTIONS, type Collection, type Collections, type Undo } from '@/core/api';
+import type { Clock } from '@/core/api/ports';
 import {
-  SMART_COLLECTIONS,
-  type Collection,
-  type Collections,
-  type SavedSearch,
-  type Undo,
-} from '@/core/api';
-import { Fault } from '@/core/api/faults';
-import { insertRows, listOf } from '@/core/store/bulk';
-import type { CollectionRow, Db } from '@/core/store/schema';
-import { keysOf } from '@/core/store/shots';
-import type { Core } from '../shared/core';
-import { handPicked, savedSearch, smart, type Contents } from './contents';
-import { membersOf, putIn, takeOut } from './members';
-import { freeName, refusalOf } from './names';
+  deleteCollection,
+  insertCollection,
+  loadCollection,
+  loadCollections,
+  renameCollection,
+  type OwnCollection,
+} from '@/core/store/collections/collections';
+import {
+  handPickedContents,
+  savedSearchContents,
+  smartContents,
+  type CollectionContents,
+} from '@/core/store/collections/contents';
+import { collectionsHolding, membersOf, putIn, takeOut } from '@/core/store/collections/members';
+import { freeName, refusalOf } from '@/core/store/collections/names';
+import type { Db } from '@/core/store/schema';
+import type { Store } from '@/core/store/store';
+import type { PremiumGate } from '../premium/entitlement';
+
+interface CollectionsDeps {
+  store: Store;
+  clock: Clock;
+  gate: PremiumGate;
+  newId(): string;
+}
+
+type Cover = Pick<Collection, 'locked' | 'count' | 'covers'>;
 
 const COVERS = 3;
 
-export function createCollections(core: Core): Collections {
-  const { db } = core;
-  const { now } = core.ports.clock;
+export function createCollections({ store, clock, gate, newId }: CollectionsDeps): Collections {
+  const { db } = store;
+  const { now } = clock;
   const write = <Value>(work: (tx: Db) => Promise<Value>): Promise<Value> =>
-    core.write(['collections'], work);
+    store.write(['collections'], work);
   const undoBy =
     (work: (tx: Db) => Promise<unknown>): Undo =>
     async () =>
       void (await write(work));
-  const contentsOf = ({ id, search }: CollectionRow): Contents =>
-    search === null ? handPicked(core, id) : savedSearch(core, JSON.parse(search));
+  const contentsOf = ({ id, search }: OwnCollection): CollectionContents =>
+    search ? savedSearchContents(db, search) : handPickedContents(db, id);
 
-  async function cover(
-    contents: Contents,
-  ): Promise<Pick<Collection, 'locked' | 'count' | 'covers'>> {
-    if (contents.premium && !core.premium.current().isPremium)
-      return { locked: true, count: 0, covers: [] };
+  /** A collection that fills itself needs Premium. */
+  async function coverOf(
+    contents: CollectionContents,
+    { fillsItself }: { fillsItself: boolean },
+  ): Promise<Cover> {
+    if (fillsItself && !gate.isPremium()) return { locked: true, count: 0, covers: [] };
     const { items } = await contents.list({ limit: COVERS });
     return { locked: false, count: await contents.count(), covers: items };
   }
@@ -40,75 +56,57 @@ export function createCollections(core: Core): Collections {
   return {
     async list() {
       const collections: Collection[] = [];
-      for (const id of SMART_COLLECTIONS)
-        collections.push({ kind: 'smart', id, ...(await cover(smart(core, id))) });
-      const rows = await db.selectFrom('collections').selectAll().execute();
-      for (const row of rows.sort((a, b) => a.name.localeCompare(b.name))) {
-        const own = { id: row.id, name: row.name, ...(await cover(contentsOf(row))) };
-        const search: SavedSearch | null = JSON.parse(row.search ?? 'null');
-        collections.push(search ? { ...own, kind: 'search', search } : { ...own, kind: 'manual' });
+      for (const id of SMART_COLLECTIONS) {
+        const cover = await coverOf(smartContents(db, id, now()), { fillsItself: true });
+        collections.push({ kind: 'smart', id, ...cover });
+      }
+      for (const own of (await loadCollections(db)).sort((a, b) => a.name.localeCompare(b.name))) {
+        const { id, name, search } = own;
+        const shown = {
+          id,
+          name,
+          ...(await coverOf(contentsOf(own), { fillsItself: search !== null })),
+        };
+        collections.push(
+          search ? { ...shown, kind: 'search', search } : { ...shown, kind: 'manual' },
+        );
       }
       return collections;
     },
     async shots(id, slice) {
-      const key = SMART_COLLECTIONS.find((name) => name === id);
-      const row = await db
-        .selectFrom('collections')
-        .selectAll()
-        .where('id', '=', id)
-        .executeTakeFirst();
-      const contents = key ? smart(core, key) : row && contentsOf(row);
-      if (!contents) throw new Fault('not_found');
-      if (contents.premium) core.requirePremium();
-      return contents.list(slice);
+      const smart = SMART_COLLECTIONS.find((name) => name === id);
+      if (smart) {
+        gate.requirePremium();
+        return smartContents(db, smart, now()).list(slice);
+      }
+      const own = await loadCollection(db, id);
+      if (own.search) gate.requirePremium();
+      return contentsOf(own).list(slice);
     },
-    async holding(screenshotId) {
-      const keys = listOf(await keysOf(db, [screenshotId]));
-      const items = await db
-        .selectFrom('collection_items')
-        .selectAll()
-        .where('key', 'in', keys)
-        .execute();
-      return items.map((item) => item.collection_id);
-    },
+    holding: (screenshotId) => collectionsHolding(db, screenshotId),
     create: (typed, search) =>
       write(async (tx) => {
-        if (search) core.requirePremium();
-        const row = {
-          id: core.newId(),
-          name: typed.trim(),
-          search: search ? JSON.stringify(search) : null,
-          changed_at: now(),
-        };
-        const error = await refusalOf(tx, row.name);
+        if (search) gate.requirePremium();
+        const collection = { id: newId(), name: typed.trim(), search: search ?? null };
+        const error = await refusalOf(tx, collection.name);
         if (error) return { ok: false, error };
-        await insertRows(tx, 'collections', [row]);
-        return { ok: true, value: row.id };
+        await insertCollection(tx, collection, now());
+        return { ok: true, value: collection.id };
       }),
     rename: (id, typed) =>
       write(async (tx) => {
         const error = await refusalOf(tx, typed.trim(), id);
         if (error) return { ok: false, error };
-        await tx
-          .updateTable('collections')
-          .set({ name: typed.trim(), changed_at: now() })
-          .where('id', '=', id)
-          .execute();
+        await renameCollection(tx, id, typed.trim(), now());
         return { ok: true, value: undefined };
       }),
     delete: (id) =>
       write(async (tx) => {
         const members = await membersOf(tx, id);
-        const row = await tx
-          .deleteFrom('collections')
-          .where('id', '=', id)
-          .returningAll()
-          .executeTakeFirst();
-        if (!row) throw new Fault('not_found');
-        await tx.replaceInto('former_collections').values({ id, at: now() }).execute();
+        const deleted = await deleteCollection(tx, id, now());
         return undoBy(async (later) => {
-          const name = await freeName(later, row.name, id);
-          await insertRows(later, 'collections', [{ ...row, name, changed_at: now() }]);
+          const name = await freeName(later, deleted.name, id);
+          await insertCollection(later, { ...deleted, name }, now());
           await putIn(later, id, members, now());
         });
       }),

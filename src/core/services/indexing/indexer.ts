@@ -1,24 +1,21 @@
 import { z } from 'zod';
-import type { Indexing, IndexStatus, OnProgress, Topic } from '@/core/api';
-import { Fault, faultCodeOf, type FaultCode } from '@/core/api/faults';
-import type { PhotoAccess } from '@/core/api/ports';
+import type { Indexing, IndexStatus, OnProgress } from '@/core/api';
+import { Fault } from '@/core/api/faults';
+import type { PhotoAccess, Preferences } from '@/core/api/ports';
 import { coalesce } from '@/core/rules/coalesce';
-import { keysOf } from '@/core/store/shots';
-import {
-  countStates,
-  requeueAtLaunch,
-  requeueByHand,
-  requeueInCloud,
-  VANISHED,
-} from '@/core/store/states';
-import type { Core } from '../shared/core';
+import { countOutdated, isAnyUnfinished } from '@/core/store/reading/outdated';
+import { keysOf } from '@/core/store/screenshots/shots';
+import { countStates, requeueAtLaunch, requeueByHand, requeueInCloud } from '@/core/store/states';
+import type { Background } from '../shared/background';
+import type { FollowUps } from '../shared/follow-ups';
 import { loadValue } from '../shared/stored-value';
 import { passToCopies } from './copies';
 import { hashTheRest } from './hashing';
-import { createLister } from './lister';
+import { createLister, type ListerDeps } from './lister';
+import { createPassedOver } from './passed-over';
 import { forget } from './purge';
-import { readQueue } from './read-queue';
-import { countOutdated, reanalyze } from './reanalyze';
+import { readQueue, type ReadQueueDeps } from './read-queue';
+import { reanalyze } from './reanalyze';
 import { loadRemovals } from './removals';
 
 export interface Indexer extends Indexing {
@@ -27,7 +24,10 @@ export interface Indexer extends Indexing {
   /** The app leaves the foreground. If it ends there, no picture is to blame. */
   leave(): void;
   rescan(): void;
-  notice(topics: readonly Topic[]): void;
+  /** Reads what waits, unless something holds it back. */
+  readSoon(): void;
+  /** Follows the choice of folders, and of automatic indexing. */
+  applySettings(): void;
   /** Resolves when every file that can be reached has its hash. */
   hashed(onProgress?: OnProgress): Promise<void>;
   /** Lists the library, and reads nothing until the work is done. Null where there is no access. */
@@ -37,20 +37,29 @@ export interface Indexer extends Indexing {
   close(): Promise<void>;
 }
 
+interface IndexerDeps extends ListerDeps, ReadQueueDeps {
+  preferences: Preferences;
+  background: Background;
+  followUps: FollowUps;
+}
+
 const holdSchema = z.enum(['paused', 'stopped']).nullable().catch(null);
 
 /** Three loops: one keeps the rows in step with the library, one hashes files, and one reads them. */
-export async function createIndexer(core: Core): Promise<Indexer> {
-  const { photos, recognizer, preferences } = core.ports;
+export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
+  const { store, photos, recognizer, preferences, settings, announce, background, breathe } = deps;
+  const { db } = store;
+  const { detach } = background;
   const hold = await loadValue(preferences, 'indexing', holdSchema);
   const away = await loadValue(preferences, 'away', z.boolean().catch(false));
   const lastRun = away.get() ? 'left' : 'crashed';
-  const removals = await loadRemovals(core);
-  const faults: Partial<Record<'listing' | 'hashing' | 'reading', FaultCode>> = {};
+  const removals = await loadRemovals(store, preferences);
+  const passedOver = createPassedOver(background);
+  const faults: Partial<Record<'listing' | 'hashing' | 'reading', Fault>> = {};
   /** What the user asked to have read, which no hold keeps back. */
   const askedFor = new Set<number>();
   let access: PhotoAccess = await photos.getAccess();
-  let folders = core.settings.current().extraFolders;
+  let folders = settings.current().extraFolders;
   let listedOnce = false;
   let launched = false;
   let inStep = false;
@@ -64,9 +73,9 @@ export async function createIndexer(core: Core): Promise<Indexer> {
   let onHashing: OnProgress | undefined;
 
   const granted = (): boolean => access === 'all' || access === 'limited';
-  const wanted = (): boolean => core.settings.current().autoIndex || resumedByHand;
+  const wanted = (): boolean => settings.current().autoIndex || resumedByHand;
   const stopped = (): boolean => closed || (hold.get() === 'stopped' && !restoring);
-  const rescan = (): void => core.detach(list());
+  const rescan = (): void => detach(list());
 
   function loop(name: keyof typeof faults, job: () => Promise<void>): () => Promise<void> {
     return coalesce(async () => {
@@ -75,11 +84,10 @@ export async function createIndexer(core: Core): Promise<Indexer> {
         await job();
         delete faults[name];
       } catch (error) {
-        faults[name] = faultCodeOf(error);
-        core.log.add({ event: 'fault', code: faultCodeOf(error) });
+        faults[name] = background.report(error);
       }
       if (name === 'listing') listedOnce = true;
-      core.changes.send(['status']);
+      announce(['status']);
     });
   }
 
@@ -87,34 +95,44 @@ export async function createIndexer(core: Core): Promise<Indexer> {
     if (suspensions > 0) return;
     reading = new AbortController();
     const stop = reading.signal;
-    await reanalyze(core, stop, () => (reanalyzing = true)).finally(() => (reanalyzing = false));
+    const onWork = (): void => void (reanalyzing = true);
+    await reanalyze(deps, { stop, passedOver, onWork }).finally(() => (reanalyzing = false));
     const only = (): number[] | undefined => (hold.get() || !wanted() ? [...askedFor] : undefined);
     if (!inStep || !granted() || faults.listing || only()?.length === 0) return;
     // This run may go on for an hour, and what stopped the last one must not be shown meanwhile.
     delete faults.reading;
-    await readQueue(core, {
+    await readQueue(deps, {
       stop,
+      passedOver,
       only,
       moreQueued: () => new Promise((resolve) => (onQueued = resolve)),
     });
+    // All else is read by now. Without a fault, the status would say "indexing" for ever.
+    if (!stop.aborted && (await isAnyUnfinished(db, passedOver.versions)))
+      throw new Fault('unexpected');
   });
 
   function readSoon(): void {
     onQueued();
-    core.detach(read());
+    detach(read());
+  }
+
+  function announceAndRead(): void {
+    readSoon();
+    announce(['screenshots']);
   }
 
   const hash = loop('hashing', async () => {
     const count = await hashTheRest(
-      core,
+      { db, photos },
       () => !stopped(),
       (done, total) => onHashing?.(done, total),
     );
     // One of them may be the copy of a picture that was lost meanwhile.
-    if (count > 0 && !stopped()) await passToCopies(core);
+    if (count > 0 && !stopped()) await passToCopies(deps);
   });
 
-  const lister = createLister(core, {
+  const lister = createLister(deps, {
     onDue: rescan,
     onQueued() {
       delete faults.listing;
@@ -125,14 +143,14 @@ export async function createIndexer(core: Core): Promise<Indexer> {
 
   const list = loop('listing', async () => {
     access = await photos.getAccess();
-    if (!launched) await core.write(['indexed'], (tx) => requeueAtLaunch(tx, lastRun));
+    if (!launched) await store.write(['indexed'], (tx) => requeueAtLaunch(tx, lastRun));
     launched = true;
     // Newer rules find more secrets, and apply to stored text even where nothing can be listed.
-    core.detach(read());
+    detach(read());
     if (stopped()) return;
     await removals.putBack();
     await lister.sync(access);
-    core.detach(hash());
+    detach(hash());
   });
 
   async function interrupt(): Promise<void> {
@@ -144,7 +162,7 @@ export async function createIndexer(core: Core): Promise<Indexer> {
   async function requestAccess(): Promise<PhotoAccess> {
     access = await photos.requestAccess();
     listedOnce = false;
-    core.changes.send(['screenshots']);
+    announceAndRead();
     rescan();
     return access;
   }
@@ -159,9 +177,9 @@ export async function createIndexer(core: Core): Promise<Indexer> {
 
   return {
     async status() {
-      const counts = await countStates(core.db);
-      const outdated = reanalyzing ? await countOutdated(core.db) : 0;
-      const fault = faults.listing ?? faults.reading ?? null;
+      const counts = await countStates(db);
+      const outdated = reanalyzing ? await countOutdated(db) : 0;
+      const fault = (faults.listing ?? faults.reading)?.code ?? null;
       return { ...counts, outdated, access, fault, phase: phaseOf(counts.pending) };
     },
     requestAccess,
@@ -173,42 +191,44 @@ export async function createIndexer(core: Core): Promise<Indexer> {
     async pause() {
       await hold.change((held) => held ?? 'paused');
       reading.abort();
-      core.changes.send(['screenshots']);
+      announceAndRead();
     },
     async resume() {
       await hold.change(() => null);
       resumedByHand = true;
-      core.changes.send(['screenshots']);
-      core.detach(
+      passedOver.tryAgain();
+      announceAndRead();
+      detach(
         list()
           .then(read)
           .finally(() => (resumedByHand = false)),
       );
     },
     async readAgain(ids) {
-      const keys = await core.write([], async (tx) => requeueByHand(tx, await keysOf(tx, ids)));
+      const keys = await store.write([], async (tx) => requeueByHand(tx, await keysOf(tx, ids)));
       for (const key of keys) askedFor.add(key);
-      core.changes.send(['screenshots']);
-      core.detach(read().finally(() => keys.forEach((key) => askedFor.delete(key))));
+      passedOver.tryAgain(keys);
+      announceAndRead();
+      detach(read().finally(() => keys.forEach((key) => askedFor.delete(key))));
     },
-    forgetVanished: () => core.alone(() => forget(core, VANISHED)),
-    settled: core.quiet,
+    forgetVanished: () => forget(deps, { kind: 'vanished' }),
+    settled: background.quiet,
     catchUp() {
       // The first screen's own queries go before the listing.
-      const requeued = core.breathe().then(() => requeueInCloud(core.db));
-      core.detach(requeued.finally(list));
-      core.detach(away.change(() => false));
+      const requeued = breathe().then(() => requeueInCloud(db));
+      detach(requeued.finally(list));
+      detach(away.change(() => false));
     },
-    leave: () => core.detach(away.change(() => true)),
+    leave: () => detach(away.change(() => true)),
     rescan,
-    notice(topics) {
-      if (folders !== core.settings.current().extraFolders) {
-        folders = core.settings.current().extraFolders;
+    readSoon,
+    applySettings() {
+      if (folders !== settings.current().extraFolders) {
+        folders = settings.current().extraFolders;
         rescan();
       }
-      if (!wanted() && topics.includes('settings')) reading.abort();
-      const mayFreeWork: Topic[] = ['screenshots', 'entitlement', 'settings'];
-      if (topics.some((topic) => mayFreeWork.includes(topic))) readSoon();
+      if (!wanted()) reading.abort();
+      readSoon();
     },
     hashed(onProgress) {
       onHashing = onProgress;
@@ -221,14 +241,14 @@ export async function createIndexer(core: Core): Promise<Indexer> {
       restoring = true;
       try {
         await list();
-        if (faults.listing) throw new Fault(faults.listing);
+        if (faults.listing) throw faults.listing;
         const value = await work();
         await hold.change((held) => (held === 'stopped' ? null : held));
         return value;
       } finally {
         restoring = false;
         suspensions--;
-        core.changes.send(['screenshots']);
+        announceAndRead();
       }
     },
     async stop() {

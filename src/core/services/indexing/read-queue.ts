@@ -1,19 +1,29 @@
-import { countStates, nextJobs, type Job } from '@/core/store/states';
-import type { Core } from '../shared/core';
-import { applyLimit, BATCH_SIZE, freeSlots } from './queue';
-import { readOne } from './read-one';
+import type { Breathe } from '@/core/rules/breathe';
+import { countStates, fitToSlots, nextJobs, type Job } from '@/core/store/states';
+import { countFreeSlots } from './free-limit';
+import type { PassedOver } from './passed-over';
+import { readOne, type ReadOneDeps } from './read-one';
 
-export interface Reading {
+export interface ReadQueueDeps extends ReadOneDeps {
+  breathe: Breathe;
+}
+
+interface QueueRun {
   stop: AbortSignal;
+  passedOver: PassedOver;
   /** Resolves when more has been queued, which may be newer than the batch in hand. */
   moreQueued(): Promise<void>;
   /** While indexing is held: the keys that the user has asked for by hand. */
   only(): readonly number[] | undefined;
 }
 
+const BATCH_SIZE = 20;
+
 /** Reads batch after batch, as many at once as the recogniser can, until none is left. */
-export async function readQueue(core: Core, { stop, moreQueued, only }: Reading): Promise<void> {
-  const { recognizer, clock } = core.ports;
+export async function readQueue(deps: ReadQueueDeps, run: QueueRun): Promise<void> {
+  const { store, recognizer, clock, gate, log, announce, breathe } = deps;
+  const { stop, passedOver, moreQueued, only } = run;
+  const { db } = store;
   const running = new Map<number, { job: Job; done: Promise<void> }>();
   const faults: unknown[] = [];
   const began = clock.now();
@@ -25,12 +35,11 @@ export async function readQueue(core: Core, { stop, moreQueued, only }: Reading)
     // One that ends during these queries is counted twice, which only makes the loop ask again.
     const busy = new Map(running);
     const reserved = [...busy.values()].filter(({ job }) => !job.again).length;
-    const full = (await freeSlots(core, core.db)) <= reserved;
+    const full = (await countFreeSlots(db, gate)) <= reserved;
     if (batch.length === 0 || full) {
-      await applyLimit(core);
-      batch = (await nextJobs(core.db, BATCH_SIZE, only())).filter(
-        (job) => !busy.has(job.key) && (job.again || !full),
-      );
+      if (await fitToSlots(db, await countFreeSlots(db, gate))) announce(['indexed']);
+      const next = await nextJobs(db, BATCH_SIZE, { only: only(), except: passedOver.versions });
+      batch = next.filter((job) => !busy.has(job.key) && (job.again || !full));
     }
     // One that may have taken the app down is read alone, so that no other shares the blame.
     const company = [batch[0], ...[...busy.values()].map(({ job }) => job)];
@@ -39,10 +48,10 @@ export async function readQueue(core: Core, { stop, moreQueued, only }: Reading)
   }
 
   function start(job: Job): void {
-    const done = readOne(core, job, stop)
+    const done = readOne(deps, job, run)
       .then((outcome) => void outcomes[outcome]++)
       .catch((error: unknown) => void faults.push(error))
-      .then(core.breathe)
+      .then(breathe)
       .finally(() => running.delete(job.key));
     running.set(job.key, { job, done });
   }
@@ -65,8 +74,8 @@ export async function readQueue(core: Core, { stop, moreQueued, only }: Reading)
   }
   const { read, failed } = outcomes;
   if (read + failed > 0) {
-    core.log.add({ event: 'read', count: read, failed, ms: clock.now() - began });
-    core.log.add({ event: 'totals', ...(await countStates(core.db)) });
+    log.add({ event: 'read', count: read, failed, ms: clock.now() - began });
+    log.add({ event: 'totals', ...(await countStates(db)) });
   }
   if (faults.length > 0) throw faults[0];
 }

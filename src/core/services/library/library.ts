@@ -1,58 +1,47 @@
-import { sql } from 'kysely';
-import type { Filter, Holdings, Library, Shelf } from '@/core/api';
-import { listOf, rowsOf, type Where } from '@/core/store/bulk';
-import { countShots, listShots, matching } from '@/core/store/shots';
-import { FAILED, INDEXED, PRESENT, REMOVED, VISIBLE } from '@/core/store/states';
-import type { Core } from '../shared/core';
-import { draftNote, setNote } from './notes';
-import { deleteFromPhotos, picturesOf } from './photos';
-import { bringBack, remove } from './remove';
-import { setField } from './set-field';
-import { getShotDetail } from './shot-detail';
+import type { Library } from '@/core/api';
+import { saveDraft } from '@/core/store/choices/notes';
+import { bringRowsBack, countHoldings } from '@/core/store/choices/removal';
+import { picturesOf } from '@/core/store/screenshots/fingerprints';
+import { countShelf, listShelf } from '@/core/store/screenshots/shelves';
+import { loadShotDetail } from '@/core/store/screenshots/shot-detail';
+import type { PremiumGate } from '../premium/entitlement';
+import type { FollowUps } from '../shared/follow-ups';
+import { choose } from './choose';
+import { setNote } from './notes';
+import { deleteFromPhotos, type DeletionDeps } from './photos';
+import { remove } from './remove';
 
-const SHELVES: Record<Shelf, Where> = {
-  library: sql`${VISIBLE} and s.review_state != 'archived'`,
-  inbox: sql`${PRESENT} and ${INDEXED} and s.review_state = 'unreviewed'`,
-  archived: sql`${VISIBLE} and s.review_state = 'archived'`,
-  removed: sql`${PRESENT} and ${REMOVED}`,
-  failed: sql`+${PRESENT} and ${FAILED}`,
-};
-
-export function onShelf(shelf: Shelf, filter: Filter = {}): Where {
-  return sql`${SHELVES[shelf]} and ${matching(filter)}`;
+interface LibraryDeps extends DeletionDeps {
+  gate: PremiumGate;
+  followUps: Pick<FollowUps, 'startReading'>;
 }
 
-export function createLibrary(core: Core): Library {
-  const { db } = core;
-  const among = (ids: readonly string[]): Where => sql`${VISIBLE} and s.id in ${listOf(ids)}`;
+export function createLibrary(deps: LibraryDeps): Library {
+  const { store, clock, gate, followUps } = deps;
+  const { db } = store;
 
   return {
-    list: (shelf, filter, slice) => listShots(db, onShelf(shelf, filter), slice),
-    count: (shelf, filter) => countShots(db, onShelf(shelf, filter)),
-    get: (id) => getShotDetail(core, id),
-    setReviewState: async (ids, state) =>
-      (await setField(core, among(ids), 'reviewState', state)).undo,
-    keepAllBefore: (time) =>
-      setField(core, sql`${SHELVES.inbox} and s.created_at < ${time}`, 'reviewState', 'kept'),
-    setCategory: async (ids, category) =>
-      (await setField(core, among(ids), 'category', category)).undo,
-    setNote: (id, note) => setNote(core, id, note),
-    draftNote: (id, text) => draftNote(core, id, text),
-    async holdings(ids) {
-      const [holdings] = await rowsOf<Holdings>(
-        db,
-        sql`
-          select total(s.note != '') as notes,
-            total((select count(*) from reminders where reminders.key = s.key)) as reminders,
-            total(coalesce(s.manual_category, s.manual_total) is not null
-              or s.key in (select key from collection_items)) as organized
-          from screenshots as s where ${among(ids)}`,
-      );
-      return holdings as Holdings;
+    list: (shelf, filter, slice) => listShelf(db, shelf, filter, slice),
+    count: (shelf, filter) => countShelf(db, shelf, filter),
+    async get(id) {
+      const shot = await loadShotDetail(db, id);
+      return shot?.summary && !gate.isPremium() ? { ...shot, summary: 'locked' } : shot;
     },
-    remove: (ids, onProgress) => remove(core, ids, onProgress),
-    bringBack: (ids) => bringBack(core, ids),
+    setReviewState: async (ids, value) =>
+      (await choose(deps, { ids }, { field: 'reviewState', value })).undo,
+    keepAllBefore: (time) =>
+      choose(deps, { inInboxBefore: time }, { field: 'reviewState', value: 'kept' }),
+    setCategory: async (ids, value) =>
+      (await choose(deps, { ids }, { field: 'category', value })).undo,
+    setNote: (id, note) => setNote(deps, id, note),
+    draftNote: (id, text) => saveDraft(db, id, text),
+    holdings: (ids) => countHoldings(db, ids),
+    remove: (ids, onProgress) => remove(deps, ids, onProgress),
+    async bringBack(ids) {
+      await store.write(['screenshots'], (tx) => bringRowsBack(tx, ids, clock.now()));
+      followUps.startReading();
+    },
     picturesOf: (ids) => picturesOf(db, ids),
-    deleteFromPhotos: (ids) => deleteFromPhotos(core, ids),
+    deleteFromPhotos: (ids) => deleteFromPhotos(deps, ids),
   };
 }

@@ -1,32 +1,23 @@
-import { sql } from 'kysely';
-import { Fault } from '@/core/api/faults';
-import type { NamedPicture } from '@/core/api/model';
-import { listOf, rowsOf } from '@/core/store/bulk';
-import type { Db } from '@/core/store/schema';
-import { PRESENT } from '@/core/store/states';
-import { forget } from '../indexing/purge';
-import type { Core } from '../shared/core';
+import type { PhotoLibrary, System } from '@/core/api/ports';
+import { picturesOf } from '@/core/store/screenshots/fingerprints';
+import { forget, type PurgeDeps } from '../indexing/purge';
 
-/** An absent screenshot's last place may hold another picture by now, so all must be present. */
-export async function picturesOf(db: Db, ids: readonly string[]): Promise<NamedPicture[]> {
-  const pictures = await rowsOf<NamedPicture>(
-    db,
-    sql`select asset_id as id, stamp, name from screenshots as s where s.id in ${listOf(ids)} and +${PRESENT}`,
-  );
-  if (pictures.length < ids.length) throw new Fault('not_found');
-  return pictures;
+export interface DeletionDeps extends PurgeDeps {
+  photos: Pick<PhotoLibrary, 'deleteAssets'>;
+  system: Pick<System, 'clearCaches'>;
 }
 
 /** `rescue` runs once the user has agreed, and before anything that is stored of them goes. */
 export async function deleteFromPhotos(
-  core: Core,
+  deps: DeletionDeps,
   ids: readonly string[],
   rescue?: () => Promise<unknown>,
 ): Promise<boolean> {
-  const assetIds = (await picturesOf(core.db, ids)).map(({ id }) => id);
-  if (!(await core.ports.photos.deleteAssets?.(assetIds))) return false;
+  const { store, photos, system } = deps;
+  const assetIds = (await picturesOf(store.db, ids)).map(({ id }) => id);
+  if (!(await photos.deleteAssets?.(assetIds))) return false;
   await rescue?.();
-  await core.alone(() => forget(core, sql`s.id in ${listOf(ids)}`));
-  await core.ports.system.clearCaches();
+  await forget(deps, { kind: 'deleted', ids });
+  await system.clearCaches();
   return true;
 }

@@ -1,69 +1,55 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
 import type { Premium } from '@/core/api';
-import type { Ports, Subscription } from '@/core/api/ports';
-import { loadValue } from '../shared/stored-value';
+import type { Clock, Purchases, Subscription } from '@/core/api/ports';
+import type { Announce } from '@/core/store/store';
+import type { FollowUps } from '../shared/follow-ups';
+import type { KeptEntitlement } from './entitlement';
 
 export interface PremiumKeeper extends Premium {
-  /** Asks the store. One that cannot be reached leaves the last answer in force until it expires. */
+  /** Asks the app store. One that cannot be reached leaves the last answer in force until it expires. */
   refresh(): Promise<void>;
   close(): void;
 }
 
+interface PremiumDeps {
+  purchases: Purchases;
+  clock: Clock;
+  entitlement: KeptEntitlement;
+  announce: Announce;
+  followUps: Pick<FollowUps, 'startReading'>;
+}
+
 const DAY = 24 * 60 * 60 * 1000;
-/** How long an answer holds where the store names no expiry, as on Android. */
-const GRACE = 14 * DAY;
 
-const schema = z
-  .object({
-    plan: z.enum(['monthly', 'yearly']),
-    expiresAt: z.number().nullable(),
-    lastCheckedAt: z.number(),
-  })
-  .nullable()
-  .catch(null);
-
-export async function loadPremium(
-  { preferences, purchases, clock }: Ports,
-  onChange: () => void,
-): Promise<PremiumKeeper> {
-  const cache = await loadValue(preferences, 'entitlement', schema);
+export function createPremium(deps: PremiumDeps): PremiumKeeper {
+  const { purchases, clock, entitlement, announce, followUps } = deps;
+  const { current, timeLeft } = entitlement;
   const inTurn = pLimit(1);
   let cancelTimer = (): void => undefined;
   let closed = false;
-
-  function timeLeft(): number {
-    const known = cache.get();
-    return known ? (known.expiresAt ?? known.lastCheckedAt + GRACE) - clock.now() : 0;
-  }
-
-  const current: Premium['current'] = () => {
-    const known = timeLeft() > 0 ? cache.get() : null;
-    return { isPremium: !!known, plan: known?.plan ?? null, expiresAt: known?.expiresAt ?? null };
-  };
   let announced = JSON.stringify(current());
 
-  function announce(): void {
+  function applyEntitlement(): void {
     cancelTimer();
     if (closed) return;
     if (timeLeft() > 0) cancelTimer = clock.after(Math.min(timeLeft(), DAY), () => void refresh());
     if (announced === JSON.stringify(current())) return;
     announced = JSON.stringify(current());
-    onChange();
+    followUps.startReading();
+    announce(['entitlement']);
   }
 
   /** False when no answer could be had and kept. */
   function ask(question: () => Promise<Subscription | null>): Promise<boolean> {
     return inTurn(async () => {
       try {
-        const answer = await question();
-        await cache.change(() => answer && { ...answer, lastCheckedAt: clock.now() });
+        await entitlement.keep(await question());
         await purchases.acknowledge();
         return true;
       } catch {
         return false;
       } finally {
-        announce();
+        applyEntitlement();
       }
     });
   }

@@ -1,11 +1,19 @@
 import type { AppOptions, NotificationTexts, Reminder } from '@/core/api';
 import type { Language } from '@/core/api/model';
-import type { PlannedNotification } from '@/core/api/ports';
+import type { Clock, Notifications, PlannedNotification, System } from '@/core/api/ports';
 import { coalesce } from '@/core/rules/coalesce';
 import { interfaceLanguage } from '@/core/rules/locale';
-import { MORNING_HOUR } from '@/core/rules/reminder-times';
-import type { Core } from '../shared/core';
-import { createReminderList } from './listed';
+import {
+  isOfAReminder,
+  planReminder,
+  planWeeklyReview,
+  signature,
+} from '@/core/rules/notifications';
+import type { Db } from '@/core/store/schema';
+import type { Announce } from '@/core/store/store';
+import type { CurrentSettings } from '../settings/settings';
+import type { Background } from '../shared/background';
+import { createReminderList } from './reminder-list';
 
 export interface Notifier {
   /** Makes what the system holds and shows agree with the listed reminders. A second call changes nothing. */
@@ -13,40 +21,29 @@ export interface Notifier {
   close(): void;
 }
 
+interface NotifierDeps {
+  db: Db;
+  notifications: Notifications;
+  clock: Clock;
+  system: Pick<System, 'locales'>;
+  settings: CurrentSettings;
+  announce: Announce;
+  background: Pick<Background, 'detach'>;
+}
+
 /** Timers overflow at 25 days. */
 const LONGEST_WAIT = 24 * 60 * 60 * 1000;
 
-/** A reminder's notification has the reminder's id after this. */
-const REMINDER = 'reminder-';
-
-function weeklyReview(texts: NotificationTexts, now: number): PlannedNotification {
-  return {
-    // Android does not move an alarm when the zone changes. A new id has it set again.
-    id: `review${new Date(now).getTimezoneOffset()}`,
-    title: texts.reviewTitle,
-    body: texts.reviewBody,
-    trigger: { weekday: 1, hour: MORNING_HOUR, minute: 0 },
-    target: { kind: 'review' },
-  };
-}
-
-function signature({ id, title, body, trigger, target }: PlannedNotification): string {
-  const when = 'at' in trigger ? trigger.at : [trigger.weekday, trigger.hour, trigger.minute];
-  return JSON.stringify([id, title, body, when, target.kind === 'reminder' && target.screenshotId]);
-}
-
-export function createNotifier(core: Core, options: AppOptions): Notifier {
-  const { notifications, clock } = core.ports;
-  const listReminders = createReminderList(core);
+export function createNotifier(deps: NotifierDeps, options: AppOptions): Notifier {
+  const { db, notifications, clock, system, settings, announce, background } = deps;
+  const listReminders = createReminderList(db, clock);
+  const reconcile = coalesce(reconcileNow);
   let spoken: { language: Language; texts: NotificationTexts } | undefined;
   let cancelTimer = (): void => undefined;
   let closed = false;
 
   async function currentTexts(): Promise<NotificationTexts> {
-    const language = interfaceLanguage(
-      core.settings.current().language,
-      core.ports.system.locales(),
-    );
+    const language = interfaceLanguage(settings.current().language, system.locales());
     if (spoken?.language === language) return spoken.texts;
     const texts = options.notificationTexts(language);
     await notifications.setLabels(texts);
@@ -54,28 +51,27 @@ export function createNotifier(core: Core, options: AppOptions): Notifier {
     return texts;
   }
 
-  async function reconcile(): Promise<void> {
+  /** When a reminder comes due the lists change, and there is room for another in the system's. */
+  function onDue(): void {
+    background.detach(reconcile());
+    announce(['reminders']);
+  }
+
+  async function reconcileNow(): Promise<void> {
     const texts = await currentTexts();
     const now = clock.now();
     const stored = await listReminders();
-    const plan = ({ id, maskedNote, fireAt, shot }: Reminder): PlannedNotification => ({
-      id: REMINDER + id,
-      title: texts.reminderTitle,
-      body: maskedNote || texts.reminderBody,
-      trigger: { at: fireAt },
-      target: { kind: 'reminder', reminderId: id, screenshotId: shot.id },
-    });
+    const plan = (reminder: Reminder): PlannedNotification => planReminder(texts, reminder);
     const upcoming = stored.filter((reminder) => reminder.fireAt > now);
 
-    // When one comes due the lists change, and there is room for another in the system's.
     cancelTimer();
     if (closed) return;
     if (upcoming[0]) {
       const wait = Math.min(upcoming[0].fireAt - now, LONGEST_WAIT);
-      cancelTimer = clock.after(wait, () => core.changes.send(['reminders']));
+      cancelTimer = clock.after(wait, onDue);
     }
 
-    const review = core.settings.current().weeklyReview ? [weeklyReview(texts, now)] : [];
+    const review = settings.current().weeklyReview ? [planWeeklyReview(texts, now)] : [];
     const allowed = (await notifications.getPermission()) === 'granted';
     const wanted = [...review, ...upcoming.map(plan)].slice(
       0,
@@ -85,8 +81,7 @@ export function createNotifier(core: Core, options: AppOptions): Notifier {
     const due = stored.filter((reminder) => reminder.fireAt <= now).map(plan);
     // One on show goes with its reminder, whether that was ended, moved, erased or hidden.
     for (const id of allowed ? await notifications.listShown() : [])
-      if (id.startsWith(REMINDER) && !due.some((one) => one.id === id))
-        await notifications.cancel(id);
+      if (isOfAReminder(id) && !due.some((one) => one.id === id)) await notifications.cancel(id);
     const right = new Set([...wanted, ...due].map(signature));
     const scheduled = await notifications.listScheduled();
     for (const notification of scheduled)
@@ -97,7 +92,7 @@ export function createNotifier(core: Core, options: AppOptions): Notifier {
   }
 
   return {
-    reconcile: coalesce(reconcile),
+    reconcile,
     close() {
       closed = true;
       cancelTimer();

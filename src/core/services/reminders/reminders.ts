@@ -1,36 +1,44 @@
-import type { Delivery, ReminderDraft, Reminders, Undo } from '@/core/api';
+import type { Delivery, Reminders, Undo } from '@/core/api';
 import { MAX_NOTE_LENGTH } from '@/core/api/limits';
-import type { NotificationResponse, NotificationTarget } from '@/core/api/ports';
+import type {
+  Clock,
+  NotificationResponse,
+  Notifications,
+  NotificationTarget,
+} from '@/core/api/ports';
 import { shifted } from '@/core/rules/calendar';
 import { tomorrowMorning } from '@/core/rules/reminder-times';
 import { createMailbox } from '@/core/rules/signal';
-import { insertRows } from '@/core/store/bulk';
-import { dateChoice } from '@/core/store/choices';
+import { endReminder, loadReminder, putReminder } from '@/core/store/choices/reminders';
 import type { Db } from '@/core/store/schema';
-import { keyOf, keysOf } from '@/core/store/shots';
-import type { Core } from '../shared/core';
-import { createReminderList } from './listed';
+import { keyOf, keysOf } from '@/core/store/screenshots/shots';
+import type { Announce, Store } from '@/core/store/store';
+import type { FollowUps } from '../shared/follow-ups';
 import type { Notifier } from './notifier';
+import { createReminderList } from './reminder-list';
 
-type Stored = Required<ReminderDraft>;
+export interface ReminderKeeper extends Reminders {
+  /** Asks for leave to notify, unless the user has answered before. */
+  askPermissionOnce(): Promise<void>;
+  /** Acts on a tapped notification, or on one of its buttons. */
+  respond(response: NotificationResponse): Promise<void>;
+}
+
+interface RemindersDeps {
+  store: Store;
+  notifications: Notifications;
+  clock: Clock;
+  notifier: Pick<Notifier, 'reconcile'>;
+  followUps: Pick<FollowUps, 'reconcileNotifications'>;
+  announce: Announce;
+  newId(): string;
+}
 
 /** A system may deliver a moment early. */
 const EARLY = 2_000;
 
-function load(db: Db, id: string): Promise<Stored | undefined> {
-  return db
-    .selectFrom('reminders as r')
-    .innerJoin('screenshots as s', 's.key', 'r.key')
-    .select(['r.id', 's.id as screenshotId', 'r.fire_at as fireAt', 'r.note'])
-    .where('r.id', '=', id)
-    .executeTakeFirst();
-}
-
-export function createReminders(
-  core: Core,
-  notifier: Notifier,
-): Reminders & { respond(response: NotificationResponse): Promise<void> } {
-  const { notifications, clock } = core.ports;
+export function createReminders(deps: RemindersDeps): ReminderKeeper {
+  const { store, notifications, clock, notifier, followUps, announce, newId } = deps;
   const opened = createMailbox<NotificationTarget>();
 
   async function delivery(): Promise<Delivery> {
@@ -40,36 +48,39 @@ export function createReminders(
     };
   }
 
-  async function end(tx: Db, id: string): Promise<void> {
-    const row = await tx
-      .deleteFrom('reminders')
-      .where('id', '=', id)
-      .returning('key')
-      .executeTakeFirst();
-    if (row) await dateChoice(tx, [row.key], `reminder:${id}`, clock.now());
+  function change<Value>(work: (tx: Db) => Promise<Value>): Promise<Value> {
+    // An erasure can fail after its transaction was committed.
+    return store.erase(['reminders'], work).finally(followUps.reconcileNotifications);
   }
 
-  async function put(tx: Db, key: number, { id, fireAt, note }: Stored): Promise<void> {
-    await end(tx, id);
-    await insertRows(tx, 'reminders', [{ id, key, fire_at: Math.round(fireAt), note }]);
-    await dateChoice(tx, [key], `reminder:${id}`, clock.now());
+  function applyPermission(): void {
+    followUps.reconcileNotifications();
+    announce(['reminders']);
+  }
+
+  async function askPermissionOnce(): Promise<void> {
+    if ((await notifications.getPermission()) !== 'undetermined') return;
+    await notifications.requestPermission();
+    applyPermission();
   }
 
   /** Ends a reminder, or moves it. */
   async function settle(id: string, moveTo?: number): Promise<Undo> {
-    const before = await core.erase(['reminders'], async (tx) => {
-      const stored = await load(tx, id);
-      if (stored && moveTo)
-        await put(tx, await keyOf(tx, stored.screenshotId), { ...stored, fireAt: moveTo });
-      else await end(tx, id);
+    const before = await change(async (tx) => {
+      const stored = await loadReminder(tx, id);
+      if (stored && moveTo) {
+        const key = await keyOf(tx, stored.screenshotId);
+        await putReminder(tx, key, { ...stored, fireAt: moveTo }, clock.now());
+      } else await endReminder(tx, id, clock.now());
       return stored;
     });
     // A notification's button may leave the app only a moment to run.
     await notifier.reconcile();
     return () =>
-      core.write(['reminders'], async (tx) => {
+      change(async (tx) => {
         if (!before) return;
-        for (const key of await keysOf(tx, [before.screenshotId])) await put(tx, key, before);
+        for (const key of await keysOf(tx, [before.screenshotId]))
+          await putReminder(tx, key, before, clock.now());
       });
   }
 
@@ -80,15 +91,14 @@ export function createReminders(
     );
 
   return {
-    list: createReminderList(core),
-    async save({ id = core.newId(), screenshotId, fireAt, note }) {
+    list: createReminderList(store.db, clock),
+    async save({ id = newId(), screenshotId, fireAt, note }) {
       if (!(fireAt > clock.now())) return { ok: false, error: 'in_the_past' };
       const stored = { id, screenshotId, fireAt, note: note.trim().slice(0, MAX_NOTE_LENGTH) };
-      await core.erase(['reminders'], async (tx) => put(tx, await keyOf(tx, screenshotId), stored));
-      if ((await notifications.getPermission()) === 'undetermined') {
-        await notifications.requestPermission();
-        core.changes.send(['reminders']);
-      }
+      await change(async (tx) =>
+        putReminder(tx, await keyOf(tx, screenshotId), stored, clock.now()),
+      );
+      await askPermissionOnce();
       await notifier.reconcile();
       return { ok: true, value: await delivery() };
     },
@@ -96,18 +106,19 @@ export function createReminders(
     complete: (id) => settle(id),
     snooze,
     delivery,
+    askPermissionOnce,
     async improveDelivery() {
       const { permission, exact } = await delivery();
       if (permission === 'undetermined') await notifications.requestPermission();
       else if (permission === 'denied') await notifications.openSettings?.();
       else if (!exact) await notifications.exactAlarms?.request();
-      core.changes.send(['reminders']);
+      applyPermission();
     },
     onOpen: opened.listen,
     async respond({ action, target }) {
       if (action !== 'open' && target.kind === 'reminder') {
         // The reminder may have been moved since this notification came.
-        const stored = await load(core.db, target.reminderId);
+        const stored = await loadReminder(store.db, target.reminderId);
         if (stored && stored.fireAt > clock.now() + EARLY) return;
         await (action === 'snooze' ? snooze(target.reminderId, 'hour') : settle(target.reminderId));
       } else opened.send(target);

@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import type { Diagnostics, SettingsStore } from '@/core/api';
+import type { Diagnostics } from '@/core/api';
 import type { FailureCode, FaultCode } from '@/core/api/faults';
-import type { Ports } from '@/core/api/ports';
+import type { Clock, Preferences } from '@/core/api/ports';
 import type { StateCounts } from '@/core/store/states';
 import { loadValue } from '../shared/stored-value';
+import type { CurrentSettings } from './settings';
 
 /** The types admit numbers and fixed codes only, so no text, name or id can reach the log. */
 export type DiagnosticEvent =
@@ -18,12 +19,19 @@ export interface DiagnosticLog extends Diagnostics {
   clear(): Promise<void>;
 }
 
+interface DiagnosticsDeps {
+  preferences: Preferences;
+  clock: Clock;
+  settings: CurrentSettings;
+}
+
 const MOST_LINES = 300;
 
-export async function loadDiagnostics(
-  { preferences, clock }: Ports,
-  settings: SettingsStore,
-): Promise<DiagnosticLog> {
+export async function loadDiagnostics({
+  preferences,
+  clock,
+  settings,
+}: DiagnosticsDeps): Promise<DiagnosticLog> {
   const lines = await loadValue(preferences, 'diagnostics', z.array(z.string()).catch([]));
   return {
     add({ event, ...facts }) {

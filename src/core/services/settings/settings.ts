@@ -1,8 +1,13 @@
 import { z } from 'zod';
-import type { SettingsStore } from '@/core/api';
+import type { Settings, SettingsStore } from '@/core/api';
 import { LANGUAGES } from '@/core/api/model';
-import type { Ports } from '@/core/api/ports';
+import type { Preferences } from '@/core/api/ports';
 import { loadValue } from '../shared/stored-value';
+
+/** For those who only read the settings. */
+export interface CurrentSettings {
+  current(): Settings;
+}
 
 const schema = z.object({
   language: z.enum([...LANGUAGES, 'system']).catch('system'),
@@ -15,12 +20,16 @@ const schema = z.object({
   onboarded: z.boolean().catch(false),
 });
 
-export async function loadSettings(ports: Ports, onChange: () => void): Promise<SettingsStore> {
-  const stored = await loadValue(ports.preferences, 'settings', schema);
+/** `applySettings` is called once a change has been saved. */
+export async function loadSettings(
+  preferences: Preferences,
+  applySettings: () => void,
+): Promise<SettingsStore> {
+  const stored = await loadValue(preferences, 'settings', schema);
   return {
     current: stored.get,
     async update(change) {
-      if (await stored.change((settings) => ({ ...settings, ...change }))) onChange();
+      if (await stored.change((settings) => ({ ...settings, ...change }))) applySettings();
     },
   };
 }

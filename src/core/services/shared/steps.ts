@@ -1,12 +1,14 @@
 import { chunk } from 'es-toolkit/array/chunk';
-import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import type { OnProgress, Topic } from '@/core/api';
-import { faultCodeOf } from '@/core/api/faults';
+import type { Breathe } from '@/core/rules/breathe';
 import { compact } from '@/core/store/compact';
 import type { Db } from '@/core/store/schema';
+import { countAllShots } from '@/core/store/screenshots/shots';
 import { sweep, withErasingDeferred } from '@/core/store/search-index/sweep';
-import { countShots } from '@/core/store/shots';
-import type { Core } from './core';
+import type { Announce, Store } from '@/core/store/store';
+import type { Background } from './background';
+import type { FollowUps } from './follow-ups';
 
 /** Whatever can show something that the user made. */
 export const CHOICE_TOPICS: readonly Topic[] = [
@@ -31,55 +33,72 @@ interface Erasing {
   onSweep?: OnProgress;
 }
 
-/** Takes from the files whatever an erasure left there, also one that an earlier run began. */
-export async function finishErasing(core: Core, { erasures, onSweep }: Erasing): Promise<void> {
-  await sweep(core, onSweep);
-  await compact(core.db, erasures).finally(core.checkpoint);
+type Step = (write: (tx: Db) => Promise<void>) => Promise<void>;
+
+/** Long work, done as many short transactions with the screen drawing in between. */
+export interface Steps {
+  /** For commands of many transactions, which must not run into each other. */
+  alone<Value>(command: () => Promise<Value>): Promise<Value>;
+  /**
+   * Lists hear of the work once, at the end, when the reader and the notifications follow it too.
+   * Afterwards no file holds any text that it deleted.
+   */
+  run(erasing: Erasing, work: (step: Step) => Promise<void>): Promise<void>;
+  /** The same for a list, each item of which may take one text from the index. */
+  erase<Item>(
+    items: readonly Item[],
+    write: (tx: Db, some: Item[]) => Promise<void>,
+    onProgress?: OnProgress,
+  ): Promise<void>;
+  /** Takes from the files whatever an erasure left there, also one that an earlier run began. */
+  finishErasing(erasing: Erasing): Promise<void>;
 }
 
-export type Step = (work: (tx: Db) => Promise<void>) => Promise<void>;
+interface StepsDeps {
+  store: Store;
+  announce: Announce;
+  followUps: FollowUps;
+  background: Pick<Background, 'report'>;
+  breathe: Breathe;
+}
 
-/**
- * Runs long work as many short transactions, with the screen drawing in between. Lists hear of it
- * once, at the end. Afterwards no file holds any text that it deleted.
- */
-export async function workInSteps(
-  core: Core,
-  { erasures, onSweep }: Erasing,
-  work: (step: Step) => Promise<void>,
-): Promise<void> {
-  const deferred =
-    erasures > 1 && erasures * SWEPT_FOR_ONE > (await countShots(core.db, sql`true`));
-  try {
-    await work(async (write) => {
-      await core.write([], (tx) =>
-        deferred ? withErasingDeferred(tx, () => write(tx)) : write(tx),
-      );
-      await core.breathe();
-    });
-  } finally {
-    core.changes.send(CHOICE_TOPICS);
-    // A full disk here must not cost the user the Undo. The next start sweeps again.
-    await finishErasing(core, { erasures, onSweep }).catch((error: unknown) =>
-      core.log.add({ event: 'fault', code: faultCodeOf(error) }),
-    );
+export function createSteps({ store, announce, followUps, background, breathe }: StepsDeps): Steps {
+  async function finishErasing({ erasures, onSweep }: Erasing): Promise<void> {
+    await sweep(store, breathe, onSweep);
+    await compact(store.db, erasures).finally(store.checkpoint);
   }
-}
 
-/** The same for a list, each item of which may take one text from the index. */
-export async function eraseInSteps<Item>(
-  core: Core,
-  items: readonly Item[],
-  write: (tx: Db, some: Item[]) => Promise<void>,
-  onProgress?: OnProgress,
-): Promise<void> {
-  if (items.length === 0) return;
-  // The sweep is the last quarter of the bar.
-  const options = { erasures: items.length, onSweep: stage(onProgress, 3, 4) };
-  await workInSteps(core, options, async (step) => {
-    for (const [at, some] of chunk(items, ROWS_A_STEP).entries()) {
-      onProgress?.(3 * at * ROWS_A_STEP, 4 * items.length);
-      await step((tx) => write(tx, some));
+  const run: Steps['run'] = async ({ erasures, onSweep }, work) => {
+    const deferred = erasures > 1 && erasures * SWEPT_FOR_ONE > (await countAllShots(store.db));
+    try {
+      await work(async (write) => {
+        await store.write([], (tx) =>
+          deferred ? withErasingDeferred(tx, () => write(tx)) : write(tx),
+        );
+        await breathe();
+      });
+    } finally {
+      followUps.startReading();
+      followUps.reconcileNotifications();
+      announce(CHOICE_TOPICS);
+      // A full disk here must not cost the user the Undo. The next start sweeps again.
+      await finishErasing({ erasures, onSweep }).catch(background.report);
     }
-  });
+  };
+
+  return {
+    alone: pLimit(1),
+    run,
+    async erase(items, write, onProgress) {
+      if (items.length === 0) return;
+      // The sweep is the last quarter of the bar.
+      await run({ erasures: items.length, onSweep: stage(onProgress, 3, 4) }, async (step) => {
+        for (const [at, some] of chunk(items, ROWS_A_STEP).entries()) {
+          onProgress?.(3 * at * ROWS_A_STEP, 4 * items.length);
+          await step((tx) => write(tx, some));
+        }
+      });
+    },
+    finishErasing,
+  };
 }

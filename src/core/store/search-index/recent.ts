@@ -21,6 +21,10 @@ export async function rememberSearch(tx: Db, query: string): Promise<void> {
       select turn from recent_searches order by turn desc limit ${MOST_RECENT})`.execute(tx);
 }
 
+export async function forgetAllSearches(tx: Db): Promise<void> {
+  await tx.deleteFrom('recent_searches').execute();
+}
+
 /** A search for a screenshot's words is a trace of its text, and goes with it. */
 export async function forgetSearchesOf(tx: Db, keys: readonly number[]): Promise<void> {
   const texts = await tx

@@ -1,13 +1,10 @@
 import { sql } from 'kysely';
 import { indexTerms } from '@/core/rules/search/index-terms';
-import { foldWords } from '@/core/rules/text/words';
+import { searchedWords } from '@/core/rules/search/searched-words';
 import { insertRows, listOf } from '../bulk';
 import type { Db } from '../schema';
+import { addKnownWords, takeKnownWords } from './known-words';
 import { isErasingDeferred } from './sweep';
-import { addToVocabulary, takeFromVocabulary } from './vocabulary';
-
-/** Parts the text's words from the note's, so that no match runs from one into the other. */
-export const NOTE_MARK = '\n';
 
 interface Row {
   key: number;
@@ -27,7 +24,7 @@ const wordsOf = (entries: readonly Entry[]): string[] => entries.map(({ words })
 
 async function add(db: Db, entries: readonly Entry[]): Promise<void> {
   await insertRows(db, 'search_words', entries);
-  await addToVocabulary(db, wordsOf(entries));
+  await addKnownWords(db, wordsOf(entries));
   await sql`
     insert into search_terms (rowid, terms)
     select value ->> 0, value ->> 1 from json_each(${termsOf(entries)})`.execute(db);
@@ -39,7 +36,7 @@ async function erase(db: Db, entries: readonly Entry[]): Promise<void> {
   await sql`
     insert into search_terms (search_terms, rowid, terms)
     select 'delete', value ->> 0, value ->> 1 from json_each(${termsOf(entries)})`.execute(db);
-  await takeFromVocabulary(db, wordsOf(entries), { lookUpLater: await isErasingDeferred(db) });
+  await takeKnownWords(db, wordsOf(entries), { lookUpLater: await isErasingDeferred(db) });
 }
 
 /**
@@ -60,7 +57,7 @@ export async function updateSearchIndex(db: Db, keys: readonly number[]): Promis
 
   const [outdated, fresh]: [Entry[], Entry[]] = [[], []];
   for (const { key, text, note, words: before } of rows) {
-    const after = text || note ? foldWords(text ?? '') + NOTE_MARK + foldWords(note ?? '') : null;
+    const after = searchedWords(text, note);
     if (after === before) continue;
     if (before !== null) outdated.push({ key, words: before });
     if (after !== null) fresh.push({ key, words: after });

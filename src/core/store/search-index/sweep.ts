@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import type { OnProgress } from '@/core/api';
-import type { Core } from '@/core/services/shared/core';
+import type { Breathe } from '@/core/rules/breathe';
 import { rowsOf } from '../bulk';
 import type { Db } from '../schema';
-import { settleVocabulary } from './vocabulary';
+import type { Store } from '../store';
+import { settleKnownWords } from './known-words';
 
 /*
  * The index usually erases a text at once, by rewriting each page that holds one of its terms. For
@@ -68,13 +69,17 @@ async function mergeSome(tx: Db): Promise<boolean> {
 }
 
 /** Merges all of the index's segments into one, in short steps, if that is due. */
-export async function sweep({ db, write, breathe }: Core, onProgress?: OnProgress): Promise<void> {
+export async function sweep(
+  { db, write }: Store,
+  breathe: Breathe,
+  onProgress?: OnProgress,
+): Promise<void> {
   const due = await numberFrom(db, 'select unswept from library');
   if (due === 0) return;
   const pages = 1 + (await numberFrom(db, 'select count(*) from search_terms_idx'));
   await write([], (tx) => deferring(tx, () => beginMerge(tx)));
   let done = 0;
-  for (const step of [mergeSome, settleVocabulary]) {
+  for (const step of [mergeSome, settleKnownWords]) {
     while (await write([], step)) {
       onProgress?.((done += PAGES_A_STEP), pages);
       await breathe();

@@ -3,10 +3,10 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Filter } from '@/core/api';
 import { allOf, anyOf, HIGHEST_COUNT, type Condition } from '@/core/rules/search/index-terms';
 import type { Term } from '@/core/rules/search/query';
-import { foundTimes, needleOf } from '@/core/rules/search/readings';
+import { foundTimes, needleOf } from '@/core/rules/search/variants';
 import { rowsOf, type Where } from '../bulk';
 import type { Db } from '../schema';
-import { matching } from '../shots';
+import { matching } from '../screenshots/shots';
 import { VISIBLE } from '../states';
 
 interface Scored {
@@ -77,9 +77,11 @@ async function commonCount(
 /**
  * The first `count` keys by number of matches, then newest, without scoring every match.
  *
- * Each term gets a count that few screenshots exceed. Those few are scored. Any other scores at
- * most the sum of the counts, and only by reaching each: of these the newest are enough. So the
- * order is certain down to that sum, and if that is not far enough the counts are lowered.
+ * Take "hotel rome", where few screenshots have "hotel" more than 3 times or "rome" more than twice.
+ * The index finds those few, and all of them are scored. Every other screenshot scores 3 + 2 = 5 at
+ * most, and 5 only with exactly those counts. Such screenshots tie, so only the newest are loaded.
+ * The order is now certain for every score down to 5. If that gives fewer than `count` results,
+ * the 3 and the 2 are lowered and the search goes round again.
  */
 export async function rankFirstTier(
   db: Db,

@@ -2,12 +2,13 @@ import { sql } from 'kysely';
 import type { Filter, Slice, SliceRequest, Tier } from '@/core/api';
 import type { Span } from '@/core/api/model';
 import { allOf, anyOf } from '@/core/rules/search/index-terms';
+import { nearVariants } from '@/core/rules/search/near-variants';
 import type { Term } from '@/core/rules/search/query';
-import { insideReadings, prefixReading, type Reading } from '@/core/rules/search/readings';
+import { insideVariants, prefixVariant, type Variant } from '@/core/rules/search/variants';
 import { rowsOf } from '../bulk';
 import type { Db } from '../schema';
+import { findSimilarWords } from '../search-index/known-words';
 import { candidates, inFirstTier, rankFirstTier } from './first-tier';
-import { nearReadings } from './near-readings';
 
 export interface Match {
   key: number;
@@ -26,34 +27,36 @@ const TIERS: readonly Tier[] = ['prefix', 'inside', 'near'];
 const CHECKED_A_STEP = 100;
 
 export function createMatcher(db: Db, terms: readonly Term[]): Matcher {
-  const prefix = terms.map((term) => [prefixReading(term)]);
-  let inside: Reading[][] | undefined;
-  let near: Promise<Reading[][]> | undefined;
+  const prefix = terms.map((term) => [prefixVariant(term)]);
+  let inside: Variant[][] | undefined;
+  let near: Promise<Variant[][]> | undefined;
 
-  /** For each term, the readings that a tier adds to those above it. */
-  async function readingsOf(tier: Tier): Promise<Reading[][]> {
+  /** For each term, the variants that a tier adds to those above it. */
+  async function variantsOf(tier: Tier): Promise<Variant[][]> {
     if (tier === 'prefix') return prefix;
     if (tier === 'inside')
-      return (inside ??= terms.map((term, at) => insideReadings(term, terms[at - 1])));
+      return (inside ??= terms.map((term, at) => insideVariants(term, terms[at - 1])));
     if (terms.some((term) => term.quoted)) return [];
-    return (near ??= Promise.all(terms.map((term) => nearReadings(db, term))));
+    return (near ??= Promise.all(
+      terms.map((term) => nearVariants(term, (word) => findSimilarWords(db, word))),
+    ));
   }
 
-  async function readingsDownTo(depth: number): Promise<Reading[][]> {
-    const tiers = await Promise.all(TIERS.slice(0, depth + 1).map(readingsOf));
+  async function variantsDownTo(depth: number): Promise<Variant[][]> {
+    const tiers = await Promise.all(TIERS.slice(0, depth + 1).map(variantsOf));
     return terms.map((_, at) => tiers.flatMap((tier) => tier[at] ?? []));
   }
 
-  const satisfies = (readings: Reading[][], words: string): boolean =>
-    readings.every((ways) => ways.some((way) => way.find(words).length > 0));
+  const satisfies = (variants: Variant[][], words: string): boolean =>
+    variants.every((ways) => ways.some((way) => way.find(words).length > 0));
 
   /** The lower tiers come newest first. */
   async function scan(tier: Tier, filter: Filter, from: number, count: number): Promise<number[]> {
-    if ((await readingsOf(tier)).flat().length === 0) return [];
+    if ((await variantsOf(tier)).flat().length === 0) return [];
     const depth = TIERS.indexOf(tier);
-    const [better, readings] = [await readingsDownTo(depth - 1), await readingsDownTo(depth)];
+    const [better, variants] = [await variantsDownTo(depth - 1), await variantsDownTo(depth)];
     const condition = allOf(
-      readings.map((ways) =>
+      variants.map((ways) =>
         anyOf(ways.slice(ways[1]?.coversFirstTier ? 1 : 0).map((way) => way.condition)),
       ),
     );
@@ -67,7 +70,7 @@ export function createMatcher(db: Db, terms: readonly Term[]): Matcher {
           order by t.rowid desc limit ${CHECKED_A_STEP}`,
       );
       for (const { key, words } of rows) {
-        if (satisfies(readings, words) && !satisfies(better, words)) keys.push(key);
+        if (satisfies(variants, words) && !satisfies(better, words)) keys.push(key);
         if (keys.length === count) return keys;
         before = key;
       }
@@ -98,7 +101,7 @@ export function createMatcher(db: Db, terms: readonly Term[]): Matcher {
     async locate(words, deepest) {
       const found: Span[][] = terms.map(() => []);
       for (const tier of TIERS) {
-        for (const [at, ways] of (await readingsOf(tier)).entries()) {
+        for (const [at, ways] of (await variantsOf(tier)).entries()) {
           if (found[at]?.length === 0) found[at] = ways.flatMap((way) => way.find(words));
         }
         if (tier === deepest || found.every((spans) => spans.length > 0)) break;

@@ -26,6 +26,16 @@ export const VISIBLE: Where = sql.raw(`(s.absence is null and s.index_state != '
 /** Present and indexed. The plus signs leave SQLite free to go by key, and not by state. */
 export const SEARCHABLE: Where = sql.raw(`(+s.absence is null and +s.index_state = 'indexed')`);
 
+/** Screenshots' keys, each with the stamp that its picture had at the time. */
+export type Versions = ReadonlyMap<number, string>;
+
+/** It is among them, and its picture has not changed since. */
+export function isOneOf(versions: Versions): Where {
+  if (versions.size === 0) return sql`false`;
+  return sql`((s.key, s.stamp) in (
+    select value ->> 0, value ->> 1 from json_each(${JSON.stringify([...versions])})))`;
+}
+
 export type StateCounts = Omit<IndexStatus, 'access' | 'phase' | 'fault' | 'outdated'>;
 
 export async function countStates(db: Db): Promise<StateCounts> {

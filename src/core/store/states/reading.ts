@@ -3,7 +3,7 @@ import type { FailureCode } from '@/core/api/faults';
 import type { Asset, IndexState, Instant } from '@/core/api/model';
 import { listOf, rowsOf, type Where } from '../bulk';
 import type { Db, Flag } from '../schema';
-import { EDITED, INDEXED, PRESENT, REMOVED } from './conditions';
+import { EDITED, INDEXED, isOneOf, PRESENT, REMOVED, type Versions } from './conditions';
 
 /** A picture that waits to be read. `id` is the library's. */
 export interface Job extends Asset {
@@ -18,7 +18,7 @@ export interface Job extends Asset {
 /** The first try, and two retries on later launches. */
 const MOST_ATTEMPTS = 3;
 
-const QUEUED: Where = sql.raw(
+export const QUEUED: Where = sql.raw(
   `(s.index_state = 'pending' or s.reread is not null) and s.failure is null and s.absence is null`,
 );
 const TRY_AGAIN = sql.raw(
@@ -39,15 +39,20 @@ async function change(db: Db, assignments: Where, where: Where): Promise<number[
   return (await rowsOf(db, query)).map((row) => row.key);
 }
 
-/** The newest screenshots that wait to be read, of all or only of these keys. */
-export function nextJobs(db: Db, limit: number, only?: readonly number[]): Promise<Job[]> {
+/** The newest screenshots that wait to be read, of all or `only` of these keys. */
+export function nextJobs(
+  db: Db,
+  limit: number,
+  { only, except }: { only?: readonly number[]; except: Versions },
+): Promise<Job[]> {
   return rowsOf<Job>(
     db,
     sql`
       select key, asset_id as id, stamp, name, folder, created_at as createdAt,
         modified_at as modifiedAt, width, height, ${INDEXED} as again, attempts > 0 as suspect
       from screenshots as s indexed by screenshots_queued
-      where ${QUEUED} and ${only ? among(only) : sql`true`} order by key desc limit ${limit}`,
+      where ${QUEUED} and ${only ? among(only) : sql`true`} and not ${isOneOf(except)}
+      order by key desc limit ${limit}`,
   );
 }
 
@@ -127,6 +132,15 @@ export async function requeueAtLaunch(tx: Db, lastRun: 'left' | 'crashed'): Prom
 /** Originals may have come down from iCloud since. */
 export async function requeueInCloud(db: Db): Promise<void> {
   await change(db, TRY_AGAIN, sql`index_state = 'failed' and failure = 'in_cloud'`);
+}
+
+/** Counts no further than `most`. Hidden screenshots keep their slots, since they may return. */
+export async function countUsedSlots(db: Db, most: number): Promise<number> {
+  const [row] = await rowsOf<{ used: number }>(
+    db,
+    sql`select count(*) as used from (select 1 from screenshots as s where ${INDEXED} limit ${most})`,
+  );
+  return row?.used ?? 0;
 }
 
 /** Skips what is pending when no slot is free, and queues the newest skipped ones when some are. */

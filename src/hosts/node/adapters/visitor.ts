@@ -15,7 +15,7 @@ export const visitorSchema = z.object({
 });
 
 /** The user's last browser stands for the system: a terminal often has no locale at all. */
-export interface LastVisitor extends Omit<System, 'clearCaches'> {
+export interface LastVisitor extends Omit<System, 'clearCaches' | 'reportError'> {
   current(): Visitor;
   describe(visitor: Visitor): Promise<void>;
 }

@@ -61,7 +61,11 @@ export async function openDesktop(options: DesktopOptions): Promise<Desktop> {
     recognizer: createFileRecognizer(options.startReadingThread, photos.fileOf),
     database: createNodeDatabase(join(options.directory, 'index')),
     purchases: createLocalStore(preferences),
-    system: { ...visitor, clearCaches: async () => gallery.forgetThumbnails() },
+    system: {
+      ...visitor,
+      clearCaches: async () => gallery.forgetThumbnails(),
+      reportError: console.error,
+    },
     clock: wallClock,
   };
   // A page that is just closing cannot be told, and need not be.

@@ -8,4 +8,6 @@ export const phoneSystem: System = {
   onForegroundChange: expoDevice.onForegroundChange,
   randomBytes: (length) => getRandomValues(new Uint8Array(length)),
   clearCaches,
+  // eslint-disable-next-line no-console -- Only bugs come here, and a developer needs their stacks.
+  reportError: (error) => console.error(error),
 };

@@ -54,6 +54,13 @@ test.each([
   expect(world.bytesOnDisk().equals(before)).toBe(true);
 });
 
+test('a file that cannot be read is not called damaged', async () => {
+  const [file, cause] = [fileOf(Buffer.from(plain)), new Error('The card was pulled out.')];
+  jest.spyOn(file, 'read').mockRejectedValueOnce(cause);
+  const fault = await (await emptied()).app.backup.restore(file, {}).catch((error) => error);
+  expect([fault.code, fault.cause]).toEqual(['unexpected', cause]);
+});
+
 test('a huge foreign file is refused from its first piece', async () => {
   const read = jest.fn(async (_, length) => new Uint8Array(length).fill(65));
   const file = { name: 'film.mov', size: 5e9, read };

@@ -1,3 +1,4 @@
+import { RecognitionFailure } from '@/core/api/faults';
 import { recognitionOf } from '@test/fakes/ports/recognizer';
 import { DAY, many, openWorld, START, until } from '@test/support/world';
 
@@ -76,7 +77,7 @@ test.each([
       world.bytesOnDisk().includes(word),
     );
   expect(traces()).toHaveLength(6);
-  const clearCaches = jest.spyOn(world.ports.files, 'clearCaches');
+  const clearCaches = jest.spyOn(world.ports.system, 'clearCaches');
   await erase(world.app);
   expect(clearCaches).toHaveBeenCalled();
   expect(traces()).toEqual([]);
@@ -119,15 +120,21 @@ test('diagnostics are off at first, and never hold text or names', async () => {
   const world = await openWorld({ first: 'Hello' });
   expect(await world.app.diagnostics.read()).toBe('');
   await world.app.settings.update({ diagnostics: true });
-  world.ports.put('quokka', () => Promise.reject(new Error('quokka')));
+  const cause = new Error('quokka');
+  world.ports.put('quokka', () => Promise.reject(new RecognitionFailure('crashed', { cause })));
+  world.ports.put('quokka too', () => Promise.reject(cause));
   await world.sync();
+  expect(world.takeErrors()).toEqual([cause]);
   for (const line of [
     'failure code=crashed',
     'read count=0 failed=1',
-    'totals indexed=1 pending=0 failed=1',
+    'totals indexed=1 pending=1 failed=1',
+    'fault code=unexpected',
   ])
     expect(await world.app.diagnostics.read()).toMatch(line);
   expect(await world.app.diagnostics.read()).not.toMatch('quokka');
+  await world.app.settings.update({ diagnostics: false }).then(world.settle);
+  expect(await world.app.diagnostics.read()).toBe('');
 });
 
 test('Keep many takes only what is in the Inbox', async () => {

@@ -40,6 +40,7 @@ test('a removal that is cut short before its sweep is finished at the next start
   const world = await openWorld(SECRETS, { premium: true, prepare });
   await world.app.library.remove(Object.keys(SECRETS));
   expect(traces(world)).not.toEqual([]);
+  expect(world.takeErrors()).toEqual([new Error('Killed')]);
   cut = false;
   await world.launch();
   expect(traces(world)).toEqual([]);

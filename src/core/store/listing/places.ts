@@ -1,0 +1,65 @@
+import { sql } from 'kysely';
+import type { Asset } from '@/core/api/model';
+import { stampOf } from '@/core/rules/identity/fingerprint';
+import { isEdited, type Listed } from '@/core/rules/listing/listed';
+import { rowsOf, updateRows } from '../bulk';
+import type { Db, ScreenshotRow } from '../schema';
+import type { KnownPicture } from '../screenshots/fingerprints';
+import { keysWhere } from '../screenshots/shots';
+import { ABSENT, forgetFailures, markEdited, markPresent, PRESENT } from '../states';
+
+/** Where a screenshot's picture was at the last listing. */
+type LastPlace = [key: number, assetId: string, stamp: string];
+
+/** A screenshot, and its picture as it is listed now. */
+type Relisted = [KnownPicture, Listed];
+
+/** The columns that say where a picture is. */
+export function placeOf(asset: Asset): Partial<ScreenshotRow> {
+  const { id, name, folder, modifiedAt } = asset;
+  return { asset_id: id, stamp: stampOf(asset), name, folder, modified_at: modifiedAt };
+}
+
+/** Of the present screenshots after this key, in the order of their keys. */
+export async function lastPlaces(db: Db, afterKey: number, limit: number): Promise<LastPlace[]> {
+  const [packed] = await rowsOf<{ rows: string }>(
+    db,
+    sql`
+      select json_group_array(json_array(key, asset_id, stamp)) as rows from (
+        select * from screenshots as s where key > ${afterKey} and ${PRESENT}
+        order by key limit ${limit}
+      )`,
+  );
+  return JSON.parse(packed?.rows ?? '[]');
+}
+
+export function absentKeys(db: Db): Promise<number[]> {
+  return keysWhere(db, ABSENT);
+}
+
+/** Brings rows up to date with their pictures, which may have moved, returned or been edited. */
+export async function followPictures(tx: Db, pairs: readonly Relisted[]): Promise<void> {
+  const keysOf = (some: readonly Relisted[]): number[] => some.map(([{ key }]) => key);
+  await updateRows(
+    tx,
+    'screenshots',
+    pairs.map(([row, { asset }]) => ({
+      key: row.key,
+      ...placeOf(asset),
+      width: asset.width || row.width,
+      height: asset.height || row.height,
+    })),
+  );
+  await updateRows(
+    tx,
+    'fingerprints',
+    pairs.map(([row, found]) => ({
+      key: row.key,
+      origin: found.origin,
+      hash: found.hash ?? (isEdited(row, found) ? null : row.hash),
+    })),
+  );
+  await markPresent(tx, keysOf(pairs));
+  await forgetFailures(tx, keysOf(pairs));
+  await markEdited(tx, keysOf(pairs.filter(([row, found]) => isEdited(row, found))));
+}

@@ -1,0 +1,71 @@
+import { sql } from 'kysely';
+import type { Instant } from '@/core/api/model';
+import { listOf, type Where } from '../bulk';
+import { HAS_CHOICES } from '../choices/choices';
+import { takeRows } from '../choices/take-rows';
+import { putUnclaimed } from '../choices/unclaimed';
+import type { Db } from '../schema';
+import { countShots, keysWhere } from '../screenshots/shots';
+import { forgetSearchesOf } from '../search-index/recent';
+import { ABSENT_SINCE, PENDING, PRESENT, VANISHED } from '../states';
+
+/** Screenshots that go at the user's own command, with all that is stored of them. */
+export type Forgotten = { kind: 'deleted'; ids: readonly string[] } | { kind: 'vanished' };
+
+/** Screenshots whose pictures are gone. What the user made of them waits for their return. */
+interface Gone {
+  kind: 'gone';
+  keys: readonly number[];
+  /** One that was gone by then no longer waits for a reading. */
+  overdueAt: Instant;
+}
+
+export type PurgeTarget = Forgotten | Gone;
+
+/** A picture that came as this one left is still unread. It may be an edit, which only the text can show. */
+const AWAITS_A_READING = sql`(${HAS_CHOICES} and ${ABSENT_SINCE} <= (
+  select max(seen_at) from screenshots as s cross join fingerprints using (key)
+  where ${PENDING} and ${PRESENT}))`;
+
+const stillAbsent = (keys: readonly number[]): Where =>
+  sql`s.key in ${listOf(keys)} and not ${PRESENT}`;
+
+function conditionOf(target: PurgeTarget): Where {
+  if (target.kind === 'deleted') return sql`s.id in ${listOf(target.ids)}`;
+  if (target.kind === 'vanished') return VANISHED;
+  return sql`${stillAbsent(target.keys)}
+    and (${ABSENT_SINCE} <= ${target.overdueAt} or ${AWAITS_A_READING} is not true)`;
+}
+
+export function keysToPurge(db: Db, target: PurgeTarget): Promise<number[]> {
+  return keysWhere(db, conditionOf(target));
+}
+
+/** Deletes some of `keysToPurge`, and their text. Whatever is kept of them waits until `expiresAt`. */
+export async function purgeRows(
+  tx: Db,
+  target: PurgeTarget,
+  some: readonly number[],
+  expiresAt: Instant,
+): Promise<void> {
+  // A key may have gone to another screenshot meanwhile.
+  const keys = await keysWhere(tx, sql`s.key in ${listOf(some)} and +(${conditionOf(target)})`);
+  await forgetSearchesOf(tx, keys);
+  const belongings = await takeRows(tx, keys, target.kind === 'gone' ? HAS_CHOICES : sql`false`);
+  await putUnclaimed(
+    tx,
+    belongings.map((one) => ({ ...one, expiresAt })),
+  );
+}
+
+export function countStillAbsent(db: Db, keys: readonly number[]): Promise<number> {
+  return countShots(db, stillAbsent(keys));
+}
+
+export function countPresent(db: Db): Promise<number> {
+  return countShots(db, PRESENT);
+}
+
+export function countPending(db: Db): Promise<number> {
+  return countShots(db, sql`${PENDING} and ${PRESENT}`);
+}
