@@ -1,13 +1,16 @@
 import type { Backup, Diagnostics, Premium, SettingsStore } from './account';
+import type { EarlierLibrary, OtherLibrary } from './carry-over';
 import type { Cleanup, Collections, Spending } from './collections';
 import type { Device } from './device';
-import type { Indexing, Library } from './library';
+import type { Result } from './faults';
+import type { Indexing, Library, OnProgress } from './library';
 import type { Language } from './model';
 import type { NotificationLabels, Unsubscribe } from './ports';
 import type { Reminders, Review } from './reminders';
 import type { Search } from './search';
 
 export * from './account';
+export * from './carry-over';
 export * from './collections';
 export * from './device';
 export * from './library';
@@ -80,15 +83,19 @@ export interface App {
 }
 
 export interface OpenApp extends App {
+  /** Succeeds once all of the other library is on disk here. Running it again doubles nothing. */
+  absorb(other: OtherLibrary, onProgress?: OnProgress): Promise<Result<null, 'unverified'>>;
   close(): Promise<void>;
 }
 
 /** What a phone or a browser gives to the screens. */
 export interface Host {
   device: Device;
-  open(): Promise<OpenApp>;
+  open(): Promise<Omit<OpenApp, 'absorb'>>;
   /** Keeps a damaged database under another name, so that the next `open` starts a new one. */
   setDatabaseAside(): Promise<void>;
   /** Where the core runs in another process. After a change, an `open` that failed is worth another try. */
   launcher?: { isLost(): boolean; onChange(listener: () => void): Unsubscribe };
+  /** What earlier versions left of this library in the browser. A phone has none. */
+  earlierLibraries?(): Promise<EarlierLibrary[]>;
 }

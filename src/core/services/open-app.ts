@@ -5,6 +5,7 @@ import { breathingBy } from '@/core/rules/breathe';
 import { createSignal } from '@/core/rules/signal';
 import { openDatabase } from '@/core/store/database';
 import { createStore } from '@/core/store/store';
+import { createAbsorb } from './absorb/absorb';
 import { createBackup } from './backup/backup';
 import { createCleanup } from './cleanup/cleanup';
 import { createCollections } from './collections/collections';
@@ -140,6 +141,7 @@ export async function openApp(ports: Ports, options: AppOptions): Promise<OpenAp
       charges: purchases.charges,
     }),
     onChange,
+    absorb: createAbsorb({ store, steps, clock, breathe, photos, settings, indexer }),
     async deleteAll() {
       await steps.alone(() => indexer.stop().then(database.replace));
       // It finds nothing to read, and so forgets whatever blocked it in the old database.

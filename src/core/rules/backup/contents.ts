@@ -1,7 +1,7 @@
 import type { Choices, Instant } from '@/core/api/model';
 import { lookOf } from '../identity/fingerprint';
 import type { Sought } from '../identity/match';
-import { datedAsVersion1 } from '../identity/merge-choices';
+import { datedAsVersion1, withCollectionIds } from '../identity/merge-choices';
 import { groupBy } from '../lists';
 import {
   collectionSchema,
@@ -62,17 +62,12 @@ export function choicesIn(
   { reminders, collections, exportedAt }: BackupContents,
   collectionIdsHere: ReadonlyMap<string, string>,
 ): (saved: SavedScreenshot) => Choices {
-  const here = (id: string): string => collectionIdsHere.get(id) ?? id;
   const remindersOf = groupBy(reminders, ({ screenshotId }) => screenshotId);
   const membershipsOf = groupBy(
     collections.flatMap(({ id, screenshotIds }) => screenshotIds.map((member) => ({ id, member }))),
     ({ member }) => member,
   );
   return (saved) => {
-    const dates = Object.entries(saved.dates ?? {}).map(([subject, at]) => [
-      subject.replace(/(?<=^collection:).*/, here),
-      at,
-    ]);
     const choices = {
       note: saved.note,
       category: saved.categoryManual ? saved.category : null,
@@ -85,9 +80,10 @@ export function choicesIn(
         fireAt,
         note,
       })),
-      collectionIds: (membershipsOf.get(saved.id) ?? []).map(({ id }) => here(id)),
-      dates: Object.fromEntries(dates),
+      collectionIds: (membershipsOf.get(saved.id) ?? []).map(({ id }) => id),
+      dates: saved.dates ?? {},
     };
-    return saved.dates ? choices : datedAsVersion1(choices, exportedAt);
+    const dated = saved.dates ? choices : datedAsVersion1(choices, exportedAt);
+    return withCollectionIds(dated, collectionIdsHere);
   };
 }

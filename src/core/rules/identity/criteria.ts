@@ -70,6 +70,12 @@ const SAME_HINTS: Criterion[] = [
   { keyOf: by('name', 'second'), holds: couldBe },
 ];
 
+/** Known only to version 1, which may have taken its capture time by other rules. */
+const UNTOUCHED_UNHASHED: Criterion = {
+  keyOf: by('assetId', 'modifiedAt'),
+  holds: (known) => !known.hash && !known.origin,
+};
+
 /** Renamed before its bytes were ever hashed. Archives give all their files one whole second. */
 const RENAMED_UNHASHED: Criterion = {
   keyOf: by('modifiedAt'),
@@ -92,6 +98,7 @@ const travelled: Holds = (known, found) =>
 export const IN_A_FOLDER: readonly Criterion[] = [
   ...SAME_BYTES,
   SAME_ORIGIN,
+  UNTOUCHED_UNHASHED,
   RENAMED_UNHASHED,
   SAVED_OVER,
   ...SAME_HINTS,
@@ -131,4 +138,9 @@ export const AT_A_RESTORE: readonly Criterion[] = [
     holds: (known, found) =>
       !known.hash && !known.origin && !known.digest && sameSize(known, found),
   },
+];
+
+/** As that library would have followed its files at its next listing, and then as from its backup. */
+export const IN_ANOTHER_LIBRARY: readonly Criterion[] = [
+  ...new Set([...IN_A_FOLDER, ...AT_A_RESTORE]),
 ];

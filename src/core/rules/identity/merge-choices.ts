@@ -18,9 +18,9 @@ export const NO_CHOICES: Choices = {
 
 const NEVER = -1;
 /** Stands for every library of version 1, which had no ids. */
-const NOTE_OF_VERSION_1 = 'note:1';
+export const NOTE_OF_VERSION_1 = 'note:1';
 
-const FIELDS = ['category', 'reviewState', 'total', 'cleanup', 'removed'] as const;
+export const FIELDS = ['category', 'reviewState', 'total', 'cleanup', 'removed'] as const;
 type Field = (typeof FIELDS)[number];
 
 /**
@@ -37,6 +37,20 @@ export function datedAsVersion1(choices: Choices, heldAt: Instant): Choices {
   return {
     ...choices,
     dates: Object.fromEntries(subjects.map((subject) => [subject, secondOf(heldAt)])),
+  };
+}
+
+/** For choices from elsewhere, whose collections may have other ids here. */
+export function withCollectionIds(choices: Choices, idsHere: ReadonlyMap<string, string>): Choices {
+  const here = (id: string): string => idsHere.get(id) ?? id;
+  const dates = Object.entries(choices.dates).map(([subject, at]) => [
+    subject.replace(/(?<=^collection:).*/, here),
+    at,
+  ]);
+  return {
+    ...choices,
+    collectionIds: choices.collectionIds.map(here),
+    dates: Object.fromEntries(dates),
   };
 }
 

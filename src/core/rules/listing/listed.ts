@@ -31,7 +31,7 @@ export function worthHashing(listed: readonly Listed[], sought: readonly Fingerp
   );
 }
 
-export function isEdited(known: Fingerprint, found: Listed): boolean {
+export function isEdited(known: Fingerprint, found: Fingerprint): boolean {
   return known.hash && found.hash
     ? known.hash !== found.hash
     : known.modifiedAt !== found.modifiedAt;

@@ -3,8 +3,10 @@ import { fold } from '@/core/rules/text/fold';
 import { freeName } from '../collections/names';
 import type { Db } from '../schema';
 
+type Incoming = Omit<SavedCollection, 'screenshotIds'>;
+
 /** Answers with the id that the collection has here. */
-async function mergeOne(tx: Db, { id, name, search, changedAt }: SavedCollection): Promise<string> {
+async function mergeOne(tx: Db, { id, name, search, changedAt }: Incoming): Promise<string> {
   const present = await tx.selectFrom('collections').selectAll().execute();
   const own = present.find((other) => other.id === id);
   if (own && own.changed_at >= changedAt) return id;
@@ -34,7 +36,7 @@ async function mergeOne(tx: Db, { id, name, search, changedAt }: SavedCollection
 /** Hand-filled collections of one name become one. Answers with the id here of each saved one. */
 export async function mergeCollections(
   tx: Db,
-  collections: readonly SavedCollection[],
+  collections: readonly Incoming[],
 ): Promise<Map<string, string>> {
   const ids = new Map<string, string>();
   for (const saved of collections) ids.set(saved.id, await mergeOne(tx, saved));

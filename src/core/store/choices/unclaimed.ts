@@ -25,6 +25,16 @@ function idOf({ assetId, createdAt, digest, hash, origin }: Fingerprint): string
   return `//${shortHash(JSON.stringify([assetId || origin, createdAt, digest ?? hash ?? origin]))}`;
 }
 
+/** What `putUnclaimed` keeps under this very fingerprint. */
+export async function unclaimedChoices(db: Db, picture: Fingerprint): Promise<Choices | undefined> {
+  const row = await db
+    .selectFrom('unclaimed')
+    .select('choices')
+    .where('id', '=', idOf(picture))
+    .executeTakeFirst();
+  return row && JSON.parse(row.choices);
+}
+
 /** Takes entries out, and answers with their choices. */
 export async function takeUnclaimed(tx: Db, ids: readonly string[]): Promise<Map<string, Choices>> {
   const rows = await tx
