@@ -50,7 +50,11 @@ export function Root({ host }: { host: Host }): ReactElement {
               ('app' in outcome ? (
                 // Inside the layout, so that the open app and its hold on the database outlive a crash.
                 <Boundary fallback={(error, retry) => <BrokenApp error={error} retry={retry} />}>
-                  <Shell app={outcome.app} launcher={host.launcher} />
+                  <Shell
+                    app={outcome.app}
+                    launcher={host.launcher}
+                    earlierLibraries={host.earlierLibraries}
+                  />
                 </Boundary>
               ) : (
                 <BrokenApp error={outcome.error} retry={open} />

@@ -10,6 +10,7 @@ import {
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { App, Host } from '@/core/api';
 import { interfaceLanguage } from '@/core/rules/locale';
+import { CarryOverGate } from '@/features/carry-over/carry-over-gate';
 import { BoardContext } from '@/features/shared/commands/board-context';
 import { createCommandBoard } from '@/features/shared/commands/command-board';
 import { CommandToasts } from '@/features/shared/commands/command-toasts';
@@ -58,7 +59,11 @@ function Lockable(): ReactElement {
 }
 
 /** All that the screens of an open app stand on. */
-export function Shell({ app, launcher }: { app: App } & Pick<Host, 'launcher'>): ReactElement {
+export function Shell({
+  app,
+  launcher,
+  earlierLibraries,
+}: { app: App } & Pick<Host, 'launcher' | 'earlierLibraries'>): ReactElement {
   const [client] = useState(createQueryClient);
   const [board] = useState(createCommandBoard);
   useEffect(() => followChanges(app, client), [app, client]);
@@ -73,7 +78,9 @@ export function Shell({ app, launcher }: { app: App } & Pick<Host, 'launcher'>):
         <I18nProvider language={language} deviceLocales={device.locales()}>
           <BoardContext value={board}>
             {launcher && <OutageBar launcher={launcher} />}
-            <Lockable />
+            <CarryOverGate find={earlierLibraries}>
+              <Lockable />
+            </CarryOverGate>
           </BoardContext>
         </I18nProvider>
       </QueryClientProvider>

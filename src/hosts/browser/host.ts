@@ -1,6 +1,7 @@
 import type { Host } from '@/core/api';
 import { createBrowserDevice } from './adapters/device';
 import { createTray } from './adapters/tray';
+import { findEarlierLibraries } from './carry-over/earlier-libraries';
 import { createRemoteApp } from './launcher/remote-app';
 
 /** In a browser the screens call the core in the launcher's process, and store nothing of the user's. */
@@ -13,6 +14,7 @@ export function createBrowserHost(): Host {
       // The library outlives the page.
       return { ...app, close: async () => undefined };
     },
+    earlierLibraries: () => findEarlierLibraries(calls.carryOver),
     setDatabaseAside: calls.launcher.setDatabaseAside,
     launcher: { isLost, onChange: app.onChange },
   };

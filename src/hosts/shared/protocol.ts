@@ -5,6 +5,7 @@ import type {
   NotificationResponse,
   PlannedNotification,
 } from '@/core/api/ports';
+import type { CarryOverCalls } from './carry-over';
 
 // What the launcher and a page say to each other. The command line speaks as a page does.
 
@@ -50,6 +51,7 @@ export type ServiceName = Exclude<keyof App, 'traits' | 'onChange' | 'deleteAll'
 
 /** What can be asked of the launcher. `node/rpc/schemas.ts` checks the arguments of each call. */
 export type Calls = { [Name in ServiceName]: Asynchronous<App[Name]> } & {
+  carryOver: CarryOverCalls;
   launcher: {
     /** From now on the caller is a `Page`. `shown` names the notifications that it has on show. */
     attach(shown: readonly string[]): Promise<{ snapshot: Snapshot; pictureToken: string }>;

@@ -8,6 +8,7 @@ import { createFolderLibrary, type FolderLibrary } from '../adapters/folder-libr
 import { createLocalStore } from '../adapters/local-store';
 import { createFilePreferences } from '../adapters/preferences';
 import { loadLastVisitor, type LastVisitor } from '../adapters/visitor';
+import { openCarryOver, type CarryOver } from '../carry-over/carry-over';
 import type { WatchedFolder } from '../folders/places';
 import {
   createDesktopNotifications,
@@ -36,6 +37,7 @@ export interface Desktop extends AppKeeper {
   gallery: Gallery;
   notifications: DesktopNotifications;
   visitor: LastVisitor;
+  carryOver: CarryOver;
   /** The open pages, oldest first. Each hears of every change. */
   pages: Set<Page>;
 }
@@ -85,6 +87,10 @@ export async function openDesktop(options: DesktopOptions): Promise<Desktop> {
     notifications,
     visitor,
     pages,
+    carryOver: await openCarryOver(
+      { ...keeper, directory: options.directory, ports },
+      photos.folders,
+    ),
     async close() {
       await keeper.close();
       notifications.close();

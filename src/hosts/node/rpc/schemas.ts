@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { CARRY_WAYS } from '@/core/api';
 import { REVIEW_STATES } from '@/core/api/model';
 import type { Calls } from '@/hosts/shared/protocol';
 import { visitorSchema } from '../adapters/visitor';
+import { offer } from './offer';
 import {
   category,
   filter,
@@ -115,4 +117,5 @@ export const SCHEMAS: {
     restore: [pickedFile, exportOptions.extend({ isStopped: question(z.boolean()).optional() })],
   },
   diagnostics: { read: [] },
+  carryOver: { recognize: [ids], take: [offer, z.enum(CARRY_WAYS), onProgress] },
 };

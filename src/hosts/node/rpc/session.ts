@@ -55,11 +55,11 @@ export function serveSession(socket: WebSocket, desktop: Desktop, pictureToken: 
     },
     describe: desktop.visitor.describe,
     respond: async (response) => desktop.notifications.respond(response),
-    deleteAll: async () => (await desktop.app()).deleteAll(),
+    deleteAll: desktop.carryOver.deleteAll,
     setDatabaseAside: desktop.setDatabaseAside,
   };
   /** The services that are not the core's. */
-  const own: Omit<Calls, ServiceName> = { launcher };
+  const own: Omit<Calls, ServiceName> = { launcher, carryOver: desktop.carryOver };
 
   const run: Dispatch = async (service, method, args) => {
     const name = `${service}.${method}`;
