@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { LANGUAGES, type Recognition } from '@/core/api/model';
 import { openApp } from '@/core/services/open-app';
 import { notificationTexts } from '@/i18n/notification-texts';
-import { createFakePorts } from '@test/fakes/ports';
-import { recognitionOf } from '@test/fakes/ports/recognizer';
 import { createFileReader } from '@tools/reader/from-source';
+import { recognitionOf } from '@tools/samples/recognition';
 import { describePicture, describeSearch } from './answers';
+import { createProbePorts } from './ports';
 
 /** The interface's language. */
 const language = z.enum(LANGUAGES).default('en');
@@ -30,16 +30,15 @@ export interface Probe {
   close(): Promise<void>;
 }
 
-/** The app's own core on an empty premium library, with the web target's recogniser. */
+/** The app's own core on an empty premium library, with the desktop's recogniser. */
 export async function openProbe(directory: string): Promise<Probe> {
-  const ports = createFakePorts(directory);
+  const ports = createProbePorts(directory);
   const reader = createFileReader();
   const app = await openApp(ports, { notificationTexts });
   await app.premium.purchase('yearly');
   const database = await ports.database.open();
   const inTurn = pLimit(1);
   const reading = new Set<Promise<unknown>>();
-  let edits = 0;
 
   async function add(
     request: z.output<typeof addition>,
@@ -47,15 +46,10 @@ export async function openProbe(directory: string): Promise<Probe> {
   ): Promise<object> {
     const createdAt = request.takenAt.getTime();
     await app.settings.update({ language: request.language });
-    ports.locale = request.locale;
-    ports.put(request.add, async () => recognition, {
-      name: request.name,
-      createdAt,
-      modifiedAt: 1000 * ++edits,
-    });
-    ports.photos.announce();
+    const { add: id, name, locale } = request;
+    ports.add({ id, name, createdAt, locale, recognition });
     await app.indexing.settled();
-    return describePicture(app, database, { id: request.add, createdAt });
+    return describePicture(app, database, { id, createdAt });
   }
 
   async function search(request: z.output<typeof query>): Promise<object> {
