@@ -15,6 +15,19 @@ const NETWORK = [
 const NO_NETWORK = 'Nothing leaves the device. Only the launcher client makes requests.';
 const networkGlobals = NETWORK.map((name) => ({ name, message: NO_NETWORK }));
 
+const stateColumns = ['TemplateElement[value.raw=', 'Literal[value=', 'Identifier[name='].map(
+  (node) => ({
+    selector: `${node}/\\b(index_state|reread|attempts|absence|absent_at)\\b/]`,
+    message: "A screenshot's states belong to store/states.",
+  }),
+);
+/** A service holds a `db` without importing Kysely, so the import rules cannot see this. */
+const queryBuilding = {
+  selector:
+    'MemberExpression[property.name=/^(selectFrom|insertInto|replaceInto|updateTable|deleteFrom|transaction|execute)$/]',
+  message: 'Queries belong to the store. Give this one a name there.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['dist', '.cache', '.expo', 'android', 'ios', 'test-results', 'coverage']),
   expo,
@@ -86,14 +99,12 @@ module.exports = defineConfig([
     files: ['src/core/**'],
     ignores: ['src/core/store/{states/*,schema,migrations}.ts', 'src/core/rules/languages/**'],
     rules: {
-      'no-restricted-syntax': [
-        'error',
-        ...['TemplateElement[value.raw=', 'Literal[value=', 'Identifier[name='].map((node) => ({
-          selector: `${node}/\\b(index_state|reread|attempts|absence|absent_at)\\b/]`,
-          message: "A screenshot's states belong to store/states.",
-        })),
-      ],
+      'no-restricted-syntax': ['error', ...stateColumns],
     },
+  },
+  {
+    files: ['src/core/services/**'],
+    rules: { 'no-restricted-syntax': ['error', ...stateColumns, queryBuilding] },
   },
   {
     files: ['src/features/**', 'src/ui/**'],

@@ -27,7 +27,7 @@ function phraseOf(entry: string): string {
   return phrase;
 }
 
-export function mentionOfAny(lists: readonly string[]): Mention {
+function mentionOfAny(lists: readonly string[]): Mention {
   const phrases = lazy(() => lists.flatMap((list) => list.split(/, |\|/)).map(phraseOf));
   return ({ words }) => phrases().some((phrase) => words.includes(phrase));
 }
