@@ -1,11 +1,11 @@
 import type { Language } from '@/core/api/model';
-import type { StringsWithoutSingular } from './keys';
 import { de } from './strings/de';
 import { en } from './strings/en';
 import { es } from './strings/es';
 import { fr } from './strings/fr';
 import { it } from './strings/it';
 import { ja } from './strings/ja';
+import type { StringsWithoutSingular } from './strings/keys';
 import { ko } from './strings/ko';
 import { pt } from './strings/pt';
 import { zh } from './strings/zh';

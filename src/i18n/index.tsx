@@ -2,7 +2,7 @@ import { createContext, use, useEffect, useMemo, type ReactElement, type ReactNo
 import type { Language } from '@/core/api/model';
 import { declareLanguage } from './declare-language';
 import { createFormats, type Formats } from './format';
-import type { Translate } from './keys';
+import type { Translate } from './strings/keys';
 import { createTranslate } from './translate';
 
 export { LANGUAGE_NAMES } from './catalog';

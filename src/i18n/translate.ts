@@ -3,7 +3,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import type { Language } from '@/core/api/model';
 import { CATALOG } from './catalog';
-import type { Key, Translate } from './keys';
+import type { Key, Translate } from './strings/keys';
 
 export function createTranslate(
   language: Language,

@@ -6,10 +6,10 @@ import Swipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Shot } from '@/core/api';
 import { useDevice } from '@/features/shared/data/app-context';
-import type { Selection } from '@/features/shared/data/use-selection';
 import { useShotCommands } from '@/features/shared/organizing/use-shot-commands';
 import { openShot } from '@/features/shared/tiles/open-shot';
 import { ShotRow } from '@/features/shared/tiles/shot-row';
+import type { Selection } from '@/features/shared/tiles/use-selection';
 import { useI18n } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { Icon } from '@/ui/icon';

@@ -1,7 +1,7 @@
 import type { RestoreRefusal, RestoreReport } from '@/core/api';
 import type { Result } from '@/core/api/faults';
 import type { Notice } from '@/features/shared/commands/command-board';
-import type { Translate } from '@/i18n/keys';
+import type { Translate } from '@/i18n/strings/keys';
 
 export type RestoreOutcome = Result<RestoreReport, RestoreRefusal>;
 

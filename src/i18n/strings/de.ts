@@ -1,4 +1,4 @@
-import type { Strings } from '../keys';
+import type { Strings } from './keys';
 
 export const de: Strings = {
   'app.name': 'Screenshot Search',

@@ -1,4 +1,4 @@
-import type { Strings } from '../keys';
+import type { Strings } from './keys';
 
 export const es: Strings = {
   'app.name': 'Screenshot Search',

@@ -1,4 +1,4 @@
-import type { Strings } from '../keys';
+import type { Strings } from './keys';
 
 export const fr: Strings = {
   'app.name': 'Screenshot Search',

@@ -1,4 +1,4 @@
-import type { StringsWithoutSingular } from '../keys';
+import type { StringsWithoutSingular } from './keys';
 
 export const ko: StringsWithoutSingular = {
   'app.name': 'Screenshot Search',

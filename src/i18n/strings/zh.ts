@@ -1,4 +1,4 @@
-import type { StringsWithoutSingular } from '../keys';
+import type { StringsWithoutSingular } from './keys';
 
 export const zh: StringsWithoutSingular = {
   'app.name': 'Screenshot Search',

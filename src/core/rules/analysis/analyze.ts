@@ -1,8 +1,8 @@
 import type { Analysis, Page } from '@/core/api/model';
 import { findDetails, withoutRepeats } from '../details';
 import { codeFindings } from '../details/codes';
-import { scanOf, type Circumstances } from '../details/scan';
 import { findTotal } from '../details/total';
+import { scanOf, type Circumstances } from '../languages/scan';
 import { findSecrets, maskSecrets } from '../secrets';
 import { countWords } from '../text/words';
 import { categorize } from './category';

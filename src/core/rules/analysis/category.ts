@@ -7,8 +7,8 @@ import {
   type Language,
 } from '@/core/api/model';
 import { isCurrency } from '../details/money';
-import type { Scan } from '../details/scan';
 import { inAllLanguages, lazy, VOCABULARIES } from '../languages';
+import type { Scan } from '../languages/scan';
 import { groupBy } from '../lists';
 import { countWords, foldWords, isCjk, splitWords } from '../text/words';
 

@@ -1,6 +1,6 @@
 import type { Instant, PlacedCode } from '@/core/api/model';
+import type { Finding } from '../languages/scan';
 import { isoOf, likelyYear } from './dates/day';
-import type { Finding } from './scan';
 
 /** The fixed start of an IATA boarding pass: name, booking, route, carrier, flight, day of the year. */
 const BOARDING_PASS =

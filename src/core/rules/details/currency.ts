@@ -1,7 +1,7 @@
 import { keysInAllLanguages, lazy } from '../languages';
+import type { Scan } from '../languages/scan';
 import { lexiconOf } from '../text/lexicon';
 import { isCurrency } from './money';
-import type { Scan } from './scan';
 
 function table(pairs: string): Map<string, string> {
   return new Map(pairs.split(', ').map((pair) => pair.split(' ') as [string, string]));

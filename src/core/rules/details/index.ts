@@ -1,4 +1,5 @@
 import type { Detail } from '@/core/api/model';
+import type { Finding, Scan } from '../languages/scan';
 import { withoutOverlaps } from '../text/spans';
 import { findAddresses } from './addresses';
 import { findDates } from './dates';
@@ -6,7 +7,6 @@ import { findLinks } from './links';
 import { findOrderNumbers } from './order-numbers';
 import { findPhones } from './phones';
 import { findPrices } from './prices';
-import type { Finding, Scan } from './scan';
 
 /** Where two overlap, the earlier kind wins: it has the surer signs. */
 const FINDERS = [findLinks, findOrderNumbers, findPrices, findAddresses, findDates, findPhones];

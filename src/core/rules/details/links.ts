@@ -1,7 +1,7 @@
 import { LinkifyIt } from 'linkify-it';
 import tlds from 'tlds';
 import { lazy } from '../languages';
-import type { Finding, Scan } from './scan';
+import type { Finding, Scan } from '../languages/scan';
 
 /** With these endings, and with most countries', a bare name is a link. Others need "www." or a path. */
 const PLAIN_ENDING =

@@ -1,5 +1,5 @@
+import { wordsFor, type Finding, type Scan } from '../languages/scan';
 import { lineBefore, matchAt, skipOn } from '../text/spans';
-import { wordsFor, type Finding, type Scan } from './scan';
 
 const CODE = /[A-Za-z\d]{1,30}(?:-[A-Za-z\d]{1,30}){0,5}(?![A-Za-z\d@%]|[.,:/]\d| ?[€円元원])/y;
 const SHORTEST = 5;

@@ -4,10 +4,10 @@ import {
   type PhoneNumber,
 } from 'libphonenumber-js/max';
 import { inAllLanguages, lazy } from '../languages';
+import type { Finding, Scan } from '../languages/scan';
 import { homeRegion } from '../locale';
 import { lexiconOf } from '../text/lexicon';
 import { lineAfter, lineBefore } from '../text/spans';
-import type { Finding, Scan } from './scan';
 
 type Label = 'phone' | 'other' | undefined;
 

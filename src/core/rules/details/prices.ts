@@ -1,10 +1,10 @@
 import type { Span } from '@/core/api/model';
 import { keysInAllLanguages, lazy } from '../languages';
+import type { Finding, Scan } from '../languages/scan';
 import { lexiconOf, type Found } from '../text/lexicon';
 import { lineBefore, matchAt, skipBack, skipOn, spanOf } from '../text/spans';
 import { canMean, currencyMarks, resolveCurrency } from './currency';
 import { formatMoney, isCurrency, parseAmount } from './money';
-import type { Finding, Scan } from './scan';
 
 interface Amount extends Span {
   written: string;

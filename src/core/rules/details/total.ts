@@ -1,8 +1,8 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { inAllLanguages, lazy, type Selector } from '../languages';
+import type { Finding, Scan } from '../languages/scan';
 import { lexiconOf } from '../text/lexicon';
 import { lineAfter, lineBefore } from '../text/spans';
-import type { Finding, Scan } from './scan';
 
 const REACH = 60;
 

@@ -1,5 +1,5 @@
 import type { Span } from '@/core/api/model';
-import { wordsFor } from '../details/scan';
+import { wordsFor } from '../languages/scan';
 import type { Role } from '../languages/secrets/types';
 import { matchAt, skipOn } from '../text/spans';
 import { cueAfter, cueBefore, cuesOf, detailAt, distanceTo, type Clues } from './clues';

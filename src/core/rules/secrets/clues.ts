@@ -1,5 +1,5 @@
 import type { Detail, Span } from '@/core/api/model';
-import type { Scan } from '../details/scan';
+import type { Scan } from '../languages/scan';
 import type { Role } from '../languages/secrets/types';
 import { groupBy } from '../lists';
 import { findCues } from './cues';

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { wordsFor } from '../details/scan';
+import { wordsFor } from '../languages/scan';
 import type { Role } from '../languages/secrets/types';
 import { lineAfter, lineBefore } from '../text/spans';
 import { isCjk } from '../text/words';

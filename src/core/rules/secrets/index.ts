@@ -1,6 +1,6 @@
 import type { Detail, Secret, Span } from '@/core/api/model';
 import { findDetails } from '../details';
-import { scanOf, type Circumstances, type Scan } from '../details/scan';
+import { scanOf, type Circumstances, type Scan } from '../languages/scan';
 import { plainOf } from '../text/flatten';
 import { findCards } from './cards';
 import { cluesOf, type Clues } from './clues';

@@ -1,5 +1,5 @@
 import type { Span } from '@/core/api/model';
-import { wordsFor } from '../details/scan';
+import { wordsFor } from '../languages/scan';
 import type { Role } from '../languages/secrets/types';
 import { lineAfter, lineBefore, skipBack } from '../text/spans';
 import { cueBefore, type Clues } from './clues';

@@ -1,5 +1,5 @@
 import type { Span } from '@/core/api/model';
-import { wordsFor } from '../details/scan';
+import { wordsFor } from '../languages/scan';
 import { lineBefore, skipOn } from '../text/spans';
 import { isCjk } from '../text/words';
 import type { Candidate, Written } from './candidates';

@@ -1,5 +1,5 @@
 import type { Span } from '@/core/api/model';
-import { wordsFor } from '../details/scan';
+import { wordsFor } from '../languages/scan';
 import { lineAfter, lineBefore, skipOn } from '../text/spans';
 import type { Clues } from './clues';
 import { isCommonWord } from './ordinary-words';

@@ -5,7 +5,7 @@ import { Button, IconButton } from '@/ui/button';
 import { Header, Screen } from '@/ui/screen';
 import { useKeys } from '@/ui/use-keys';
 import { useCommand } from '../commands/use-command';
-import type { Selection } from '../data/use-selection';
+import type { Selection } from '../tiles/use-selection';
 import { SelectionBar, type SelectionBarProps } from './selection-bar';
 
 interface Props extends Pick<SelectionBarProps, 'place' | 'within'> {

@@ -5,8 +5,8 @@ import { useI18n } from '@/i18n';
 import { Inline, layout } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, useWide } from '@/ui/theme';
-import type { Selection } from '../data/use-selection';
 import { ShotTile } from '../tiles/shot-tile';
+import type { Selection } from '../tiles/use-selection';
 import { gridRows, type GridRow } from './grid-rows';
 import { SliceList, type SliceListProps } from './slice-list';
 

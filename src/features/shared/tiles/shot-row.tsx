@@ -7,9 +7,9 @@ import { Inline, Stack, layout } from '@/ui/layout';
 import { HighlightedText, Text } from '@/ui/text';
 import { radius, space, themed } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { pressProps, type Selection } from '../data/use-selection';
 import { captionOf, labelOf, titleOf } from './describe';
 import { Thumbnail, Tick } from './thumbnail';
+import { pressProps, type Selection } from './use-selection';
 
 interface Props {
   shot: Shot;

@@ -9,10 +9,10 @@ import type { IconName } from '@/ui/icon';
 import { Card, layout } from '@/ui/layout';
 import { PHONE_SHAPE, radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { pressProps, type Selection } from '../data/use-selection';
 import { CATEGORY_LOOKS } from './categories';
 import { labelOf } from './describe';
 import { Badge, Thumbnail, Tick } from './thumbnail';
+import { pressProps, type Selection } from './use-selection';
 
 const STATE_ICONS: Partial<Record<IndexState, IconName>> = {
   pending: 'scan',

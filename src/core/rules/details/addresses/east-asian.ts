@@ -1,6 +1,6 @@
 import type { Span } from '@/core/api/model';
+import type { Scan } from '@/core/rules/languages/scan';
 import { spanOf } from '@/core/rules/text/spans';
-import type { Scan } from '../scan';
 
 // These match folded text, in which every Chinese character has its simplified form.
 const HAN = '[\\u3400-\\u9fff々ヶケ]';

@@ -1,4 +1,4 @@
-import type { Finding, Scan } from '../scan';
+import type { Finding, Scan } from '@/core/rules/languages/scan';
 import { eastAsianAddresses } from './east-asian';
 import { westernAddresses } from './western';
 

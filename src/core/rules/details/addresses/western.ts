@@ -1,7 +1,7 @@
 import type { Span } from '@/core/api/model';
 import { lazy, oneOf, VOCABULARIES } from '@/core/rules/languages';
+import { wordsFor, type Scan } from '@/core/rules/languages/scan';
 import { lineBefore, matchAt, spanOf } from '@/core/rules/text/spans';
-import { wordsFor, type Scan } from '../scan';
 
 const WORD = "[A-ZÀ-Þ][A-Za-zÀ-ÿ'-]{0,24}";
 const PARTICLE =

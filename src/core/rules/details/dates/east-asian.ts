@@ -1,5 +1,5 @@
+import type { Scan } from '@/core/rules/languages/scan';
 import { matchAt, spanOf } from '@/core/rules/text/spans';
-import type { Scan } from '../scan';
 import { dayOf, exists, fullYear, type WrittenDate } from './day';
 
 const NUMERALS = '〇一二三四五六七八九';

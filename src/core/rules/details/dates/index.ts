@@ -1,5 +1,5 @@
+import type { Finding, Scan } from '@/core/rules/languages/scan';
 import { withoutOverlaps } from '@/core/rules/text/spans';
-import type { Finding, Scan } from '../scan';
 import { exists, isoOf, likelyYear, type WrittenDate } from './day';
 import { eastAsianDates } from './east-asian';
 import { namedMonthDates } from './named-month';

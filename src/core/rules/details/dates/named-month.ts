@@ -1,9 +1,9 @@
 import { LANGUAGES, type Language, type Span } from '@/core/api/model';
 import { lazy, placesIn, VOCABULARIES, type Selector } from '@/core/rules/languages';
+import type { Scan } from '@/core/rules/languages/scan';
 import { groupBy } from '@/core/rules/lists';
 import { lexiconOf, type Found, type Lexicon } from '@/core/rules/text/lexicon';
 import { lineBefore, matchAt } from '@/core/rules/text/spans';
-import type { Scan } from '../scan';
 import { exists, fullYear, type WrittenDate } from './day';
 
 /** A month or a day, and the languages in which the word means it. */

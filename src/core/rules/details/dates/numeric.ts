@@ -1,5 +1,5 @@
+import { wordsFor, type Scan } from '@/core/rules/languages/scan';
 import { lineAfter, lineBefore, skipBack, spanOf } from '@/core/rules/text/spans';
-import { wordsFor, type Scan } from '../scan';
 import { exists, fullYear, type WrittenDate } from './day';
 import { endWithWeekday, isVouchedFor, weekdayBefore } from './surroundings';
 

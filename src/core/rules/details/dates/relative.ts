@@ -1,8 +1,8 @@
 import { LANGUAGES, type Language } from '@/core/api/model';
 import { entriesOf, lazy, placesIn, VOCABULARIES } from '@/core/rules/languages';
+import { wordsFor, type Scan } from '@/core/rules/languages/scan';
 import { lexiconOf, type Found } from '@/core/rules/text/lexicon';
 import { skipBack, skipOn } from '@/core/rules/text/spans';
-import { wordsFor, type Scan } from '../scan';
 import { dayOf, weekdayOf, type WrittenDate } from './day';
 import { timeBeside, weekdays } from './surroundings';
 

@@ -1,8 +1,8 @@
 import { LANGUAGES, type Span } from '@/core/api/model';
 import { lazy, placesIn, VOCABULARIES } from '@/core/rules/languages';
+import { wordsFor, type Scan } from '@/core/rules/languages/scan';
 import { lexiconOf, type Found } from '@/core/rules/text/lexicon';
 import { lineBefore, matchAt, skipBack, skipOn } from '@/core/rules/text/spans';
-import { wordsFor, type Scan } from '../scan';
 import { twoDigits } from './day';
 
 export interface Time extends Span {

@@ -4,8 +4,8 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import type { Shot } from '@/core/api';
 import type { TouchableProps } from '@/ui/touchable';
-import { openShot } from '../tiles/open-shot';
-import { useData, type Slices } from './use-data';
+import { useData, type Slices } from '../data/use-data';
+import { openShot } from './open-shot';
 
 type Ids = ReadonlySet<string>;
 type Listed = Shot | { shot: Shot };

@@ -1,4 +1,4 @@
-import type { en } from './strings/en';
+import type { en } from './en';
 
 type English = typeof en;
 

@@ -1,9 +1,9 @@
 import type { Detail, Instant, Language } from '@/core/api/model';
-import { inAllLanguages, lazy, type Selector } from '../languages';
-import { detectLanguage } from '../languages/detect-language';
 import { languageOf, regionOf } from '../locale';
 import { lowerOf, plainOf } from '../text/flatten';
 import { phrasesOf, type Lexicon } from '../text/lexicon';
+import { inAllLanguages, lazy, type Selector } from '.';
+import { detectLanguage } from './detect-language';
 
 export interface Circumstances {
   /** The phone's, which need not be the screenshot's. */
