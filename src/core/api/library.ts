@@ -7,6 +7,7 @@ import type {
   Language,
   Money,
   NamedPicture,
+  PassedOver,
   Period,
   PictureRef,
   PlacedLine,
@@ -138,6 +139,10 @@ export interface IndexStatus {
   outdated: number;
   /** Gone from the library in such numbers that they are hidden, and kept until the user decides. */
   vanished: number;
+  /** The pictures and folders that `Indexing.passedOver` tells of. Other files are not counted. */
+  passedOver: number;
+  /** The system's limit on watches was hit, so that changes are found late. */
+  watchLimited: boolean;
 }
 
 export interface Indexing {
@@ -147,6 +152,8 @@ export interface Indexing {
   widenAccess(): Promise<void>;
   /** The folders that can be added to `extraFolders` in the settings. */
   otherFolders(): Promise<string[]>;
+  /** What the watched folders hold and is not read, for each reason that applies. Empty on a phone. */
+  passedOver(): Promise<PassedOver[]>;
   pause(): Promise<void>;
   /** Lists the library and reads what is pending, whatever held it. */
   resume(): Promise<void>;

@@ -36,6 +36,31 @@ export interface Frame {
   height: number;
 }
 
+/**
+ * Why something in a watched folder is not read:
+ * - `format`: a picture in a format that is not read, such as BMP, SVG or a camera's raw file
+ * - `not_permitted`: a file or a folder that may not be read or entered
+ * - `link`: a symbolic link to a picture or a folder
+ * - `unreachable`: a watched folder that is unplugged, or anything that its disk fails to give
+ * - `not_a_picture`: any other file, such as a document or a video
+ */
+export const PASSED_OVER_REASONS = [
+  'format',
+  'not_permitted',
+  'link',
+  'unreachable',
+  'not_a_picture',
+] as const;
+export type PassedOverReason = (typeof PASSED_OVER_REASONS)[number];
+
+export interface PassedOver {
+  reason: PassedOverReason;
+  /** A folder counts as one, since what it holds is not known. */
+  count: number;
+  /** A few paths from the watched folder. Where there are several, each starts with its folder's name. */
+  examples: string[];
+}
+
 /** A screenshot as the photo library lists it. */
 export interface Asset {
   id: string;

@@ -1,4 +1,4 @@
-import type { Asset, Frame, Instant, Locales, PictureRef, Recognition } from './model';
+import type { Asset, Frame, Instant, Locales, PassedOver, PictureRef, Recognition } from './model';
 
 export type Unsubscribe = () => void;
 
@@ -9,6 +9,13 @@ export interface PictureView {
   width: number;
   height: number;
   region: Frame;
+}
+
+/** What the listings so far have left out. */
+export interface Coverage {
+  passedOver: PassedOver[];
+  /** The system's limit on watches was hit, so that changes are found late. */
+  watchLimited: boolean;
 }
 
 export interface PhotoLibrary {
@@ -37,6 +44,8 @@ export interface PhotoLibrary {
    * cannot be read, or has another stamp by now.
    */
   hashesOf?(pictures: readonly PictureRef[]): Promise<(string | null)[]>;
+  /** Where the library is made of folders, which can hold anything. */
+  coverage?(): Coverage;
   /** Where screenshots are told by their folder: the folders that are not read by default. */
   otherFolders?(): Promise<string[]>;
   /** Asks through the system's own confirmation. False when the user declines. */

@@ -3,6 +3,7 @@ import type { Indexing, IndexStatus, OnProgress } from '@/core/api';
 import { Fault } from '@/core/api/faults';
 import type { PhotoAccess, Preferences } from '@/core/api/ports';
 import { coalesce } from '@/core/rules/coalesce';
+import { gapsIn } from '@/core/rules/listing/gaps';
 import { countOutdated, isAnyUnfinished } from '@/core/store/reading/outdated';
 import { keysOf } from '@/core/store/screenshots/shots';
 import { countStates, requeueAtLaunch, requeueByHand, requeueInCloud } from '@/core/store/states';
@@ -12,7 +13,7 @@ import { loadValue } from '../shared/stored-value';
 import { passToCopies } from './copies';
 import { hashTheRest } from './hashing';
 import { createLister, type ListerDeps } from './lister';
-import { createPassedOver } from './passed-over';
+import { createPostponed } from './postponed';
 import { forget } from './purge';
 import { readQueue, type ReadQueueDeps } from './read-queue';
 import { reanalyze } from './reanalyze';
@@ -54,7 +55,7 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
   const away = await loadValue(preferences, 'away', z.boolean().catch(false));
   const lastRun = away.get() ? 'left' : 'crashed';
   const removals = await loadRemovals(store, preferences);
-  const passedOver = createPassedOver(background);
+  const postponed = createPostponed(background);
   const faults: Partial<Record<'listing' | 'hashing' | 'reading', Fault>> = {};
   /** What the user asked to have read, which no hold keeps back. */
   const askedFor = new Set<number>();
@@ -96,19 +97,19 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
     reading = new AbortController();
     const stop = reading.signal;
     const onWork = (): void => void (reanalyzing = true);
-    await reanalyze(deps, { stop, passedOver, onWork }).finally(() => (reanalyzing = false));
+    await reanalyze(deps, { stop, postponed, onWork }).finally(() => (reanalyzing = false));
     const only = (): number[] | undefined => (hold.get() || !wanted() ? [...askedFor] : undefined);
     if (!inStep || !granted() || faults.listing || only()?.length === 0) return;
     // This run may go on for an hour, and what stopped the last one must not be shown meanwhile.
     delete faults.reading;
     await readQueue(deps, {
       stop,
-      passedOver,
+      postponed,
       only,
       moreQueued: () => new Promise((resolve) => (onQueued = resolve)),
     });
     // All else is read by now. Without a fault, the status would say "indexing" for ever.
-    if (!stop.aborted && (await isAnyUnfinished(db, passedOver.versions)))
+    if (!stop.aborted && (await isAnyUnfinished(db, postponed.versions)))
       throw new Fault('unexpected');
   });
 
@@ -180,7 +181,8 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
       const counts = await countStates(db);
       const outdated = reanalyzing ? await countOutdated(db) : 0;
       const fault = (faults.listing ?? faults.reading)?.code ?? null;
-      return { ...counts, outdated, access, fault, phase: phaseOf(counts.pending) };
+      const gaps = gapsIn(photos.coverage?.());
+      return { ...counts, ...gaps, outdated, access, fault, phase: phaseOf(counts.pending) };
     },
     requestAccess,
     async widenAccess() {
@@ -188,6 +190,7 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
       await requestAccess();
     },
     otherFolders: async () => (await photos.otherFolders?.()) ?? [],
+    passedOver: async () => photos.coverage?.().passedOver ?? [],
     async pause() {
       await hold.change((held) => held ?? 'paused');
       reading.abort();
@@ -196,7 +199,7 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
     async resume() {
       await hold.change(() => null);
       resumedByHand = true;
-      passedOver.tryAgain();
+      postponed.tryAgain();
       announceAndRead();
       detach(
         list()
@@ -207,7 +210,7 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
     async readAgain(ids) {
       const keys = await store.write([], async (tx) => requeueByHand(tx, await keysOf(tx, ids)));
       for (const key of keys) askedFor.add(key);
-      passedOver.tryAgain(keys);
+      postponed.tryAgain(keys);
       announceAndRead();
       detach(read().finally(() => keys.forEach((key) => askedFor.delete(key))));
     },

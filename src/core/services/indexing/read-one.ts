@@ -13,7 +13,7 @@ import type { PremiumGate } from '../premium/entitlement';
 import type { DiagnosticLog } from '../settings/diagnostics';
 import type { FollowUps } from '../shared/follow-ups';
 import { countFreeSlots } from './free-limit';
-import type { PassedOver } from './passed-over';
+import type { Postponed } from './postponed';
 
 export interface ReadOneDeps {
   store: Store;
@@ -96,7 +96,7 @@ async function fail({ store, log }: ReadOneDeps, job: Job, code: FailureCode): P
 export async function readOne(
   deps: ReadOneDeps,
   job: Job,
-  { stop, passedOver }: { stop: AbortSignal; passedOver: PassedOver },
+  { stop, postponed }: { stop: AbortSignal; postponed: Postponed },
 ): Promise<'read' | 'failed' | 'dropped'> {
   if (!(await beginAttempt(deps.store.db, job))) return 'dropped';
   try {
@@ -113,7 +113,7 @@ export async function readOne(
     await refundAttempt(deps.store.db, job);
     const comesOfStopping =
       stop.aborted && (error instanceof RecognitionFailure || error instanceof Fault);
-    if (!comesOfStopping) passedOver.add([job], error);
+    if (!comesOfStopping) postponed.add([job], error);
     return 'dropped';
   }
 }

@@ -1,7 +1,7 @@
 import type { Breathe } from '@/core/rules/breathe';
 import { countStates, fitToSlots, nextJobs, type Job } from '@/core/store/states';
 import { countFreeSlots } from './free-limit';
-import type { PassedOver } from './passed-over';
+import type { Postponed } from './postponed';
 import { readOne, type ReadOneDeps } from './read-one';
 
 export interface ReadQueueDeps extends ReadOneDeps {
@@ -10,7 +10,7 @@ export interface ReadQueueDeps extends ReadOneDeps {
 
 interface QueueRun {
   stop: AbortSignal;
-  passedOver: PassedOver;
+  postponed: Postponed;
   /** Resolves when more has been queued, which may be newer than the batch in hand. */
   moreQueued(): Promise<void>;
   /** While indexing is held: the keys that the user has asked for by hand. */
@@ -22,7 +22,7 @@ const BATCH_SIZE = 20;
 /** Reads batch after batch, as many at once as the recogniser can, until none is left. */
 export async function readQueue(deps: ReadQueueDeps, run: QueueRun): Promise<void> {
   const { store, recognizer, clock, gate, log, announce, breathe } = deps;
-  const { stop, passedOver, moreQueued, only } = run;
+  const { stop, postponed, moreQueued, only } = run;
   const { db } = store;
   const running = new Map<number, { job: Job; done: Promise<void> }>();
   const faults: unknown[] = [];
@@ -38,7 +38,7 @@ export async function readQueue(deps: ReadQueueDeps, run: QueueRun): Promise<voi
     const full = (await countFreeSlots(db, gate)) <= reserved;
     if (batch.length === 0 || full) {
       if (await fitToSlots(db, await countFreeSlots(db, gate))) announce(['indexed']);
-      const next = await nextJobs(db, BATCH_SIZE, { only: only(), except: passedOver.versions });
+      const next = await nextJobs(db, BATCH_SIZE, { only: only(), except: postponed.versions });
       batch = next.filter((job) => !busy.has(job.key) && (job.again || !full));
     }
     // One that may have taken the app down is read alone, so that no other shares the blame.

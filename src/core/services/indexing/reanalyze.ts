@@ -5,7 +5,7 @@ import { lookOf } from '@/core/rules/identity/fingerprint';
 import { unpackPage } from '@/core/rules/layout/packed-page';
 import { nextOutdated, saveReanalyses, type Reanalysis } from '@/core/store/reading/outdated';
 import type { Store } from '@/core/store/store';
-import type { PassedOver } from './passed-over';
+import type { Postponed } from './postponed';
 
 interface ReanalysisDeps {
   store: Store;
@@ -15,7 +15,7 @@ interface ReanalysisDeps {
 
 interface ReanalysisRun {
   stop: AbortSignal;
-  passedOver: PassedOver;
+  postponed: Postponed;
   onWork(): void;
 }
 
@@ -25,10 +25,10 @@ const ANALYSED_A_BREATH = 5;
 /** Applies the present rules to stored text: after an update, and after a restore. */
 export async function reanalyze(
   { store, system, breathe }: ReanalysisDeps,
-  { stop, passedOver, onWork }: ReanalysisRun,
+  { stop, postponed, onWork }: ReanalysisRun,
 ): Promise<void> {
   while (!stop.aborted) {
-    const pages = await nextOutdated(store.db, ANALYSED_A_STEP, passedOver.versions);
+    const pages = await nextOutdated(store.db, ANALYSED_A_STEP, postponed.versions);
     if (pages.length === 0) return;
     onWork();
     const locale = system.locales()[0];
@@ -38,12 +38,12 @@ export async function reanalyze(
         const analysis = analyze(unpackPage(page), { locale, takenAt: page.takenAt });
         results.push({ key: page.key, analysis, look: lookOf(page) });
       } catch (error) {
-        passedOver.add([page], error);
+        postponed.add([page], error);
       }
       if (results.length % ANALYSED_A_BREATH === 0) await breathe();
     }
     await store
       .write(['indexed'], (tx) => saveReanalyses(tx, results))
-      .catch((error: unknown) => passedOver.add(pages, error));
+      .catch((error: unknown) => postponed.add(pages, error));
   }
 }

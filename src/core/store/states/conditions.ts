@@ -36,7 +36,10 @@ export function isOneOf(versions: Versions): Where {
     select value ->> 0, value ->> 1 from json_each(${JSON.stringify([...versions])})))`;
 }
 
-export type StateCounts = Omit<IndexStatus, 'access' | 'phase' | 'fault' | 'outdated'>;
+export type StateCounts = Omit<
+  IndexStatus,
+  'access' | 'phase' | 'fault' | 'outdated' | 'passedOver' | 'watchLimited'
+>;
 
 export async function countStates(db: Db): Promise<StateCounts> {
   type Group = Pick<ScreenshotRow, 'index_state' | 'absence'>;

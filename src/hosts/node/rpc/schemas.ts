@@ -62,6 +62,7 @@ export const SCHEMAS: {
     requestAccess: [],
     widenAccess: [],
     otherFolders: [],
+    passedOver: [],
     pause: [],
     resume: [],
     readAgain: [ids],

@@ -7,7 +7,7 @@ import type { Background } from '../shared/background';
  * stored against it: it goes on waiting, and the others are read past it. It gets another try when it
  * changes, when the user asks, and at the next launch, which may be that of a mended version.
  */
-export interface PassedOver {
+export interface Postponed {
   versions: Versions;
   /** Reports the error. A `Fault` would stop every other screenshot too, and is thrown on. */
   add(screenshots: readonly { key: number; stamp: string }[], error: unknown): void;
@@ -15,7 +15,7 @@ export interface PassedOver {
   tryAgain(keys?: readonly number[]): void;
 }
 
-export function createPassedOver({ report }: Pick<Background, 'report'>): PassedOver {
+export function createPostponed({ report }: Pick<Background, 'report'>): Postponed {
   const versions = new Map<number, string>();
   return {
     versions,
