@@ -94,15 +94,10 @@ const travelled: Holds = (known, found) =>
     sameButForZone(known.createdAt, found.createdAt) ||
     sameButForZone(known.modifiedAt, found.modifiedAt));
 
+const SAME_FILE: Criterion[] = [...SAME_BYTES, SAME_ORIGIN, UNTOUCHED_UNHASHED, RENAMED_UNHASHED];
+
 /** From one listing of a folder to the next. */
-export const IN_A_FOLDER: readonly Criterion[] = [
-  ...SAME_BYTES,
-  SAME_ORIGIN,
-  UNTOUCHED_UNHASHED,
-  RENAMED_UNHASHED,
-  SAVED_OVER,
-  ...SAME_HINTS,
-];
+export const IN_A_FOLDER: readonly Criterion[] = [...SAME_FILE, SAVED_OVER, ...SAME_HINTS];
 
 /** From one listing of a phone's library to the next. An id alone proves nothing there. */
 export const ON_A_PHONE: readonly Criterion[] = [
@@ -140,7 +135,7 @@ export const AT_A_RESTORE: readonly Criterion[] = [
   },
 ];
 
-/** As that library would have followed its files at its next listing, and then as from its backup. */
+/** Another library of the same folder, whose last listing may be long ago. */
 export const IN_ANOTHER_LIBRARY: readonly Criterion[] = [
-  ...new Set([...IN_A_FOLDER, ...AT_A_RESTORE]),
+  ...new Set([...SAME_FILE, ...SAME_LOOK, SAVED_OVER, ...AT_A_RESTORE]),
 ];

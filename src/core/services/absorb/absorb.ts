@@ -3,7 +3,7 @@ import type { OnProgress, OpenApp, OtherLibrary } from '@/core/api';
 import { faultCodeOf } from '@/core/api/faults';
 import type { PhotoLibrary, Preferences } from '@/core/api/ports';
 import { NotKept } from '@/core/store/absorb/not-kept';
-import { hasHashes, requireSound } from '@/core/store/absorb/other-library';
+import { requireSound } from '@/core/store/absorb/other-library';
 import { openDatabase } from '@/core/store/database';
 import type { Db } from '@/core/store/schema';
 import { countAllShots } from '@/core/store/screenshots/shots';
@@ -12,14 +12,13 @@ import type { Indexer } from '../indexing/indexer';
 import { loadRemovals } from '../indexing/removals';
 import { adoptDrafts } from '../library/notes';
 import type { SettingsKeeper } from '../settings/settings';
-import { stage } from '../shared/steps';
 import { loadValue } from '../shared/stored-value';
 import { mergeDatabase, type MergeDeps } from './merge-database';
 
 interface AbsorbDeps extends MergeDeps {
-  photos: Pick<PhotoLibrary, 'getAccess' | 'requestAccess'>;
+  photos: Pick<PhotoLibrary, 'getAccess' | 'requestAccess' | 'hashesOf'>;
   settings: Pick<SettingsKeeper, 'current' | 'absorb'>;
-  indexer: Indexer;
+  indexer: Pick<Indexer, 'status' | 'pause' | 'resume' | 'stop' | 'rescan' | 'withFreshListing'>;
 }
 
 type Hold = 'paused' | 'stopped' | null;
@@ -56,12 +55,8 @@ export function createAbsorb(deps: AbsorbDeps): OpenApp['absorb'] {
     { placeHere }: OtherLibrary,
     { hold, onProgress }: { hold: Hold; onProgress?: OnProgress },
   ): Promise<void> {
-    async function merge(listed: boolean): Promise<void> {
-      const stages = (await hasHashes(db)) ? 2 : 1;
-      if (stages === 2) await indexer.hashed(stage(onProgress, 0, stages));
-      const options = { placeHere, listed, onProgress: stage(onProgress, stages - 1, stages) };
-      return mergeDatabase(deps, db, options);
-    }
+    const merge = (listed: boolean): Promise<void> =>
+      mergeDatabase(deps, db, { placeHere, listed, onProgress });
 
     // A library that "Delete all" stopped has no screenshots, and must not even be listed.
     if ((await countAllShots(db)) === 0) return merge(false);

@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit/array/chunk';
 import type { OnProgress, OtherLibrary } from '@/core/api';
 import type { Choices } from '@/core/api/model';
-import type { Clock } from '@/core/api/ports';
+import type { Clock, PhotoLibrary } from '@/core/api/ports';
 import type { Breathe } from '@/core/rules/breathe';
 import { withNoteSigned } from '@/core/rules/identity/absorbed-choices';
 import type { Sought } from '@/core/rules/identity/match';
@@ -23,6 +23,7 @@ import { pairLibraries } from './pair-libraries';
 export interface MergeDeps {
   store: Store;
   steps: Steps;
+  photos: Pick<PhotoLibrary, 'hashesOf'>;
   clock: Clock;
   breathe: Breathe;
 }
@@ -30,16 +31,24 @@ export interface MergeDeps {
 interface Options extends Pick<OtherLibrary, 'placeHere'> {
   /** The rows here are in step with the folders, so a picture without one is not there. */
   listed: boolean;
-  onProgress: OnProgress;
+  onProgress?: OnProgress;
 }
+
+/** The pairing takes the first of these parts of the progress bar. */
+const BAR_PARTS = 10;
 
 /** Merges in short steps, and reads the result back. Resolves when all is here, and on disk. */
 export async function mergeDatabase(
-  { store, steps, clock, breathe }: MergeDeps,
+  { store, steps, photos, clock, breathe }: MergeDeps,
   other: Db,
   { placeHere, listed, onProgress }: Options,
 ): Promise<void> {
-  const { pictures, shelved, pairs } = await pairLibraries(store.db, other, { placeHere, breathe });
+  const { pictures, shelved, pairs } = await pairLibraries(store.db, other, {
+    placeHere,
+    photos,
+    breathe,
+    onProgress: (done, total) => onProgress?.(done, BAR_PARTS * total),
+  });
   const { indexed, vanished } = await keysByState(other);
   const ownIds = new Map([...pairs].map(([theirs, own]) => [theirs, own.id]));
   const away: OtherPicture[] = [];
@@ -131,7 +140,7 @@ export async function mergeDatabase(
         await requireMet(tx, expected);
         done.push(expected);
       });
-      onProgress(done.length, merges.length);
+      onProgress?.(merges.length + (BAR_PARTS - 1) * done.length, BAR_PARTS * merges.length);
     }
     for (const expected of done) await requireMet(store.db, expected).then(breathe);
     await step(releaseAway);

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { Fault } from '@/core/api/faults';
 import type { Choices, Instant } from '@/core/api/model';
 import type { Breathe } from '@/core/rules/breathe';
+import type { Shown } from '@/core/rules/identity/fingerprint';
 import type { Sought } from '@/core/rules/identity/match';
 import { rowsOf } from '../bulk';
 import type { Db, Schema } from '../schema';
@@ -60,10 +61,11 @@ export async function keysByState(other: Db): Promise<Record<'indexed' | 'vanish
   };
 }
 
-/** Version 1 took none. */
-export async function hasHashes(other: Db): Promise<boolean> {
-  const any = sql`
-    select 1 from fingerprints where hash is not null
-    union all select 1 from unclaimed where hash is not null limit 1`;
-  return (await rowsOf(other, any)).length > 0;
+export function shownBy(other: Db, key: number): Promise<Shown | undefined> {
+  return other
+    .selectFrom('screenshots')
+    .innerJoin('pages', 'pages.key', 'screenshots.key')
+    .select(['width', 'height', 'text', 'visual_hash as visualHash'])
+    .where('pages.key', '=', key)
+    .executeTakeFirst();
 }

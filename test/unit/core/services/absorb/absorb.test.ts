@@ -57,6 +57,22 @@ test('a file that was saved over since keeps everything, and is read again', asy
   expect([await world.find('lisbon'), await world.find('quite')]).toEqual([[], ['pass.png']]);
 });
 
+test('renumbered copies are told apart by their bytes, before the indexer has hashed them', async () => {
+  const world = await openNew({ 'menu.png': SCENES['pass.png'], 'pass.png': SCENES['menu.png'] });
+  const { hashesOf } = world.ports.photos;
+  world.ports.photos.hashesOf = jest.fn(hashesOf).mockResolvedValueOnce([null, null]);
+  await absorb(world, await cherished());
+  await expectCherished(world, 'menu.png');
+  expect(world.ports.recognizer.asked).toEqual([]);
+});
+
+test('without fingerprints, a copy under another name is known by its text', async () => {
+  const [world, other] = [await openFolder({ 'copy.png': SCENES['pass.png'] }), await cherished()];
+  await execute(other, 'update fingerprints set hash = null, origin = null, digest = null');
+  await absorb(world, other);
+  await expectCherished(world, 'copy.png');
+});
+
 test('a picture that was deleted since is purged as any other, and its belongings wait', async () => {
   const world = await openNew({ 'menu.png': SCENES['menu.png'] });
   await absorb(world, await cherished());

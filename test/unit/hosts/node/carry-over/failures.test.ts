@@ -66,6 +66,15 @@ test.each([
   expect(visit.app.premium.current().isPremium).toBe(true);
 });
 
+test('a file that finds no room is named as a full disk', async () => {
+  const visit = await openVisit(1);
+  const full = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+  jest.spyOn(visit.desktop.ports.preferences, 'set').mockRejectedValueOnce(full);
+  await expect(visit.carry()).rejects.toMatchObject({ code: 'disk_full' });
+  expect(uploadsOf(visit)).toEqual([]);
+  expect(await visit.carry()).toMatchObject({ ok: true });
+});
+
 test('damaged databases are kept as files, once, until Delete all', async () => {
   const visit = await openVisit(1);
   const files = {

@@ -1,4 +1,4 @@
-import { mkdirSync, renameSync, rmSync } from 'node:fs';
+import { mkdirSync, renameSync, rmSync, utimesSync } from 'node:fs';
 import { join } from 'node:path';
 import { FREE_LIMIT } from '@/core/api';
 import { earlierIdOf } from '@/hosts/node/carry-over/earlier-ids';
@@ -137,6 +137,20 @@ test('version 1.0 is matched where capture times differ, and the earlier time st
     (await visit.app.library.get(id)).createdAt - visit.earlier.takenAt(id);
   expect([await shiftOf('bakery.png'), await shiftOf('hardware.png')]).toEqual([-864123000, 0]);
   expect([await visit.find('corner birthday'), visit.read]).toEqual([['bakery.png'], []]);
+});
+
+test('a picture of version 1.0 that returns from a card is known, whatever its capture time', async () => {
+  const visit = await openVisit(1);
+  const files = await databaseFilesAfter(
+    1,
+    `update screenshots set modified_at = 1700000000000 where id = 'card/ferry.png'`,
+  );
+  await visit.carry({ files });
+  visit.earlier.putPicture(visit.home, 'card/ferry.png');
+  utimesSync(join(visit.home, 'card/ferry.png'), 1700000000, 1700000000);
+  renameSync(join(visit.home, 'card'), join(visit.folder, 'card'));
+  await until(async () => (await visit.shelf('library')).includes('card/ferry.png'));
+  expect(await visit.find('timetable early')).toEqual(['card/ferry.png']);
 });
 
 test('what was searchable stays so past the free limit', async () => {
