@@ -3,7 +3,7 @@ import type { CarryReport, EarlierLibrary } from '@/core/api';
 import { useBoard } from '@/features/shared/commands/board-context';
 import type { Notice } from '@/features/shared/commands/command-board';
 import { useI18n } from '@/i18n';
-import type { Translate } from '@/i18n/keys';
+import type { Translate } from '@/i18n/strings/keys';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { EmptyState, Spinner } from '@/ui/empty-state';
