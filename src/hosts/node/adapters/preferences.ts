@@ -1,16 +1,11 @@
-import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { writeFile } from 'atomically';
 import type { Preferences } from '@/core/api/ports';
+import { readIfThere, writePrivateFile } from './private-files';
 
 /** One small file for each key. */
 export function createFilePreferences(directory: string): Preferences {
   return {
-    get: (key) =>
-      readFile(join(directory, key), 'utf8').catch((error: NodeJS.ErrnoException) => {
-        if (error.code === 'ENOENT') return null;
-        throw error;
-      }),
-    set: (key, value) => writeFile(join(directory, key), value, { mode: 0o600 }),
+    get: (key) => readIfThere(join(directory, key)),
+    set: (key, value) => writePrivateFile(join(directory, key), value),
   };
 }

@@ -1,5 +1,5 @@
 import { writeFileSync } from 'node:fs';
-import { connectTo } from '@/hosts/node/adapters/database';
+import { connectTo, releaseClosedFiles } from '@/hosts/node/adapters/database';
 import {
   expectVersion1Contents,
   openVersion1Library,
@@ -75,8 +75,10 @@ test('a newer database is refused and left alone', async () => {
   await world.app.close();
   const database = connectTo(`${world.directory}/library.db`);
   await database.execute('pragma user_version = 99', []).then(database.close);
+  await releaseClosedFiles();
   const before = world.bytesOnDisk();
   await expect(world.launch()).rejects.toMatchObject({ code: 'database_newer' });
+  await releaseClosedFiles();
   expect(world.bytesOnDisk().equals(before)).toBe(true);
 });
 
