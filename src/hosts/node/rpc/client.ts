@@ -3,6 +3,7 @@ import { WebSocket as NodeWebSocket } from 'ws';
 import { knock, passFor } from '@/hosts/shared/admission';
 import type { Calls, Dispatch, Page } from '@/hosts/shared/protocol';
 import { remoteCalls } from '@/hosts/shared/remote-calls';
+import './global-web-socket';
 
 export interface LauncherClient {
   calls: Calls;
