@@ -13,18 +13,24 @@ afterEach(async () => {
   for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
 });
 
-/** A directory that goes with the test, and holds these files. */
-export function temporaryHome(files = {}) {
-  const home = realpathSync(mkdtempSync(join(tmpdir(), 'screenshot-search-')));
-  cleanups.push(() => rmSync(home, { recursive: true, force: true }));
+export const atTheEnd = (cleanup) => void cleanups.push(cleanup);
+
+export function writeFiles(home, files) {
   for (const [path, content] of Object.entries(files)) {
     mkdirSync(dirname(join(home, path)), { recursive: true });
     writeFileSync(join(home, path), content);
   }
+}
+
+/** A directory that goes with the test, and holds these files. */
+export function temporaryHome(files = {}) {
+  const home = realpathSync(mkdtempSync(join(tmpdir(), 'screenshot-search-')));
+  cleanups.push(() => rmSync(home, { recursive: true, force: true }));
+  writeFiles(home, files);
   return home;
 }
 
-function createTrayFake() {
+export function createTrayFake() {
   const tray = {
     available: true,
     shown: new Map(),

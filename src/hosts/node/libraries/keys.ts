@@ -1,22 +1,23 @@
 import { createHmac, randomBytes } from 'node:crypto';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { readIfThere, writePrivateFile } from '../adapters/private-files';
+import { withLock } from './lock';
 
-export interface Keys {
-  /** Names the folder's library in the browser. */
-  libraryId: string;
-  /** Admits a browser to this folder and no other. */
-  key: string;
-}
+// Both are derived from a library's seed, which is the path that its first folder had at the start.
+// Versions that kept the library in the browser derived them alike, so their bookmarks still work.
 
-/** Derives a folder's keys from a secret that only this user can read, so they last across launches. */
-export async function loadKeys(directory: string, folder: string): Promise<Keys> {
+const derive = (secret: string, purpose: string, seed: string): string =>
+  createHmac('sha256', secret).update(`${purpose} ${seed}`).digest('hex').slice(0, 32);
+
+/** It does without the secret, so that losing the secret loses no library. */
+export const libraryIdOf = (seed: string): string => derive('', 'library', seed);
+
+/** What admits a browser to this library and no other. It comes from a secret that only this user can read. */
+export function loadKey(directory: string, seed: string): Promise<string> {
   const path = join(directory, 'secret');
-  await mkdir(directory, { recursive: true, mode: 0o700 });
-  let secret = await readFile(path, 'utf8').catch(() => '');
-  if (!secret) await writeFile(path, (secret = randomBytes(32).toString('hex')), { mode: 0o600 });
-  const derive = (key: string, purpose: string): string =>
-    createHmac('sha256', key).update(`${purpose} ${folder}`).digest('hex').slice(0, 32);
-  // The id does without the secret, so that losing the secret loses no library.
-  return { libraryId: derive('', 'library'), key: derive(secret, 'key') };
+  return withLock(`${path}.lock`, async () => {
+    let secret = await readIfThere(path);
+    if (!secret) await writePrivateFile(path, (secret = randomBytes(32).toString('hex')));
+    return derive(secret, 'key', seed);
+  });
 }

@@ -1,0 +1,2 @@
+/** Why a command cannot be done, in words for the user. Any other error is shown with its stack. */
+export class Refusal extends Error {}
