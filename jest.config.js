@@ -1,5 +1,5 @@
 const common = {
-  modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache|bench)/'],
+  modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache|\\.wireit|bench)/'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@(test|tools)/(.*)$': '<rootDir>/$1/$2' },
 };
 const ES_MODULES_ONLY =
@@ -11,7 +11,7 @@ const unit = {
   displayName: 'unit',
   testEnvironment: '<rootDir>/test/support/environment.js',
   testMatch: ['<rootDir>/test/**/*.test.ts'],
-  testPathIgnorePatterns: ['/test/(phone|release)/'],
+  testPathIgnorePatterns: ['/test/(phone|release|cli)/'],
   transform: { '\\.m?[jt]s$': '@swc/jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES_ONLY})/)`],
 };
@@ -22,6 +22,9 @@ const release = {
   testMatch: ['<rootDir>/test/release/*.test.ts'],
   testPathIgnorePatterns: [],
 };
+
+/** The built command line, run as a user runs it. */
+const cli = { ...release, displayName: 'cli', testMatch: ['<rootDir>/test/cli/*.test.ts'] };
 
 /** The screens and the phone adapters, on fakes of the native modules. */
 function phone(platform) {
@@ -48,6 +51,6 @@ function phone(platform) {
 }
 
 module.exports = {
-  projects: [unit, phone('ios'), phone('android'), release],
+  projects: [unit, phone('ios'), phone('android'), release, cli],
   testTimeout: 120_000,
 };

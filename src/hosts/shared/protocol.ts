@@ -38,6 +38,21 @@ export interface Page {
   withdraw(id: string): Promise<void>;
 }
 
+export interface Entrance {
+  /** With the key in it: for the user's own terminal. */
+  address: string;
+  /** For a browser's command line, which other users of the machine can read. */
+  singleUse: string;
+}
+
+/** What a command line asks of the process that has its library open. */
+export interface CommandLineCalls {
+  /** Takes up the folders that the library's record names now. Answers with what went wrong, in words. */
+  followRecord(): Promise<string[]>;
+  /** The app answers with the way in. A mere command gives the library up, and answers with null. */
+  welcomeLaunch(): Promise<Entrance | null>;
+}
+
 /** The methods that answer with a promise. The others are served from the snapshot. */
 type Asynchronous<Service> = {
   [
@@ -60,6 +75,7 @@ export type Calls = { [Name in ServiceName]: Asynchronous<App[Name]> } & {
     deleteAll(): Promise<void>;
     setDatabaseAside(): Promise<void>;
   };
+  commandLine: CommandLineCalls;
 };
 
 /** The launcher's end of the connection. */

@@ -42,6 +42,7 @@ export const SCHEMAS: {
     deleteAll: [],
     setDatabaseAside: [],
   },
+  commandLine: { followRecord: [], welcomeLaunch: [] },
   library: {
     list: [shelf, filter, slice],
     count: [shelf, filter.optional()],

@@ -6,6 +6,7 @@ import type { Calls, Dispatch, Page, ServiceName } from '@/hosts/shared/protocol
 import { withUndos } from '@/hosts/shared/remote-calls';
 import { snapshotOf } from '../desktop/app-keeper';
 import type { Desktop } from '../desktop/desktop';
+import './global-web-socket';
 import { SCHEMAS } from './schemas';
 import { onProgress } from './values';
 
@@ -45,7 +46,11 @@ function guardUndo(undo: Undo): Undo {
 }
 
 /** Answers the calls of one admitted page or command line, until its socket closes. */
-export function serveSession(socket: WebSocket, desktop: Desktop, pictureToken: string): void {
+export function serveSession(
+  socket: WebSocket,
+  desktop: Desktop,
+  { pictureToken, commandLine }: { pictureToken: string } & Pick<Calls, 'commandLine'>,
+): void {
   const launcher: Calls['launcher'] = {
     async attach(shown) {
       desktop.notifications.noteShown(shown);
@@ -59,7 +64,7 @@ export function serveSession(socket: WebSocket, desktop: Desktop, pictureToken: 
     setDatabaseAside: desktop.setDatabaseAside,
   };
   /** The services that are not the core's. */
-  const own: Omit<Calls, ServiceName> = { launcher, carryOver: desktop.carryOver };
+  const own: Omit<Calls, ServiceName> = { launcher, commandLine, carryOver: desktop.carryOver };
 
   const run: Dispatch = async (service, method, args) => {
     const name = `${service}.${method}`;

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { serve } from '@hono/node-server';
@@ -8,16 +7,20 @@ import { Hono } from 'hono';
 import { secureHeaders } from 'hono/secure-headers';
 import { timingSafeEqual } from 'hono/utils/buffer';
 import { WebSocketServer } from 'ws';
+import type { CommandLineCalls } from '@/hosts/shared/protocol';
 import type { Desktop } from '../desktop/desktop';
 import { pictureRoutes } from '../pictures/routes';
 import { serveSession } from '../rpc/session';
 import { admissionRoutes } from './admission';
+import { listenOn } from './ports';
 
 export interface ServerOptions {
   desktop: Desktop;
+  commandLine: CommandLineCalls;
   /** Admits a browser to this library and no other. */
   key: string;
-  port: number;
+  /** Zero is any free one. Without it, the first free one of the usual ports is taken. */
+  port?: number;
   /** The directory of the built web app. */
   app: string;
 }
@@ -44,13 +47,15 @@ const HEADERS = secureHeaders({
   },
 });
 
-function apiRoutes({ desktop, key }: ServerOptions): Hono {
+function apiRoutes({ desktop, commandLine, key }: ServerOptions): Hono {
   // A picture's address must carry its own permit. This one dies with the process.
   const pictureToken = randomUUID();
   return new Hono()
     .route(
       '/',
-      admissionRoutes(key, (socket) => serveSession(socket, desktop, pictureToken)),
+      admissionRoutes(key, (socket) =>
+        serveSession(socket, desktop, { pictureToken, commandLine }),
+      ),
     )
     .use('/pictures/*', async (c, next) =>
       (await timingSafeEqual(c.req.query('token') ?? '', pictureToken))
@@ -87,19 +92,16 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     );
 
   const sockets = new WebSocketServer({ noServer: true });
-  const server = serve({
-    fetch: routes.fetch,
-    hostname: LOOPBACK,
-    port: options.port,
-    websocket: { server: sockets },
-  }) as Server;
-  await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
-    const cause =
-      error.code === 'EADDRINUSE'
-        ? 'is in use, perhaps by Screenshot Search itself'
-        : `cannot be used (${error.code})`;
-    throw new Error(`Port ${options.port} ${cause}. Choose another with --port.`);
-  });
+  const server = await listenOn(
+    options.port,
+    (port) =>
+      serve({
+        fetch: routes.fetch,
+        hostname: LOOPBACK,
+        port,
+        websocket: { server: sockets },
+      }) as Server,
+  );
   const origin = `http://${LOOPBACK}:${(server.address() as AddressInfo).port}`;
   return {
     address: origin + entrance(),
