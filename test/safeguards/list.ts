@@ -10,11 +10,14 @@ export interface Safeguard {
 
 type Row = [name: string, on: string, off: string, test: string];
 
-const [FOLDER, PURGE, LATER] = [
+const [FOLDER, PURGE, LATER, FOLLOW_UPS, BUGS] = [
   'services/indexing/in-a-folder',
   'services/indexing/purge',
   'services/backup/later-choice',
+  'services/follow-ups',
+  'services/indexing/bugs',
 ];
+const RECONCILE = 'followUps.reconcileNotifications()';
 
 // prettier-ignore
 const BY_FILE: Record<string, Row[]> = {
@@ -73,7 +76,10 @@ const BY_FILE: Record<string, Row[]> = {
   'services/reminders/notifier': [
     ['A notification goes with its reminder', 'await notifications.listShown()', '[]', 'services/reminders/reminders'],
   ],
+  'services/library/library': [['Bring back starts the reader', 'followUps.startReading()', '', FOLLOW_UPS]],
   'services/reminders/reminders': [
+    ['Notifications follow a reminder that is put back', '.finally(followUps.reconcileNotifications)', '', FOLLOW_UPS],
+    ['Notifications follow a new permission', RECONCILE, '', FOLLOW_UPS],
     ['An old notification cannot end a moved reminder', 'stored.fireAt > clock.now() + EARLY', 'false', 'services/reminders/reminders'],
   ],
   'services/cleanup/keep-copy': [
@@ -85,7 +91,15 @@ const BY_FILE: Record<string, Row[]> = {
   'store/search-index/sweep': [
     ['The sweep merges into the top level', 'beginMerge(tx))', "tell(tx, 'merge', -1))", 'services/library/remove'],
   ],
+  'services/indexing/sync': [['Notifications follow a picture that leaves or returns', RECONCILE, '', FOLLOW_UPS]],
+  'services/indexing/arrivals': [['Notifications follow a picture that returns after its purge', RECONCILE, '', FOLLOW_UPS]],
+  'services/indexing/read-one': [
+    ['Notifications follow a picture that is known by its text', RECONCILE, '', FOLLOW_UPS],
+    ['A bug blames no picture', 'error instanceof RecognitionFailure && ', '', BUGS],
+  ],
+  'services/indexing/reanalyze': [['A bug on one stored text holds up no other', 'postponed.add([page], error)', 'throw error', BUGS]],
   'services/shared/steps': [
+    ['Notifications follow a removal, a restore and a clean-up', RECONCILE, '', FOLLOW_UPS],
     ['A long removal sweeps the index', 'await sweep(store, breathe, onSweep);', '', 'services/library/remove'],
     ['A removal writes the file anew', 'compact(store.db, erasures)', 'compact(store.db, 0)', 'services/library/remove'],
   ],
