@@ -1,7 +1,7 @@
 import { realpathSync } from 'node:fs';
 import { earlierIdOf } from '@/hosts/node/carry-over/earlier-ids';
 import { deleteAll, onboard, search } from '@test/acceptance/steps';
-import { browserFixture } from '@test/fixtures/in-a-browser';
+import { browserFixture } from '@test/support/browser-fixture';
 import { expect, test } from './fixtures';
 
 const OTHER_FOLDER = 'f'.repeat(32);

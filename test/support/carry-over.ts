@@ -4,7 +4,7 @@ import { RecognitionFailure } from '@/core/api/faults';
 import { createNodeDatabase } from '@/hosts/node/adapters/database';
 import { earlierIdOf } from '@/hosts/node/carry-over/earlier-ids';
 import { CARRIED_PREFERENCES, checksumOf } from '@/hosts/shared/carry-over';
-import { browserFixture } from '@test/fixtures/in-a-browser';
+import { browserFixture } from './browser-fixture';
 import { openLauncher, temporaryHome } from './desktop';
 
 /** The database and its log, out of the browser's pool of files. */
