@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { promisify } from 'node:util';
 import { sessionBus } from '@homebridge/dbus-native';
@@ -54,7 +54,10 @@ async function startService() {
   return heard;
 }
 
-(process.platform === 'linux' ? describe : describe.skip)('on a session bus', () => {
+// CI installs the daemon, and so never skips this.
+const hasBus = process.env.CI || spawnSync('dbus-daemon', ['--version']).status === 0;
+
+(hasBus ? describe : describe.skip)('on a session bus', () => {
   test('a notification is shown as text, reports its button, and is withdrawn', async () => {
     const heard = await startBus().then(startService);
     expect(await tray.isAvailable()).toBe(true);
