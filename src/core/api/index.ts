@@ -83,6 +83,8 @@ export interface App {
 }
 
 export interface OpenApp extends App {
+  /** Makes notes of the drafts, as each start does. For a host whose screens can end before the core. */
+  adoptDrafts(): void;
   /** Succeeds once all of the other library is on disk here. Running it again doubles nothing. */
   absorb(other: OtherLibrary, onProgress?: OnProgress): Promise<Result<null, 'unverified'>>;
   close(): Promise<void>;
@@ -91,7 +93,7 @@ export interface OpenApp extends App {
 /** What a phone or a browser gives to the screens. */
 export interface Host {
   device: Device;
-  open(): Promise<Omit<OpenApp, 'absorb'>>;
+  open(): Promise<App & Pick<OpenApp, 'close'>>;
   /** Keeps a damaged database under another name, so that the next `open` starts a new one. */
   setDatabaseAside(): Promise<void>;
   /** Where the core runs in another process. After a change, an `open` that failed is worth another try. */

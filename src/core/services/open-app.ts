@@ -141,6 +141,7 @@ export async function openApp(ports: Ports, options: AppOptions): Promise<OpenAp
       charges: purchases.charges,
     }),
     onChange,
+    adoptDrafts: () => background.detach(adoptDrafts({ store, clock })),
     absorb: createAbsorb({ store, steps, clock, breathe, photos, settings, indexer }),
     async deleteAll() {
       await steps.alone(() => indexer.stop().then(database.replace));

@@ -76,5 +76,9 @@ export function serveSession(
   const dispatch: Dispatch = (...call) => run(...call).catch(explain);
 
   const page = newWebSocketRpcSession(socket, dispatch) as unknown as Page;
-  socket.addEventListener('close', () => desktop.pages.delete(page));
+  socket.addEventListener('close', () => {
+    // A note may have been typed up to the last moment.
+    if (desktop.pages.delete(page))
+      void Promise.allSettled([desktop.app().then((app) => app.adoptDrafts())]);
+  });
 }

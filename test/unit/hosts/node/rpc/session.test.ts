@@ -75,3 +75,12 @@ test('a page that closes in the middle of an export leaves the library free', as
   });
   expect(await calls.library.count('library')).toBe(1);
 });
+
+test('what a closed page was typing becomes the note', async () => {
+  const { calls, connect } = await openPausedLauncher();
+  const leaving = await connect();
+  await leaving.calls.library.draftNote('a.png', 'For Sun');
+  leaving.close();
+  await until(async () => (await calls.library.get('a.png')).note !== '');
+  expect((await calls.library.get('a.png')).note).toBe('For Sun');
+});
