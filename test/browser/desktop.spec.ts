@@ -93,3 +93,22 @@ test('a key that an earlier version stored still admits, and is no longer readab
   await page.reload();
   await app.seeControl('Continue');
 });
+
+test('what is passed over is counted and named, and its notice can be hidden', async ({
+  app,
+  page,
+  drop,
+}) => {
+  for (const name of ['old.bmp', 'letter.pdf']) await drop(name, 'not read');
+  await startWith(app);
+  await app.seeText('1 item was passed over');
+  await app.press('Show');
+  for (const text of ['old.bmp', 'letter.pdf']) await app.seeText(text);
+  await app.press('Hide this notice');
+  await expect(page.getByText('1 item was passed over')).toHaveCount(0);
+  await drop('logo.svg', 'not read');
+  await app.seeText('2 items were passed over');
+  await app.press('Settings');
+  await app.press('Passed over, 3');
+  await app.seeText('letter.pdf');
+});

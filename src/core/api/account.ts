@@ -31,6 +31,8 @@ export interface Settings {
   /** Folders read besides the usual screenshot folders. */
   extraFolders: string[];
   onboarded: boolean;
+  /** `IndexStatus.passedOver` when the user hid its notice. */
+  passedOverSeen: number;
 }
 
 export interface SettingsStore {

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useState, type ReactElement } from 'react';
 import type { Settings } from '@/core/api';
 import { LANGUAGES } from '@/core/api/model';
@@ -5,6 +6,7 @@ import { useCommand } from '@/features/shared/commands/use-command';
 import { useApp, useDevice, useSettings, useTraits } from '@/features/shared/data/app-context';
 import { useData, useIndexStatus } from '@/features/shared/data/use-data';
 import { Awaiting } from '@/features/shared/frame/fault-state';
+import { PassedOverSheet, usePassedOver } from '@/features/shared/index-state/passed-over';
 import { LANGUAGE_NAMES, useI18n } from '@/i18n';
 import { Group, Row, Section, SwitchRow } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
@@ -60,11 +62,12 @@ function AccessRow(): ReactElement {
 }
 
 export function GeneralSection(): ReactElement {
-  const { t } = useI18n();
+  const { t, format } = useI18n();
   const { choosesFolders } = useTraits();
+  const passedOver = sumBy(usePassedOver(), ({ count }) => count);
   const settings = useSettings();
   const update = useUpdateSettings();
-  const [sheet, setSheet] = useState<'language' | 'folders' | null>(null);
+  const [sheet, setSheet] = useState<'language' | 'folders' | 'passedOver' | null>(null);
   const close = (): void => setSheet(null);
   const nameOf = (language: Settings['language']): string =>
     language === 'system' ? t('settings.systemLanguage') : LANGUAGE_NAMES[language];
@@ -79,6 +82,15 @@ export function GeneralSection(): ReactElement {
           onPress={() => setSheet('language')}
         />
         <AccessRow />
+        {passedOver > 0 && (
+          <Row
+            icon="noPicture"
+            title={t('passedOver.title')}
+            value={format.number(passedOver)}
+            trailing="forward"
+            onPress={() => setSheet('passedOver')}
+          />
+        )}
         {choosesFolders && (
           <Row
             icon="folder"
@@ -117,6 +129,7 @@ export function GeneralSection(): ReactElement {
           </Group>
         </Sheet>
       )}
+      {sheet === 'passedOver' && <PassedOverSheet onClose={close} />}
       {sheet === 'folders' && (
         <Sheet title={t('settings.folders')} onClose={close}>
           <Text color="secondary">{t('settings.foldersHint')}</Text>

@@ -117,6 +117,26 @@ export const de: Strings = {
   'failure.timeout': 'Das Lesen hat zu lange gedauert.',
   'failure.crashed': 'Das Lesen wurde unerwartet beendet.',
 
+  'passedOver.count': '{{count}} Elemente wurden übersprungen',
+  'passedOver.count_one': '{{count}} Element wurde übersprungen',
+  'passedOver.title': 'Übersprungen',
+  'passedOver.hide': 'Hinweis ausblenden',
+  'passedOver.format': 'Bilder in anderen Formaten',
+  'passedOver.format.hint': 'Speichere sie als PNG oder JPEG, damit sie gelesen werden.',
+  'passedOver.not_permitted': 'Keine Berechtigung',
+  'passedOver.not_permitted.hint': 'Dein Konto darf diese Dateien oder Ordner nicht öffnen.',
+  'passedOver.link': 'Verknüpfungen',
+  'passedOver.link.hint':
+    'Verknüpfungen wird nicht gefolgt. Füge den Ordner hinzu, zu dem sie führen.',
+  'passedOver.unreachable': 'Nicht erreichbar',
+  'passedOver.unreachable.hint': 'Verbinde das Laufwerk wieder. Nichts wurde gelöscht.',
+  'passedOver.not_a_picture': 'Andere Dateien',
+  'passedOver.not_a_picture.hint': 'Nur Bilder werden gelesen.',
+  'passedOver.more': 'und {{count}} weitere',
+  'indexing.watchLimited': 'Neue Screenshots erscheinen eventuell verzögert',
+  'indexing.watchLimitedHint':
+    'Das System kann nicht so viele Ordner überwachen, daher werden sie von Zeit zu Zeit geprüft.',
+
   'fault.disk_full': 'Der Speicher ist voll',
   'fault.disk_full.hint':
     'Gib Speicher frei und versuche es erneut. Bereits Gespeichertes ist sicher.',

@@ -119,6 +119,25 @@ export const fr: Strings = {
   'failure.timeout': 'La lecture a pris trop de temps.',
   'failure.crashed': 'La lecture s’est arrêtée de façon inattendue.',
 
+  'passedOver.count': '{{count}} éléments ont été ignorés',
+  'passedOver.count_one': '{{count}} élément a été ignoré',
+  'passedOver.title': 'Éléments ignorés',
+  'passedOver.hide': 'Masquer ce message',
+  'passedOver.format': 'Images dans d’autres formats',
+  'passedOver.format.hint': 'Enregistrez-les en PNG ou JPEG pour qu’elles soient lues.',
+  'passedOver.not_permitted': 'Accès refusé',
+  'passedOver.not_permitted.hint': 'Votre compte ne peut pas ouvrir ces fichiers ou dossiers.',
+  'passedOver.link': 'Liens',
+  'passedOver.link.hint': 'Les liens ne sont pas suivis. Ajoutez le dossier auquel ils mènent.',
+  'passedOver.unreachable': 'Inaccessibles',
+  'passedOver.unreachable.hint': 'Rebranchez le disque. Rien n’a été supprimé.',
+  'passedOver.not_a_picture': 'Autres fichiers',
+  'passedOver.not_a_picture.hint': 'Seules les images sont lues.',
+  'passedOver.more': 'et {{count}} de plus',
+  'indexing.watchLimited': 'Les nouvelles captures peuvent tarder à apparaître',
+  'indexing.watchLimitedHint':
+    'Le système ne peut pas surveiller autant de dossiers. Ils sont donc vérifiés de temps en temps.',
+
   'fault.disk_full': 'Le stockage est plein',
   'fault.disk_full.hint':
     'Libérez de l’espace et réessayez. Ce qui est déjà enregistré est intact.',

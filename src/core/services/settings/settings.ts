@@ -25,6 +25,7 @@ const DEFAULTS: Settings = {
   hideInSwitcher: false,
   extraFolders: [],
   onboarded: false,
+  passedOverSeen: 0,
 };
 
 const flag = z.boolean().optional().catch(undefined);
@@ -43,6 +44,7 @@ const schema = z
     hideInSwitcher: flag,
     extraFolders: z.array(z.string()).optional().catch(undefined),
     onboarded: flag,
+    passedOverSeen: z.int().optional().catch(undefined),
   })
   .catch({})
   .transform((read): Partial<Settings> => omitBy(read, (value) => value === undefined));

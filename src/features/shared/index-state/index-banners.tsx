@@ -4,6 +4,7 @@ import type { IndexStatus } from '@/core/api';
 import { useI18n } from '@/i18n';
 import { Banner } from '@/ui/banner';
 import type { Needs } from './empty-cause';
+import { PassedOverBanner } from './passed-over';
 import { ProgressBanner } from './progress-banner';
 import { useIndexCommands } from './use-index-commands';
 import { VanishedBanner } from './vanished';
@@ -53,6 +54,14 @@ export function IndexBanners({
         />
       )}
       {status.vanished > 0 && <VanishedBanner count={status.vanished} />}
+      {status.passedOver > 0 && <PassedOverBanner count={status.passedOver} />}
+      {status.watchLimited && (
+        <Banner
+          icon="history"
+          title={t('indexing.watchLimited')}
+          hint={t('indexing.watchLimitedHint')}
+        />
+      )}
     </>
   );
 }

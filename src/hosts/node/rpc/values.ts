@@ -72,6 +72,7 @@ export const settingsChange = z
     hideInSwitcher: z.boolean(),
     extraFolders: z.array(text),
     onboarded: z.boolean(),
+    passedOverSeen: z.int(),
   })
   .partial()
   .refine((change) => Object.values(change).every((value) => value !== undefined));
