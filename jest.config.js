@@ -3,7 +3,7 @@ const common = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@(test|tools)/(.*)$': '<rootDir>/$1/$2' },
 };
 const ES_MODULES_ONLY =
-  'kysely|p-limit|yocto-queue|opencc-js|@exodus|@noble|fast-check|pure-rand|chokidar|readdirp|@shopify/flash-list';
+  'kysely|p-limit|yocto-queue|opencc-js|@exodus|@noble|fast-check|pure-rand|@shopify/flash-list';
 
 /** Plain TypeScript on Node: the core and the desktop's host. */
 const unit = {

@@ -18,6 +18,12 @@ export interface Coverage {
   watchLimited: boolean;
 }
 
+/** All that some places hold now. A place covers the id that equals it, and each that goes on with a slash. */
+export interface PartialListing {
+  places: string[];
+  assets: Asset[];
+}
+
 export interface PhotoLibrary {
   /** The names of the watched folders. A phone's photo library has none. */
   folderNames(): string[];
@@ -25,8 +31,20 @@ export interface PhotoLibrary {
   requestAccess(): Promise<PhotoAccess>;
   /** Lets the user choose more pictures under limited access. */
   widenAccess(): Promise<void>;
-  /** Every screenshot and no other photo. Rejects rather than answer with a part. */
+  /** Every screenshot and no other photo. Rejects rather than leave out what `whyUnlisted` cannot explain. */
   list(extraFolders: readonly string[]): Promise<Asset[]>;
+  /**
+   * Where the platform says what changed: all such places since the last listing of either kind, so
+   * that both ends of a rename come together. Null when it has lost track, and only `list` will do.
+   */
+  listChanged?(): Promise<PartialListing | null>;
+  /**
+   * Why listings would not hold an id even if its picture were there. `out_of_reach` may pass, as with
+   * an unplugged drive. `skipped` is for good, as with a recycle bin.
+   */
+  whyUnlisted?(id: string): 'out_of_reach' | 'skipped' | null;
+  /** Where pictures know better than their listing: when each was taken. Asked only of new ones. */
+  captureTimesOf?(assets: readonly Asset[]): Promise<Instant[]>;
   /** True only when the platform itself says that the asset does not exist. */
   isGone(id: string): Promise<boolean>;
   /** Any event means "list again". */

@@ -95,7 +95,7 @@ export async function openApp(ports: Ports, options: AppOptions): Promise<OpenAp
 
   const subscriptions = [
     notifications.onResponse((response) => background.detach(reminders.respond(response))),
-    photos.onChange(indexer.rescan),
+    photos.onChange(indexer.followChanges),
     system.onForegroundChange((inForeground) => {
       if (!inForeground) return indexer.leave();
       // The day, the zone, the system's language and the permissions may all have changed.

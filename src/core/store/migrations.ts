@@ -110,8 +110,22 @@ const version2 = (now: Instant): string[] => [
   `insert into library values (lower(hex(randomblob(4))), 0)`,
 ];
 
+/** With these, one changed file costs the same in a library of any size. */
+const VERSION_3 = [
+  `drop index screenshots_absent_by_place`,
+  `create index screenshots_by_place on screenshots (asset_id, absence)`,
+  `create index screenshots_absent_by_name on screenshots (name) where absence is not null`,
+  `create index screenshots_absent_by_change on screenshots (modified_at) where absence is not null`,
+  `create index fingerprints_by_hash on fingerprints (hash)`,
+  `create index fingerprints_by_origin on fingerprints (origin)`,
+];
+
 /** Entry n takes a database from version n to n + 1. A released entry is never edited. */
-const MIGRATIONS: readonly ((now: Instant) => string[])[] = [() => VERSION_1, version2];
+const MIGRATIONS: readonly ((now: Instant) => string[])[] = [
+  () => VERSION_1,
+  version2,
+  () => VERSION_3,
+];
 
 /** On a failure the caller closes the connection, which rolls the step back. */
 export async function migrate(connection: SqlConnection, now: Instant): Promise<void> {

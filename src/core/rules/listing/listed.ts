@@ -16,7 +16,7 @@ export function reuseHashes(
     if (hash) hashes.set(`${stamp} ${origin} ${name}`, hash);
   if (hashes.size === 0) return;
   for (const picture of listed)
-    picture.hash =
+    picture.hash ??=
       hashes.get(`${stampOf(picture.asset)} ${picture.origin} ${picture.name}`) ?? null;
 }
 

@@ -10,11 +10,12 @@ import { saveArrivals, type Arrival } from '@/core/store/listing/arrivals';
 import type { Store } from '@/core/store/store';
 import type { FollowUps } from '../shared/follow-ups';
 import { CHOICE_TOPICS } from '../shared/steps';
+import { dated, type TimeSource } from './dating';
 import { hashCandidates, type HashSource } from './hashing';
 
 interface ArrivalsDeps {
   store: Store;
-  photos: HashSource;
+  photos: HashSource & TimeSource;
   clock: Clock;
   breathe: Breathe;
   followUps: Pick<FollowUps, 'reconcileNotifications'>;
@@ -45,7 +46,7 @@ export async function admit(
   onQueued: () => void,
 ): Promise<void> {
   if (listed.length === 0) return;
-  const { store, clock, breathe, followUps } = deps;
+  const { store, photos, clock, breathe, followUps } = deps;
   const now = clock.now();
   const claims = await claimsOf(deps, listed);
   listed.sort((a, b) => a.createdAt - b.createdAt || (a.assetId < b.assetId ? -1 : 1));
@@ -54,10 +55,12 @@ export async function admit(
     listed.map(({ createdAt }) => firstKeyAt(createdAt)),
   );
   for (const places of chunk([...listed.keys()].reverse(), ROWS_A_STEP)) {
-    const arrivals = places.reverse().map((at): Arrival => {
+    const undated = places.reverse().map((at): Arrival => {
       const picture = listed[at] as Listed;
       return { ...picture, key: keys[at] as number, claim: claims.get(picture) };
     });
+    // Step by step, so that the first are on show long before the last file has been opened.
+    const arrivals = await dated(photos, undated);
     await store.write(claims.size > 0 ? CHOICE_TOPICS : ['indexed'], (tx) =>
       saveArrivals(tx, arrivals, now),
     );

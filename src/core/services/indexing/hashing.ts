@@ -10,19 +10,23 @@ import type { Db } from '@/core/store/schema';
 
 export type HashSource = Pick<PhotoLibrary, 'hashesOf'>;
 
-/** Hashes the listed files that could be taken for one of the sought pictures, and spares the rest. */
-export async function hashCandidates(
-  photos: HashSource,
-  listed: readonly Listed[],
-  sought: readonly Fingerprint[],
-): Promise<void> {
+export async function hashListed(photos: HashSource, listed: readonly Listed[]): Promise<void> {
   if (!photos.hashesOf) return;
-  for (const step of chunk(worthHashing(listed, sought), HASHED_A_STEP)) {
+  for (const step of chunk(listed, HASHED_A_STEP)) {
     const hashes = await photos.hashesOf(
       step.map(({ asset }) => ({ id: asset.id, stamp: stampOf(asset) })),
     );
     step.forEach((picture, at) => (picture.hash = hashes[at] ?? null));
   }
+}
+
+/** Hashes the listed files that could be taken for one of the sought pictures, and spares the rest. */
+export function hashCandidates(
+  photos: HashSource,
+  listed: readonly Listed[],
+  sought: readonly Fingerprint[],
+): Promise<void> {
+  return hashListed(photos, worthHashing(listed, sought));
 }
 
 /** Hashes each file that has a row and no hash yet, newest first. Answers with their number. */

@@ -24,7 +24,10 @@ export interface Indexer extends Indexing {
   catchUp(): void;
   /** The app leaves the foreground. If it ends there, no picture is to blame. */
   leave(): void;
+  /** Lists the whole library. */
   rescan(): void;
+  /** The library has announced a change. */
+  followChanges(): void;
   /** Reads what waits, unless something holds it back. */
   readSoon(): void;
   /** Follows the choice of folders, and of automatic indexing. */
@@ -76,7 +79,8 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
   const granted = (): boolean => access === 'all' || access === 'limited';
   const wanted = (): boolean => settings.current().autoIndex || resumedByHand;
   const stopped = (): boolean => closed || (hold.get() === 'stopped' && !restoring);
-  const rescan = (): void => detach(list());
+  const rescan = (): void => detach(listWhole());
+  const followChanges = (): void => detach(list());
 
   function loop(name: keyof typeof faults, job: () => Promise<void>): () => Promise<void> {
     return coalesce(async () => {
@@ -134,7 +138,7 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
   });
 
   const lister = createLister(deps, {
-    onDue: rescan,
+    onDue: followChanges,
     onQueued() {
       delete faults.listing;
       inStep = true;
@@ -153,6 +157,11 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
     await lister.sync(access);
     detach(hash());
   });
+
+  function listWhole(): Promise<void> {
+    lister.startOver();
+    return list();
+  }
 
   async function interrupt(): Promise<void> {
     suspensions++;
@@ -202,7 +211,7 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
       postponed.tryAgain();
       announceAndRead();
       detach(
-        list()
+        listWhole()
           .then(read)
           .finally(() => (resumedByHand = false)),
       );
@@ -219,11 +228,12 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
     catchUp() {
       // The first screen's own queries go before the listing.
       const requeued = breathe().then(() => requeueInCloud(db));
-      detach(requeued.finally(list));
+      detach(requeued.finally(listWhole));
       detach(away.change(() => false));
     },
     leave: () => detach(away.change(() => true)),
     rescan,
+    followChanges,
     readSoon,
     applySettings() {
       if (folders !== settings.current().extraFolders) {
@@ -243,7 +253,7 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
       await interrupt();
       restoring = true;
       try {
-        await list();
+        await listWhole();
         if (faults.listing) throw faults.listing;
         const value = await work();
         await hold.change((held) => (held === 'stopped' ? null : held));

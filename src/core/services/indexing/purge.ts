@@ -1,4 +1,4 @@
-import type { Asset, Instant } from '@/core/api/model';
+import type { Instant } from '@/core/api/model';
 import type { Clock, PhotoLibrary } from '@/core/api/ports';
 import { GRACE } from '@/core/rules/identity/succession';
 import { groupBy } from '@/core/rules/lists';
@@ -8,6 +8,7 @@ import {
   countPresent,
   countStillAbsent,
   keysToPurge,
+  presentBeside,
   purgeRows,
   type Forgotten,
   type PurgeTarget,
@@ -15,6 +16,7 @@ import {
 import { markAbsent, undecidedAbsentees, type Absence, type Absentee } from '@/core/store/states';
 import type { Store } from '@/core/store/store';
 import type { Steps } from '../shared/steps';
+import type { Listing } from './differences';
 
 export interface PurgeDeps {
   store: Store;
@@ -22,10 +24,8 @@ export interface PurgeDeps {
   clock: Clock;
 }
 
-interface VerdictDeps {
-  store: Store;
-  photos: Pick<PhotoLibrary, 'isGone'>;
-  clock: Clock;
+interface VerdictDeps extends PurgeDeps {
+  photos: Pick<PhotoLibrary, 'isGone' | 'whyUnlisted'>;
 }
 
 const [HOUR, DAY] = [3_600_000, 86_400_000];
@@ -35,7 +35,8 @@ const SHELF_LIFE = 30 * DAY;
 const MANY = { count: 5, share: 0.25 };
 
 async function purge({ store, steps, clock }: PurgeDeps, target: PurgeTarget): Promise<void> {
-  const expiresAt = clock.now() + SHELF_LIFE;
+  // A skipped picture was not deleted by the user, so no clock runs for it.
+  const expiresAt = target.kind === 'skipped' ? null : clock.now() + SHELF_LIFE;
   const keys = await keysToPurge(store.db, target);
   await steps.erase(keys, (tx, some) => purgeRows(tx, target, some, expiresAt));
 }
@@ -45,21 +46,40 @@ export function forget(deps: PurgeDeps, target: Forgotten): Promise<void> {
   return deps.steps.alone(() => purge(deps, target));
 }
 
+/** What is out of reach only stays hidden, and what is skipped for good is purged. Answers with the rest. */
+async function unexplainedAbsentees(deps: VerdictDeps): Promise<Absentee[]> {
+  const absent = await undecidedAbsentees(deps.store.db);
+  const byCause = groupBy(absent, ({ assetId }) => deps.photos.whyUnlisted?.(assetId) ?? 'unknown');
+  const skipped = byCause.get('skipped')?.map(({ key }) => key);
+  if (skipped) await purge(deps, { kind: 'skipped', keys: skipped });
+  return byCause.get('unknown') ?? [];
+}
+
+/** The folders and ids that hold a picture. For what a partial listing leaves out, the rows answer. */
+async function placesInUse(
+  { db }: Store,
+  { assets, places }: Listing,
+  absent: readonly Absentee[],
+): Promise<Record<'folders' | 'ids', Set<string>>> {
+  const held = places ? [...assets, ...(await presentBeside(db, absent))] : assets;
+  return {
+    folders: new Set(held.map(({ folder }) => folder)),
+    ids: new Set(held.map(({ id }) => id)),
+  };
+}
+
 /**
  * Decides on the screenshots that a listing under full access did not hold. One is gone when the
  * platform says that it does not exist. A whole folder or a large share is more likely an unplugged
  * card, and waits for the user. Answers with those that are gone.
  */
-export async function judgeAbsent(
-  { store, photos, clock }: VerdictDeps,
-  listing: readonly Asset[],
-): Promise<Absentee[]> {
-  const absent = await undecidedAbsentees(store.db);
+export async function judgeAbsent(deps: VerdictDeps, listing: Listing): Promise<Absentee[]> {
+  const { store, photos, clock } = deps;
+  const absent = await unexplainedAbsentees(deps);
   if (absent.length === 0) return [];
   const present = await countPresent(store.db);
   const many = absent.length >= Math.max(MANY.count, MANY.share * (present + absent.length));
-  const folders = new Set(listing.map(({ folder }) => folder));
-  const ids = new Set(listing.map(({ id }) => id));
+  const { folders, ids } = await placesInUse(store, listing, absent);
 
   async function verdictOn({ assetId, folder }: Absentee): Promise<Absence> {
     if (many || !folders.has(folder)) return 'vanished';

@@ -1,24 +1,28 @@
 import { chunk } from 'es-toolkit/array/chunk';
+import { HASHED_A_STEP } from '@/core/api/limits';
 import type { Asset } from '@/core/api/model';
 import type { Clock } from '@/core/api/ports';
 import type { Breathe } from '@/core/rules/breathe';
 import { IN_A_FOLDER, ON_A_PHONE } from '@/core/rules/identity/criteria';
-import { fingerprintOf, stampOf } from '@/core/rules/identity/fingerprint';
+import { fingerprintOf } from '@/core/rules/identity/fingerprint';
 import { matchPictures } from '@/core/rules/identity/match';
 import { GRACE } from '@/core/rules/identity/succession';
 import { reuseHashes, type Listed } from '@/core/rules/listing/listed';
 import { groupBy } from '@/core/rules/lists';
+import { dateBack } from '@/core/store/choices/adopt';
 import { hasChoices } from '@/core/store/choices/choices';
-import { absentKeys, followPictures, lastPlaces } from '@/core/store/listing/places';
+import { absentKeys, absentKeysLike, followPictures } from '@/core/store/listing/places';
 import { manyKnownPictures, type KnownPicture } from '@/core/store/screenshots/fingerprints';
 import { markAbsent } from '@/core/store/states';
 import type { Store } from '@/core/store/store';
 import type { FollowUps } from '../shared/follow-ups';
-import { hashCandidates, type HashSource } from './hashing';
+import { datedTooSoon, type TimeSource } from './dating';
+import { differences, type Listing } from './differences';
+import { hashCandidates, hashListed, type HashSource } from './hashing';
 
 interface SyncDeps {
   store: Store;
-  photos: HashSource;
+  photos: HashSource & TimeSource;
   clock: Clock;
   breathe: Breathe;
   followUps: FollowUps;
@@ -26,27 +30,6 @@ interface SyncDeps {
 
 const LISTED_A_STEP = 2_000;
 const ROWS_A_STEP = 1_000;
-const ROWS_A_COMPARISON = 10_000;
-
-/** Sets the listing against the rows on show, and answers with those on each side that differ. */
-async function differences(
-  { store, breathe }: SyncDeps,
-  assets: readonly Asset[],
-): Promise<{ keys: number[]; assets: Asset[] }> {
-  const unmatched = new Map<string, Asset>();
-  for (const asset of assets) unmatched.set(asset.id, asset);
-  const keys: number[] = [];
-  for (let after = Number.MIN_SAFE_INTEGER; ; await breathe()) {
-    const rows = await lastPlaces(store.db, after, ROWS_A_COMPARISON);
-    for (const row of rows) {
-      const asset = unmatched.get(row[1]);
-      if (asset && stampOf(asset) === row[2]) unmatched.delete(row[1]);
-      else keys.push(row[0]);
-      after = row[0];
-    }
-    if (rows.length < ROWS_A_COMPARISON) return { keys, assets: [...unmatched.values()] };
-  }
-}
 
 async function toListed(assets: readonly Asset[], breathe: Breathe): Promise<Listed[]> {
   const listed: Listed[] = [];
@@ -80,17 +63,27 @@ async function yieldToOriginals(
   }
 }
 
+/** The absent screenshots that these pictures may be. A few are looked up, since thousands may be absent. */
+async function absentCandidates({ store, photos }: SyncDeps, listed: Listed[]): Promise<number[]> {
+  if (listed.length > HASHED_A_STEP) return absentKeys(store.db);
+  await hashListed(photos, listed);
+  return absentKeysLike(store.db, listed);
+}
+
 /**
  * Makes the rows agree with a listing: it follows what has moved or changed, hides what is not
- * listed, and deletes nothing. Answers with the pictures that have no row yet.
+ * listed, and deletes nothing. The `arrivals` are the pictures that have no row yet.
  */
-export async function applyListing(deps: SyncDeps, listing: readonly Asset[]): Promise<Listed[]> {
+export async function applyListing(
+  deps: SyncDeps,
+  listing: Listing,
+): Promise<{ arrivals: Listed[]; anyHidden: boolean }> {
   const { store, photos, clock, breathe, followUps } = deps;
-  const { keys, assets } = await differences(deps, listing);
-  if (keys.length === 0 && assets.length === 0) return [];
-  const absent = assets.length > 0 ? await absentKeys(store.db) : [];
-  const rows = await manyKnownPictures(store.db, keys.concat(absent), breathe);
+  const { keys, assets } = await differences(store.db, listing, breathe);
+  if (keys.length === 0 && assets.length === 0) return { arrivals: [], anyHidden: false };
   const listed = await toListed(assets, breathe);
+  const absent = await absentCandidates(deps, listed);
+  const rows = await manyKnownPictures(store.db, keys.concat(absent), breathe);
   reuseHashes(rows, listed);
   await hashCandidates(photos, listed, rows);
 
@@ -100,6 +93,7 @@ export async function applyListing(deps: SyncDeps, listing: readonly Asset[]): P
 
   const unlisted = rows.filter((row) => row.present && !pairs.has(row)).map(({ key }) => key);
   if (unlisted.length + pairs.size > 0) {
+    const older = await datedTooSoon(photos, pairs, clock.now());
     // One transaction: with half of a renumbering saved, the rest would look saved over.
     await store.write(['screenshots', 'reminders'], async (tx) => {
       await markAbsent(tx, unlisted, 'unlisted', clock.now());
@@ -107,10 +101,14 @@ export async function applyListing(deps: SyncDeps, listing: readonly Asset[]): P
         if (at > 0) await breathe();
         await followPictures(tx, step);
       }
+      await dateBack(tx, older);
     });
     followUps.startReading();
     followUps.reconcileNotifications();
   }
   const placed = new Set(pairs.values());
-  return listed.filter((picture) => !placed.has(picture));
+  return {
+    arrivals: listed.filter((picture) => !placed.has(picture)),
+    anyHidden: unlisted.length > 0,
+  };
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Choices, Fingerprint } from '@/core/api/model';
+import type { Choices, Fingerprint, Instant } from '@/core/api/model';
 import { mergeChoices } from '@/core/rules/identity/merge-choices';
 import { isDatedLate } from '@/core/rules/identity/succession';
 import { firstKeyAt, freeKeys } from '../keys';
@@ -13,19 +13,25 @@ export interface Adoption extends Belongings {
   by: Fingerprint & { key: number };
 }
 
-async function dateBack(tx: Db, adoptions: Adoption[]): Promise<void> {
-  if (adoptions.length === 0) return;
-  adoptions.sort((a, b) => a.fingerprint.createdAt - b.fingerprint.createdAt);
-  const times = adoptions.map(({ fingerprint }) => fingerprint.createdAt);
-  const keys = await freeKeys(tx, times.map(firstKeyAt));
-  const moves = adoptions.map(({ by }, at) => [by.key, keys[at], times[at]]);
+/** Gives screenshots earlier capture times, and with them other keys. */
+export async function dateBack(
+  tx: Db,
+  shots: { key: number; createdAt: Instant }[],
+): Promise<void> {
+  if (shots.length === 0) return;
+  shots.sort((a, b) => a.createdAt - b.createdAt);
+  const keys = await freeKeys(
+    tx,
+    shots.map(({ createdAt }) => firstKeyAt(createdAt)),
+  );
+  const moves = shots.map(({ key, createdAt }, at) => [key, keys[at], createdAt]);
   // "Tomorrow" in the text now means another day. The oldest rules' version has it analysed again.
   await sql`
     update screenshots set key = move.value ->> 1, created_at = move.value ->> 2,
       rules_version = min(rules_version, 1)
     from json_each(${JSON.stringify(moves)}) as move where screenshots.key = move.value ->> 0
   `.execute(tx);
-  await updateSearchIndex(tx, [...adoptions.map(({ by }) => by.key), ...keys]);
+  await updateSearchIndex(tx, [...shots.map(({ key }) => key), ...keys]);
 }
 
 /** Merges belongings into their screenshots. A screenshot's key may be another afterwards. */
@@ -44,6 +50,8 @@ export async function adopt(tx: Db, adoptions: readonly Adoption[]): Promise<voi
   await saveChoices(tx, changed);
   await dateBack(
     tx,
-    adoptions.filter(({ by, fingerprint }) => isDatedLate(by, fingerprint)),
+    adoptions
+      .filter(({ by, fingerprint }) => isDatedLate(by, fingerprint))
+      .map(({ by, fingerprint }) => ({ key: by.key, createdAt: fingerprint.createdAt })),
   );
 }

@@ -26,11 +26,11 @@ async function insert(tx: Db, arrivals: Arrival[], now: Instant): Promise<void> 
   await insertRows(
     tx,
     'screenshots',
-    arrivals.map(({ key, asset }) => ({
+    arrivals.map(({ key, asset, createdAt }) => ({
       key,
       id: taken.has(asset.id) ? `${asset.id}#${key}-${now}` : asset.id,
       ...placeOf(asset),
-      created_at: asset.createdAt,
+      created_at: createdAt,
       width: asset.width,
       height: asset.height,
     })),

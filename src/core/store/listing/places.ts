@@ -1,15 +1,15 @@
 import { sql } from 'kysely';
-import type { Asset } from '@/core/api/model';
+import type { Asset, Fingerprint } from '@/core/api/model';
 import { stampOf } from '@/core/rules/identity/fingerprint';
 import { isEdited, type Listed } from '@/core/rules/listing/listed';
-import { rowsOf, updateRows } from '../bulk';
+import { listOf, rowsOf, updateRows, type Where } from '../bulk';
 import type { Db, ScreenshotRow } from '../schema';
 import type { KnownPicture } from '../screenshots/fingerprints';
 import { keysWhere } from '../screenshots/shots';
 import { ABSENT, forgetFailures, markEdited, markPresent, PRESENT } from '../states';
 
 /** Where a screenshot's picture was at the last listing. */
-type LastPlace = [key: number, assetId: string, stamp: string];
+export type LastPlace = [key: number, assetId: string, stamp: string];
 
 /** A screenshot, and its picture as it is listed now. */
 type Relisted = [KnownPicture, Listed];
@@ -31,6 +31,41 @@ export async function lastPlaces(db: Db, afterKey: number, limit: number): Promi
       )`,
   );
   return JSON.parse(packed?.rows ?? '[]');
+}
+
+/** Of the present screenshots at these places and beneath them. */
+export async function lastPlacesAt(db: Db, places: readonly string[]): Promise<LastPlace[]> {
+  // After the slash comes the zero.
+  const [packed] = await rowsOf<{ rows: string }>(
+    db,
+    sql`
+      select json_group_array(json_array(key, asset_id, stamp)) as rows
+      from (
+        select distinct s.key, asset_id, stamp
+        from json_each(${JSON.stringify(places)}) as place cross join screenshots as s
+        where +${PRESENT} and (
+          asset_id = place.value or (asset_id > place.value || '/' and asset_id < place.value || '0'))
+      )`,
+  );
+  return JSON.parse(packed?.rows ?? '[]');
+}
+
+/** The absent screenshots that share with one of these pictures any of the marks by which listings are matched. */
+export async function absentKeysLike(db: Db, listed: readonly Listed[]): Promise<number[]> {
+  const any = (mark: keyof Fingerprint): Where =>
+    listOf(listed.flatMap((picture) => picture[mark] ?? []));
+  const absentBy = (index: string): Where =>
+    sql`select key from screenshots as s indexed by ${sql.id(index)} where ${ABSENT}`;
+  const rows = await rowsOf<{ key: number }>(
+    db,
+    sql`
+      ${absentBy('screenshots_by_place')} and asset_id in ${any('assetId')}
+      union ${absentBy('screenshots_absent_by_name')} and name in ${any('name')}
+      union ${absentBy('screenshots_absent_by_change')} and modified_at in ${any('modifiedAt')}
+      union select key from fingerprints cross join screenshots as s using (key)
+      where (hash in ${any('hash')} or origin in ${any('origin')}) and +${ABSENT}`,
+  );
+  return rows.map(({ key }) => key);
 }
 
 export function absentKeys(db: Db): Promise<number[]> {

@@ -1,24 +1,32 @@
-import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
+import pLimit from 'p-limit';
+import { RecognitionFailure } from '@/core/api/faults';
 import { MAX_PIXELS } from '@/core/api/limits';
 import type { PhotoAccess, PhotoLibrary, Preferences } from '@/core/api/ports';
+import { withStatedTimes } from '@/core/rules/capture-time';
 import { createSignal } from '@/core/rules/signal';
-import { assetOf } from '../folders/assets';
-import { listPictures, locate, stampOf } from '../folders/folder';
+import { hasStamp, locate } from '../folders/files';
 import { hashOf } from '../folders/hashes';
-import { placeOf, type WatchedFolder } from '../folders/places';
-import { watchFolder } from '../folders/watch';
+import { openListings } from '../folders/listings';
+import { pathOf, placeOf, type WatchedFolder } from '../folders/places';
+import { timesStatedIn } from '../pictures/dates';
 import type { Gallery } from '../pictures/gallery';
 import { greyPixelsOf } from '../pictures/renderings';
 
 export interface FolderLibrary extends PhotoLibrary {
-  /** The file that an id names. Null when there is none, or it is anything but a picture in a folder. */
+  /**
+   * The file that an id names. Null when there is none, or it is anything but a picture in a folder.
+   * Rejects when its folder is out of reach. The file system takes it through `onDisk`.
+   */
   fileOf(id: string): Promise<string | null>;
   folders(): readonly WatchedFolder[];
-  /** After a folder has joined, left or moved. */
+  /** After a folder has joined, left or moved. They come in the order in which they joined. */
   setFolders(folders: readonly WatchedFolder[]): Promise<void>;
   close(): Promise<void>;
 }
+
+/** As many as Node has threads for files. More would only make a thumbnail wait behind them. */
+const FILES_AT_ONCE = 4;
 
 export function createFolderLibrary(
   first: readonly WatchedFolder[],
@@ -26,9 +34,9 @@ export function createFolderLibrary(
   gallery: Gallery,
 ): FolderLibrary {
   const changes = createSignal();
+  const inTurn = pLimit(FILES_AT_ONCE);
   let folders = first;
-  let watches = folders.map(({ path }) => watchFolder(path, changes.send));
-  const close = async (): Promise<void> => void (await Promise.all(watches.map((stop) => stop())));
+  let listings = openListings(folders, changes.send);
 
   async function fileOf(id: string): Promise<string | null> {
     const place = placeOf(folders, id);
@@ -42,45 +50,49 @@ export function createFolderLibrary(
 
   return {
     fileOf,
-    close,
+    close: async () => listings.close(),
     folders: () => folders,
     async setFolders(next) {
-      await close();
+      listings.close();
       folders = next;
-      watches = folders.map(({ path }) => watchFolder(path, changes.send));
+      listings = openListings(folders, changes.send);
       changes.send();
     },
     folderNames: () => folders.map(({ path }) => basename(path)),
     getAccess: async () => ((await preferences.get('access')) ? 'all' : 'undetermined'),
     requestAccess,
     widenAccess: async () => void (await requestAccess()),
-    async list() {
-      const lists = folders.map(async ({ path, prefix }) =>
-        (await listPictures(path)).map((file) => assetOf({ ...file, path: prefix + file.path })),
-      );
-      return (await Promise.all(lists)).flat();
-    },
+    list: () => listings.list(),
+    listChanged: () => listings.listChanged(),
+    coverage: () => listings.coverage(),
+    whyUnlisted: (id) => listings.whyUnlisted(id),
     isGone: (id) =>
       fileOf(id).then(
         (file) => !file,
         () => false,
       ),
     hashesOf: (pictures) =>
-      Promise.all(
-        pictures.map(async ({ id, stamp }) => {
-          const file = await fileOf(id);
-          return file && hashOf(file, stamp);
-        }),
-      ),
+      inTurn.map(pictures, async ({ id, stamp }) => {
+        const file = await fileOf(id).catch(() => null);
+        return file && hashOf(file, stamp);
+      }),
+    captureTimesOf: (assets) =>
+      inTurn.map(assets, async ({ id, createdAt }) => {
+        // What is wrong with a file is told when it is read.
+        const stated = await timesStatedIn(pathOf(folders, id) ?? '').catch(() => undefined);
+        return stated ? withStatedTimes(createdAt, stated) : createdAt;
+      }),
     async greyPixels({ id, stamp }, view) {
-      const file = await fileOf(id);
+      const file = await fileOf(id).catch(() => null);
       if (!file) return null;
-      const pixels = await gallery
-        .open(file)
-        .then((picture) => greyPixelsOf(picture, view))
-        .catch(() => null);
-      // Checked after reading, so that a file written meanwhile is not taken for the one asked for.
-      return pixels && stampOf(await stat(file)) === stamp ? pixels : null;
+      try {
+        const pixels = await greyPixelsOf(await gallery.open(file), view);
+        // Checked after reading, so that a file written meanwhile is not taken for the one asked for.
+        return (await hasStamp(file, stamp)) ? pixels : null;
+      } catch (error) {
+        if (error instanceof RecognitionFailure) return null;
+        throw error;
+      }
     },
     affordablePixels: MAX_PIXELS,
     onChange: changes.listen,

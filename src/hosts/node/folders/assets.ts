@@ -1,5 +1,6 @@
 import type { Asset } from '@/core/api/model';
 import { captureTime } from '@/core/rules/capture-time';
+import { legible } from './raw-names';
 
 export interface ListedFile {
   /** From the folder, with forward slashes. */
@@ -17,7 +18,7 @@ export function assetOf({ path, bornAt, modifiedAt, size, stamp, inode }: Listed
   const name = path.slice(path.lastIndexOf('/') + 1);
   return {
     id: path,
-    name,
+    name: legible(name),
     folder: path.slice(0, -name.length - 1),
     createdAt: captureTime(name, [bornAt, modifiedAt]),
     modifiedAt,

@@ -11,10 +11,10 @@ export interface WatchedFolder {
 }
 
 /** The folder that a picture's id lies in, and the path from there. */
-export function placeOf(
-  folders: readonly WatchedFolder[],
+export function placeOf<Folder extends WatchedFolder>(
+  folders: readonly Folder[],
   id: string,
-): { folder: WatchedFolder; within: string } | undefined {
+): { folder: Folder; within: string } | undefined {
   const prefix = /^\/\d+\//.exec(id)?.[0] ?? '';
   const folder = folders.find((one) => one.prefix === prefix);
   return folder && { folder, within: id.slice(prefix.length) };

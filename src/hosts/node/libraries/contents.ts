@@ -2,7 +2,7 @@ import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Fault } from '@/core/api/faults';
 import { samplePictures, type SampleRequest } from '@/core/store/screenshots/sample';
-import { stampOf } from '../folders/folder';
+import { stampOf } from '../folders/files';
 import { hashOf } from '../folders/hashes';
 import { onDisk } from '../folders/raw-names';
 import type { FolderRecord, LibraryRecord } from './catalog';

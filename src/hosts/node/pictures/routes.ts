@@ -1,8 +1,8 @@
 import { createReadStream } from 'node:fs';
-import { access, constants } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { Hono, type Context } from 'hono';
 import { RecognitionFailure } from '@/core/api/faults';
+import { mayRead } from '../folders/files';
 import { onDisk } from '../folders/raw-names';
 import { headerOf, isTooLarge, type Header } from './decode';
 import type { Gallery } from './gallery';
@@ -51,7 +51,7 @@ export function pictureRoutes(
       const file = await fileOf(c.req.query('path') ?? '');
       if (!file) return c.body(null, 404);
       c.set('file', file);
-      return access(onDisk(file), constants.R_OK).then(next, () => c.body(null, 403));
+      return (await mayRead(file)) ? next() : c.body(null, 403);
     })
     .get('/original', async (c) => sendOriginal(c, await headerIfAny(c.var.file)))
     .get('/full', async (c) => {

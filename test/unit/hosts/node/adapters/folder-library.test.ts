@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { createFolderLibrary } from '@/hosts/node/adapters/folder-library';
-import { stampOf } from '@/hosts/node/folders/folder';
+import { stampOf } from '@/hosts/node/folders/files';
 import { createGallery } from '@/hosts/node/pictures/gallery';
 import { temporaryHome } from '@test/support/desktop';
 
