@@ -1,4 +1,4 @@
-import { globSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 /** Metro's source map has a section for each module. */
 export function sourcesInMap(file: string): string[] {
@@ -19,9 +19,9 @@ export function writeLicenses(sources: readonly string[], file: string): void {
     const { name, version, license } = JSON.parse(
       readFileSync(`${directory}/package.json`, 'utf8'),
     );
-    const texts = globSync(`${directory}/{LICENSE,LICENCE,NOTICE,license}{,.*,-*}`).map((path) =>
-      readFileSync(path, 'utf8'),
-    );
+    const texts = readdirSync(directory)
+      .filter((entry) => /^(licen[cs]e|notice)([.-]|$)/i.test(entry))
+      .map((entry) => readFileSync(`${directory}/${entry}`, 'utf8'));
     return [`==== ${name} ${version} (${license})`, ...texts].join('\n\n');
   });
   writeFileSync(file, entries.join('\n\n'));
