@@ -29,6 +29,7 @@ test('reads what a pause and a setting held, says what it could not, and then fi
   expect([code, JSON.parse(stdout)]).toMatchObject([0, [{ snippet: 'Marzipan order' }]]);
   expect(stderr).toMatch('1 screenshot indexed.');
   expect(stderr).toMatch(`${user.at('shots/bad.png')}: The file is damaged`);
+  expect(stderr).toMatch('Passed over: 1 item in a format that is not read (logo.svg).');
   expect(stderr).not.toMatch('\u001b');
   expect(await user.libraries.open(['shots'], (app) => app.settings.current().autoIndex)).toBe(
     false,

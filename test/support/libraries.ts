@@ -5,7 +5,6 @@ import { followRecord } from '@/hosts/node/cli/follow-record';
 import { findFolders } from '@/hosts/node/cli/named-folders';
 import { openDesktop } from '@/hosts/node/desktop/desktop';
 import { pathOf } from '@/hosts/node/folders/places';
-import { watchedFolders } from '@/hosts/node/libraries/catalog';
 import { chooseLibrary } from '@/hosts/node/libraries/choose-library';
 import { recognitionOf } from '@test/fakes/ports/recognizer';
 import { createTrayFake } from './desktop';
@@ -24,7 +23,7 @@ export function librariesOf(home, catalog = join(home, 'catalog')) {
     const library = await choose(folders);
     const desktop = await openDesktop({
       directory: library.directory,
-      folders: watchedFolders(library),
+      folders: library.folders,
       systemTray: createTrayFake(),
     });
     desktop.ports.recognizer.recognize = async ({ id }) =>

@@ -1,14 +1,14 @@
 import { isEqual } from 'es-toolkit';
 import { mergeLibrary } from '../carry-over/merge-library';
 import type { Desktop } from '../desktop/desktop';
-import { watchedFolders, type LibraryRecord } from '../libraries/catalog';
+import type { LibraryRecord } from '../libraries/catalog';
 import { finishJoins, withRecord } from '../libraries/finish-joins';
 
 /** Brings an open library in step with its record, which any command line may have changed. */
 export async function followRecord(desktop: Desktop): Promise<void> {
   async function watchItsFolders(): Promise<LibraryRecord> {
     const library = await withRecord(desktop.directory, async (record) => record);
-    const folders = watchedFolders(library);
+    const { folders } = library;
     if (!isEqual(folders, desktop.photos.folders())) await desktop.photos.setFolders(folders);
     return library;
   }

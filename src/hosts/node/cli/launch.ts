@@ -1,5 +1,5 @@
 import type { Entrance } from '@/hosts/shared/protocol';
-import { tryWriterLock, watchedFolders, type LibraryRecord } from '../libraries/catalog';
+import { tryWriterLock, type LibraryRecord } from '../libraries/catalog';
 import { loadKey } from '../libraries/keys';
 import { patiently } from '../libraries/lock';
 import { explain } from './explain';
@@ -53,7 +53,7 @@ export async function launch(
   }
 
   const entrance = await patiently(async () => (await startHere()) ?? askTheWriter());
-  const folders = watchedFolders(library).map(({ path }) => path);
+  const folders = library.folders.map(({ path }) => path);
   warnOfMissingFolders(library);
   say(`Screenshot Search is ${runsHere ? '' : 'already '}reading ${folders.join(', ')}`);
   say(`Open ${entrance.address}`);

@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
-import { watchedFolders, type LibraryRecord } from '../libraries/catalog';
+import type { LibraryRecord } from '../libraries/catalog';
 import { warn } from './terminal';
 
 export function warnOfMissingFolders(library: LibraryRecord): void {
-  for (const { path } of watchedFolders(library))
+  for (const { path } of library.folders)
     if (!existsSync(path))
       warn(`${path} is not there. Reconnect it, name its new place, or take it out with --leave.`);
 }

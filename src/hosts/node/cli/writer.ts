@@ -5,7 +5,6 @@ import { routeOf } from '@/core/rules/routes';
 import type { CommandLineCalls } from '@/hosts/shared/protocol';
 import { releaseClosedFiles } from '../adapters/database';
 import { openDesktop, type Desktop } from '../desktop/desktop';
-import { watchedFolders } from '../libraries/catalog';
 import { withRecord } from '../libraries/finish-joins';
 import type { Lock } from '../libraries/lock';
 import { publishOrigin, withdrawOrigin } from '../libraries/writer-origin';
@@ -38,7 +37,7 @@ export async function becomeWriter(lock: Lock, options: WriterOptions): Promise<
   await withdrawOrigin(directory);
   const desktop = await openDesktop({
     directory,
-    folders: await withRecord(directory, async (library) => watchedFolders(library)),
+    folders: await withRecord(directory, async (library) => library.folders),
     systemTray: createSystemTray(locations.built('web/icon.png')),
     startReadingThread: () => new Worker(locations.built('reader.mjs')),
     openInBrowser: (target): void => void openBrowser(server.singleUseAddress(routeOf(target))),

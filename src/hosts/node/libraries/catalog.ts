@@ -2,7 +2,6 @@ import { readdir, rm } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import * as z from 'zod/mini';
 import { readIfThere, writePrivateFile } from '../adapters/private-files';
-import { liesInside } from './directories';
 import { tryLock, withLock, type Lock } from './lock';
 
 // The catalog is the directory that holds every library, each in a directory of its own:
@@ -82,9 +81,4 @@ export async function loadCatalog(catalog: string): Promise<LibraryRecord[]> {
 export async function deleteLibrary(directory: string): Promise<void> {
   await rm(join(directory, RECORD), { force: true });
   await rm(directory, { recursive: true, force: true });
-}
-
-/** A folder inside another still names the library, but its pictures are read through the outer one. */
-export function watchedFolders({ folders }: LibraryRecord): FolderRecord[] {
-  return folders.filter(({ path }) => !folders.some((outer) => liesInside(path, outer.path)));
 }

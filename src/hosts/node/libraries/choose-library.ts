@@ -1,5 +1,5 @@
+import { withoutOverlap } from '../folders/nesting';
 import { loadCatalog, saveRecord, tryWriterLock, withCatalog, type LibraryRecord } from './catalog';
-import { liesInside } from './directories';
 import {
   addFolder,
   addLibrary,
@@ -32,6 +32,11 @@ function accept({ library, folder, as }: Recognition, place: Place): LibraryReco
   return library;
 }
 
+function isReadAlready({ folders }: LibraryRecord, { path }: Place): boolean {
+  const candidate = { path, prefix: '' };
+  return !withoutOverlap([...folders, candidate]).some(({ folder }) => folder === candidate);
+}
+
 async function planFor(catalog: string, { first, further, leaving }: Named): Promise<Plan> {
   const libraries = await loadCatalog(catalog);
   const asStored = libraries.map((library) => JSON.stringify(library));
@@ -40,13 +45,14 @@ async function planFor(catalog: string, { first, further, leaving }: Named): Pro
   const brought: LibraryRecord[] = [];
 
   for (const place of further) {
-    if (library.folders.some(({ path }) => liesInside(place.path, path))) continue;
     const others = libraries.filter((other) => other !== library && !brought.includes(other));
     const found = await recognize([library, ...others], place);
-    if (!found) addFolder(library, place);
-    else if (accept(found, place) !== library) {
+    if (found?.library === library) accept(found, place);
+    else if (isReadAlready(library, place)) continue;
+    else if (!found) addFolder(library, place);
+    else {
       brought.push(found.library);
-      addLibrary(library, found.library);
+      addLibrary(library, accept(found, place));
     }
   }
   if (leaving) dropFolder(library, leaving);

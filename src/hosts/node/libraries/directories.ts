@@ -1,5 +1,5 @@
 import { readdir, stat } from 'node:fs/promises';
-import { dirname, join, sep } from 'node:path';
+import { dirname, join } from 'node:path';
 
 /** What a directory keeps when it is renamed, or moved on its disk. */
 export interface Identity {
@@ -24,8 +24,4 @@ export async function directoriesBeside(path: string): Promise<string[]> {
   return entries
     .filter((entry) => entry.isDirectory())
     .map(({ name }) => join(dirname(path), name));
-}
-
-export function liesInside(path: string, outer: string): boolean {
-  return path !== outer && path.startsWith(join(outer, sep));
 }

@@ -63,5 +63,6 @@ export function dropFolder(library: LibraryRecord, path: string): void {
   if (others.length === library.folders.length)
     throw new Refusal(`${path} is not one of this library's folders.`);
   if (others.length === 0) throw new Refusal(`${path} is this library's only folder.`);
-  library.folders = others;
+  // One that had joined for having been another of them must not join again for that reason.
+  library.folders = others.map((folder) => ({ ...folder, formerIdentities: [] }));
 }

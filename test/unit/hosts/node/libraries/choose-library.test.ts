@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { tryWriterLock } from '@/hosts/node/libraries/catalog';
 import { temporaryHome } from '@test/support/desktop';
@@ -55,6 +55,13 @@ test('folders that move together are all followed when one is named', async () =
   expect(await foldersOf('q/b')).toEqual(['q/a', 'q/b']);
 });
 
+test('a folder that is moved into another is followed there', async () => {
+  await user.setNote(['p/a', 'c'], 'c/three.png', 'Needs salt');
+  renameSync(at('c'), at('p/a/c'));
+  expect(await foldersOf('p/a', 'p/a/c')).toEqual(['p/a', 'p/a/c']);
+  expect(await user.notes('p/a')).toEqual({ 'p/a/one.png': '', 'p/a/c/three.png': 'Needs salt' });
+});
+
 test("a folder that is moved onto another's path replaces it", async () => {
   await user.choose(['p/a', 'c']);
   rmSync(at('p/a'), { recursive: true });
@@ -106,6 +113,16 @@ describe('a folder that leaves', () => {
     await user.choose(['p/a'], 'c');
     expect(await user.notes('p/a')).toEqual({ 'p/a/one.png': '' });
     expect(await user.notes('p/a', 'c')).toMatchObject({ 'c/three.png': 'Needs salt' });
+  });
+
+  test('stays apart, also if it had once been the other folder', async () => {
+    await user.choose(['c']);
+    renameSync(at('c'), at('p/old'));
+    mkdirSync(at('c'));
+    await user.choose(['c']);
+    expect(await foldersOf('p/old')).toEqual(['c', 'p/old']);
+    await user.choose(['c'], 'p/old');
+    expect(await foldersOf('p/old')).toEqual(['p/old']);
   });
 
   test('need not exist any more', async () => {
