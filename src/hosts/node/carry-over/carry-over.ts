@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import type { OnProgress } from '@/core/api';
 import { Fault } from '@/core/api/faults';
 import { DATABASE_FILE, type CarryOverCalls, type Offer } from '@/hosts/shared/carry-over';
+import { releaseClosedFiles } from '../adapters/database';
 import type { WatchedFolder } from '../folders/places';
 import { folderOfEarlierId } from './earlier-ids';
 import { DELETED_ALL, mergeLibrary, Unverified, type Destination } from './merge-library';
@@ -62,6 +63,7 @@ export async function openCarryOver(
       if (error instanceof Unverified) return { ok: false, error: 'unverified' };
       throw isOutOfSpace(error) ? new Fault('disk_full', { cause: error }) : error;
     } finally {
+      await releaseClosedFiles();
       await clearUpload();
     }
   };

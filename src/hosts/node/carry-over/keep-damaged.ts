@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { copyFile, open, readdir } from 'node:fs/promises';
+import { copyFile, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAMAGED_FILE } from '@/hosts/shared/carry-over';
+import { syncFile } from './sync-to-disk';
 
 /**
  * Copies the databases that another library set aside to where this one keeps its own, which
@@ -19,8 +20,7 @@ export async function keepDamaged(from: string, to: string): Promise<boolean> {
   for (const name of names) {
     const path = join(to, name.replace('damaged', prefix));
     await copyFile(join(from, name), path);
-    const copy = await open(path, 'r+');
-    await copy.sync().finally(() => copy.close());
+    await syncFile(path);
   }
   return names.length > 0;
 }

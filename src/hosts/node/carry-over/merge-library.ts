@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { CarryReport, OnProgress, OpenApp, OtherLibrary } from '@/core/api';
 import type { Ports } from '@/core/api/ports';
@@ -5,6 +6,7 @@ import { createNodeDatabase } from '../adapters/database';
 import { createLocalStore } from '../adapters/local-store';
 import { createFilePreferences } from '../adapters/preferences';
 import { keepDamaged } from './keep-damaged';
+import { syncDirectory } from './sync-to-disk';
 
 /** The preference that outlives the database to say that "Delete all" was used. */
 export const DELETED_ALL = 'deleted-all';
@@ -61,5 +63,8 @@ export async function mergeLibrary(
   if (!(await app.absorb(other, onProgress)).ok)
     throw new Unverified(`Not all of the library in ${directory} was found after the merge.`);
   const indexHere = join(desktop.directory, 'index');
-  return { damagedIn: (await keepDamaged(index, indexHere)) ? indexHere : null };
+  const anyDamaged = await keepDamaged(index, indexHere);
+  const written = [indexHere, join(desktop.directory, 'preferences'), desktop.directory];
+  for (const path of written.filter(existsSync)) await syncDirectory(path);
+  return { damagedIn: anyDamaged ? indexHere : null };
 }
