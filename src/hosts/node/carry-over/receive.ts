@@ -18,7 +18,9 @@ async function receiveFile(
   try {
     for (let offset = 0; offset < size; offset += PIECE_BYTES) {
       const length = Math.min(PIECE_BYTES, size - offset);
-      const { bytes, checksum } = await read(offset, length);
+      const { bytes, checksum } = await read(offset, length).catch((cause: unknown) => {
+        throw new Unverified(`The page stopped sending ${name}.`, { cause });
+      });
       await file.appendFile(bytes);
       // Read back, so that one check covers the connection and the write.
       const { buffer } = await file.read(new Uint8Array(length), 0, length, offset);

@@ -35,6 +35,16 @@ test.each([
   expect(await visit.carry()).toMatchObject({ ok: true });
 });
 
+test('a tab that closes midway holds up no other, and leaves nothing behind', async () => {
+  const visit = await openVisit(1);
+  const tab = await visit.connect();
+  const printed = jest.spyOn(console, 'error').mockImplementation();
+  await expect(carryThrough({ ...visit, ...tab }, () => new Promise(tab.close))).rejects.toThrow();
+  expect(await visit.carry()).toMatchObject({ ok: true });
+  expect([uploadsOf(visit), printed.mock.calls]).toEqual([[], []]);
+  printed.mockRestore();
+});
+
 test('the upload is for the user alone, and is gone afterwards', async () => {
   const visit = await openVisit(1);
   const modes = new Set();
