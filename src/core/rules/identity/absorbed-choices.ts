@@ -24,21 +24,22 @@ export function withNoteSigned(choices: Choices): Choices {
   return { ...choices, dates };
 }
 
-/**
- * A removal never saw the work that was done in another library. Work that may be the later brings
- * the screenshot back. Null where the removal is the later: it holds, and the work goes on the shelf.
- */
-export function againstRemoval(own: Choices, given: Choices): Choices | null {
+/** A removal never saw the work that was done in another library, and must not erase it. */
+export function despiteRemoval(own: Choices, given: Choices): Choices {
   if (!own.removed || !holdsWork(given)) return given;
-  const removedAt = own.dates.removed ?? 0;
-  if (Object.values(given.dates).every((at) => at < removedAt)) return null;
-  return { ...given, dates: { ...given.dates, removed: removedAt + 1 } };
+  return { ...given, dates: { ...given.dates, removed: (own.dates.removed ?? 0) + 1 } };
+}
+
+/** The screenshot then stays removed, and the work goes on the shelf. */
+export function isRemovedAfterWork(own: Choices, given: Choices): boolean {
+  const isEarlier = (at: number): boolean => at < (own.dates.removed ?? 0);
+  return own.removed && holdsWork(given) && Object.values(given.dates).every(isEarlier);
 }
 
 /** Whether each given choice is `held` now, unless one that was made `before` overrules it. */
 export function isAllKept(given: Choices, before: Choices, held: Choices): boolean {
   // A removed screenshot holds nothing else.
-  if (before.removed && held.removed) return true;
+  if (before.removed && held.removed) return !holdsWork(given);
   if (given.removed && holdsWork(before)) return true;
   const isOverruled = (subject: string): boolean =>
     (before.dates[subject] ?? -Infinity) >= (given.dates[subject] ?? 0);

@@ -35,8 +35,8 @@ export function createAbsorb(deps: AbsorbDeps): OpenApp['absorb'] {
   /** These come first, so that a user whose database fails still has them. */
   async function absorbPreferences(other: OtherLibrary, hold: Hold): Promise<void> {
     const hasBegun = (await photos.getAccess()) !== 'undetermined';
-    // Whoever finished the onboarding here has chosen to read.
-    if (hold && !settings.current().onboarded)
+    // Whoever allowed access in the onboarding here has chosen to read.
+    if (hold && !(hasBegun && settings.current().onboarded))
       await (hold === 'stopped' && !hasBegun ? indexer.stop() : indexer.pause());
     await settings.absorb(other.preferences);
     if (other.hadAccess && !hasBegun) await photos.requestAccess();

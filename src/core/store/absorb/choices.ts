@@ -1,6 +1,10 @@
 import { sql } from 'kysely';
 import type { Choices, Fingerprint, Instant } from '@/core/api/model';
-import { againstRemoval, isAllKept } from '@/core/rules/identity/absorbed-choices';
+import {
+  despiteRemoval,
+  isAllKept,
+  isRemovedAfterWork,
+} from '@/core/rules/identity/absorbed-choices';
 import { NO_CHOICES } from '@/core/rules/identity/merge-choices';
 import { listOf, rowsOf } from '../bulk';
 import { adopt, type Adoption } from '../choices/adopt';
@@ -33,9 +37,10 @@ async function shelve(tx: Db, deliveries: readonly Delivery[]): Promise<Expectat
   const expectations: Expectation[] = [];
   // One at a time, since two may be of the same picture.
   for (const delivery of deliveries) {
-    const { fingerprint, choices: given } = delivery;
+    const { fingerprint } = delivery;
     const before = (await unclaimedChoices(tx, fingerprint)) ?? NO_CHOICES;
-    await putUnclaimed(tx, [delivery]);
+    const given = despiteRemoval(before, delivery.choices);
+    await putUnclaimed(tx, [{ ...delivery, choices: given }]);
     expectations.push({ screenshotId: null, fingerprint, given, before, hasText: false });
   }
   return expectations;
@@ -56,8 +61,8 @@ export async function absorbChoices(
   for (const delivery of deliveries) {
     const { own, fingerprint, hasText } = delivery;
     const before = own && ownChoices.get(own.key);
-    const given = before && againstRemoval(before, delivery.choices);
-    if (own && before && given) {
+    if (own && before && !isRemovedAfterWork(before, delivery.choices)) {
+      const given = despiteRemoval(before, delivery.choices);
       adoptions.push({ by: own, fingerprint, choices: given });
       expectations.push({ screenshotId: own.id, fingerprint, given, before, hasText });
     } else homeless.push(delivery);

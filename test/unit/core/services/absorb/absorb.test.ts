@@ -118,6 +118,18 @@ test('an earlier removal here gives way to work from there', async () => {
   expect(world.ports.recognizer.asked).toHaveLength(2);
 });
 
+test('a removal on the shelf here erases no work on the shelf there', async () => {
+  const [world, other] = [await openFolder(), await cherished()];
+  await world.pass(MINUTE);
+  await world.app.library.remove(['pass.png']);
+  const [putBack] = [world, other].map(({ folder }) => folder.takeOut('pass.png'));
+  for (const one of [world, other]) await one.sync().then(() => one.pass(MINUTE));
+  expect(await absorb(world, other)).toEqual(DONE);
+  putBack();
+  await world.sync();
+  await expectCherished(world, 'pass.png');
+});
+
 test('a library that Delete all stopped stays stopped, and keeps its removals', async () => {
   const [world, other] = [await openNew(), await openFolder()];
   await other.app.library.remove(['pass.png']);
@@ -131,6 +143,7 @@ test('a library that Delete all stopped stays stopped, and keeps its removals', 
 
 test.each([
   ['a new library', async () => {}],
+  ['one that was refused access', (world) => world.app.settings.update({ onboarded: true })],
   ['one that Delete all stopped', (world) => world.app.deleteAll()],
 ])('a paused library stays paused in %s', async (_, before) => {
   const [world, other] = [await openNew({ ...SCENES, 'new.png': 'Unread' }), await openFolder()];
