@@ -12,6 +12,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
+import { memoize } from 'es-toolkit';
 import { expo } from '@tools/build/expo';
 
 /** Prebuilding writes into the project, so it gets a copy. */
@@ -25,13 +26,13 @@ const autolinking = (...args) =>
     }),
   );
 
-function linkedOn(platform) {
+const linkedOn = memoize((platform) => {
   const { modules } = autolinking('resolve', '--platform', platform === 'ios' ? 'apple' : platform);
   return [
     ...modules.map(({ packageName }) => packageName),
     ...Object.keys(autolinking('react-native-config', '--platform', platform).dependencies),
   ];
-}
+});
 
 beforeAll(async () => {
   for (const path of ['package.json', 'app.config.ts', 'plugins', 'assets', 'src'])
