@@ -12,7 +12,7 @@ import { hasNewPictures } from '../libraries/new-pictures';
 import { readLibrary } from '../libraries/read-library';
 import { overTheCap } from './free-cap';
 import { EXIT, type Options } from './options';
-import { counted, harmless, warn } from './terminal';
+import { counted, harmless, printResults, warn } from './terminal';
 
 /** One entry of `--json`. */
 interface Match {
@@ -77,6 +77,6 @@ export async function find(
   const lines = json
     ? [harmless(JSON.stringify(matches))]
     : matches.map(({ path, snippet }) => `${harmless(path)}\t${harmless(snippet)}`);
-  process.stdout.write(lines.map((line) => `${line}\n`).join(''));
+  await printResults(lines.map((line) => `${line}\n`).join(''));
   return matches.length > 0 ? EXIT.done : EXIT.noMatch;
 }

@@ -27,7 +27,10 @@ export async function launch(
     if (!lock) return null;
     runsHere = true;
     const writer = await becomeWriter(lock, { directory, key, locations, isApp: true, port });
-    await handOverFolders(writer);
+    await handOverFolders(writer).catch(async (error: unknown) => {
+      await writer.close();
+      throw error;
+    });
     try {
       const app = await writer.desktop.app();
       if (premium) await takePremium(app);

@@ -44,4 +44,6 @@ async function fail(error: unknown): Promise<number> {
 }
 
 tolerateClosedPipes();
+// Node's own code for a crash is 1, which here means that nothing matched.
+process.once('uncaughtException', (error) => void fail(error).then(exit));
 void run().catch(fail).then(exit);

@@ -1,3 +1,5 @@
+import { Refusal } from '../libraries/refusal';
+
 /** What would move the cursor, change the terminal's state, or reverse the text around it. */
 const CONTROLS = /[\p{Cc}\p{Bidi_Control}\p{Zl}\p{Zp}]/gu;
 
@@ -16,12 +18,19 @@ export function counted(count: number, noun = 'screenshot'): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-/** `head` closes the pipe once it has enough, and that is no failure. */
+/** For results, which must not be lost in silence. But `head` closes the pipe once it has enough. */
+export function printResults(text: string): Promise<void> {
+  return new Promise((resolve, reject) =>
+    process.stdout.write(text, (error?: NodeJS.ErrnoException | null) => {
+      if (!error || error.code === 'EPIPE') resolve();
+      else reject(new Refusal(`The output could not be written (${error.code}).`));
+    }),
+  );
+}
+
+/** A message that nobody reads any more is no reason to stop working. */
 export function tolerateClosedPipes(): void {
-  for (const stream of [process.stdout, process.stderr])
-    stream.on('error', (error: NodeJS.ErrnoException) => {
-      if (error.code !== 'EPIPE') throw error;
-    });
+  for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
 }
 
 /** Ends the process once a slow reader has taken all of its output. */

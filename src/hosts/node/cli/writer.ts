@@ -50,6 +50,7 @@ export async function becomeWriter(lock: Lock, options: WriterOptions): Promise<
     // The last connection to close folds the log into the database.
     await releaseClosedFiles();
     lock.release();
+    stopListening();
   });
 
   const inTurn = pLimit(1);
@@ -68,7 +69,7 @@ export async function becomeWriter(lock: Lock, options: WriterOptions): Promise<
 
   const app = locations.built('web');
   const server = await startServer({ desktop, commandLine, key, port, app });
-  closeOnSignal(close, options);
+  const stopListening = closeOnSignal(close, options);
   const { origin } = new URL(server.address);
   await publishOrigin(directory, origin);
   return { ...commandLine, desktop, origin, close };
