@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { openDesktop } from '@/hosts/node/desktop/desktop';
 import { connectToLauncher } from '@/hosts/node/rpc/client';
 import { startServer } from '@/hosts/node/server/server';
-import { startThreadFromSource } from '@tools/reader/from-source';
+import { startReaderFromSource } from '@tools/reader/from-source';
 
 export const KEY = 'thekey';
 
@@ -52,7 +52,7 @@ export async function openLauncher(files = {}) {
     directory: join(home, 'library'),
     folders: [{ path: folder, prefix: '' }],
     systemTray: tray,
-    startReadingThread: startThreadFromSource,
+    startReader: startReaderFromSource,
     openInBrowser: (target) => opened.push(target),
   });
   const server = await startServer({ desktop, key: KEY, port: 0, app: join(home, 'app') });

@@ -1,11 +1,12 @@
+import type { ChildProcess } from 'node:child_process';
 import { join } from 'node:path';
-import { Worker } from 'node:worker_threads';
 import type { Asset, Recognition } from '@/core/api/model';
+import { forkReader } from '@/hosts/node/reader/channel';
 import { createFileRecognizer } from '@/hosts/node/reader/file-reader';
 
-/** A reading thread that needs no build. */
-export const startThreadFromSource = (): Worker =>
-  new Worker(join(__dirname, 'thread.ts'), { execArgv: ['--require', 'tsx/cjs'] });
+/** A reader that needs no build. */
+export const startReaderFromSource = (): ChildProcess =>
+  forkReader(join(__dirname, 'main.ts'), ['--require', 'tsx/cjs']);
 
 export interface FileReader {
   concurrency: number;
@@ -16,7 +17,7 @@ export interface FileReader {
 /** The desktop's recogniser, on any file. */
 export function createFileReader(): FileReader {
   const { concurrency, recognize, release } = createFileRecognizer(
-    startThreadFromSource,
+    startReaderFromSource,
     async (path) => path,
   );
   return {

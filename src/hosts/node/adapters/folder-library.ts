@@ -25,8 +25,8 @@ export interface FolderLibrary extends PhotoLibrary {
   close(): Promise<void>;
 }
 
-/** As many as Node has threads for files. More would only make a thumbnail wait behind them. */
-const FILES_AT_ONCE = 4;
+/** Enough to keep Node's threads for files busy. More would only make a thumbnail wait behind them. */
+const FILES_AT_ONCE = 16;
 
 export function createFolderLibrary(
   first: readonly WatchedFolder[],

@@ -1,4 +1,3 @@
-import { Worker } from 'node:worker_threads';
 import { once } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { routeOf } from '@/core/rules/routes';
@@ -9,6 +8,7 @@ import { withRecord } from '../libraries/finish-joins';
 import type { Lock } from '../libraries/lock';
 import { publishOrigin, withdrawOrigin } from '../libraries/writer-origin';
 import { createSystemTray } from '../notifications/for-this-system';
+import { forkReader } from '../reader/channel';
 import { startServer } from '../server/server';
 import { explain } from './explain';
 import { followRecord } from './follow-record';
@@ -39,7 +39,7 @@ export async function becomeWriter(lock: Lock, options: WriterOptions): Promise<
     directory,
     folders: await withRecord(directory, async (library) => library.folders),
     systemTray: createSystemTray(locations.built('web/icon.png')),
-    startReadingThread: () => new Worker(locations.built('reader.mjs')),
+    startReader: () => forkReader(locations.built('reader.mjs')),
     openInBrowser: (target): void => void openBrowser(server.singleUseAddress(routeOf(target))),
   });
 

@@ -1,5 +1,5 @@
+import type { ChildProcess } from 'node:child_process';
 import { join } from 'node:path';
-import type { Worker } from 'node:worker_threads';
 import type { NotificationTarget, Ports } from '@/core/api/ports';
 import type { Page } from '@/hosts/shared/protocol';
 import { wallClock } from '../adapters/clock';
@@ -18,13 +18,14 @@ import type { SystemTray } from '../notifications/system-tray';
 import { createGallery, type Gallery } from '../pictures/gallery';
 import { createFileRecognizer, createHeicDecoder } from '../reader/file-reader';
 import { keepApp, snapshotOf, type AppKeeper } from './app-keeper';
+import { trimMemoryWhenIdle } from './memory';
 
 export interface DesktopOptions {
   /** The library's own directory. The caller holds its lock. */
   directory: string;
   folders: readonly WatchedFolder[];
   systemTray: SystemTray;
-  startReadingThread(): Worker;
+  startReader(): ChildProcess;
   /** The user clicked one of the system's notifications. */
   openInBrowser(target: NotificationTarget): void;
 }
@@ -42,12 +43,12 @@ export interface Desktop extends AppKeeper {
   pages: Set<Page>;
 }
 
-/** The desktop's composition root: the core on a file, folders and reading threads. */
+/** The desktop's composition root: the core on a file, folders and readers. */
 export async function openDesktop(options: DesktopOptions): Promise<Desktop> {
   const preferences = createFilePreferences(join(options.directory, 'preferences'));
   const visitor = await loadLastVisitor(preferences);
   const pages = new Set<Page>();
-  const heic = createHeicDecoder(options.startReadingThread);
+  const heic = createHeicDecoder(options.startReader);
   const gallery = createGallery(heic.decode);
   const photos = createFolderLibrary(options.folders, preferences, gallery);
   const notifications = createDesktopNotifications({
@@ -56,12 +57,13 @@ export async function openDesktop(options: DesktopOptions): Promise<Desktop> {
     pages,
     system: options.systemTray,
   });
+  const trimming = trimMemoryWhenIdle(createNodeDatabase(join(options.directory, 'index')));
   const ports: Ports = {
     photos,
     preferences,
     notifications,
-    recognizer: createFileRecognizer(options.startReadingThread, photos.fileOf),
-    database: createNodeDatabase(join(options.directory, 'index')),
+    recognizer: createFileRecognizer(options.startReader, photos.fileOf),
+    database: trimming.database,
     purchases: createLocalStore(preferences),
     system: {
       ...visitor,
@@ -92,6 +94,7 @@ export async function openDesktop(options: DesktopOptions): Promise<Desktop> {
       photos.folders,
     ),
     async close() {
+      trimming.stop();
       await keeper.close();
       notifications.close();
       await Promise.all([photos.close(), heic.release()]);

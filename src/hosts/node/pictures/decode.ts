@@ -69,11 +69,9 @@ export async function openPicture(file: string, decodeHeic: DecodeHeic): Promise
   // sharp reads a HEIC file's header, but is built without its codec.
   if (header.compression === 'hevc') {
     const { data, width, height } = await decodeHeic(file, header.pagePrimary ?? 0);
-    return {
-      width,
-      height,
-      render: rendererOf(sharp(Buffer.from(data.buffer), { raw: { width, height, channels: 4 } })),
-    };
+    const pixels = Buffer.from(data.buffer, data.byteOffset, data.length);
+    const picture = sharp(pixels, { raw: { width, height, channels: 4 } });
+    return { width, height, render: rendererOf(picture) };
   }
   const picture = sharp(await inputOf(file), {
     autoOrient: true,

@@ -14,7 +14,7 @@ export interface Gallery {
 
 /** Some 400 thumbnails. */
 const CACHED_BYTES = 16_000_000;
-/** Each takes a thread, and 200 MB for a photo. */
+/** Each takes a reader, and 200 MB for a photo. */
 const HEIC_AT_ONCE = 2;
 
 const createCache = (): LRUCache<string, Uint8Array<ArrayBuffer>> =>

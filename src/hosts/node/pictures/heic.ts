@@ -8,7 +8,7 @@ export type DecodeHeic = (
   page: number,
 ) => Promise<{ width: number; height: number; data: Uint8ClampedArray }>;
 
-/** Holds up its thread for seconds, so it is for worker threads only. */
+/** Holds up its process for seconds, so it is for readers only. */
 export const decodeHeicHere: DecodeHeic = async (file, page) => {
   // Most libraries hold no such file, and need not pay for loading the decoder.
   const { default: decode } = await import('heic-decode');

@@ -1,4 +1,4 @@
-import { serveReadings } from '@/hosts/node/reader/thread';
+import { serveReadings } from '@/hosts/node/reader/serve';
 import { loadFromPackages } from './engine-files';
 
 serveReadings(loadFromPackages);
