@@ -24,6 +24,7 @@ export interface Desk {
   passTime(milliseconds: number): Promise<void>;
   control: RunningLauncher['control'];
   stopLauncher: RunningLauncher['stop'];
+  launcherPid(): number;
   /** On the same port. Answers with the address to open. */
   startLauncher(folder?: string): Promise<URL>;
   close(): Promise<void>;
@@ -32,11 +33,15 @@ export interface Desk {
 export const PHONE = { width: 390, height: 844 };
 export const WIDE = { width: 1280, height: 800 };
 
-export async function openDesk(options: BrowserContextOptions = {}): Promise<Desk> {
+export async function openDesk(
+  options: BrowserContextOptions = {},
+  variables: Record<string, string> = {},
+): Promise<Desk> {
   const home = await mkdtemp(join(tmpdir(), 'screenshot-search-'));
   const [folder, profile] = [join(home, 'Screenshots'), join(home, 'profile')];
   await mkdir(folder);
-  let launcher = await runLauncher([folder, '--port', '0'], environmentIn(home));
+  const environment = { ...environmentIn(home), ...variables };
+  let launcher = await runLauncher([folder, '--port', '0'], environment);
   const { address } = launcher;
   const context = await chromium.launchPersistentContext(profile, {
     ...chromiumOptions(),
@@ -60,8 +65,9 @@ export async function openDesk(options: BrowserContextOptions = {}): Promise<Des
     },
     control: (name, value) => launcher.control(name, value),
     stopLauncher: (signal) => launcher.stop(signal),
+    launcherPid: () => launcher.pid,
     startLauncher: async (other = folder) =>
-      (launcher = await runLauncher([other, '--port', address.port], environmentIn(home))).address,
+      (launcher = await runLauncher([other, '--port', address.port], environment)).address,
     async close() {
       // The browser goes first, or a request still under way would fail in the page.
       await context.close().finally(() => launcher.stop());
