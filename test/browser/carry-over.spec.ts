@@ -1,5 +1,5 @@
 import { realpathSync } from 'node:fs';
-import { earlierIdOf } from '@/hosts/node/carry-over/earlier-ids';
+import { libraryIdOf } from '@/hosts/node/libraries/keys';
 import { deleteAll, onboard, search } from '@test/acceptance/steps';
 import { browserFixture } from '@test/support/browser-fixture';
 import { expect, test } from './fixtures';
@@ -47,7 +47,7 @@ test('a library of version 1.0 comes along once its tab is closed, and only then
   page,
   shots,
 }) => {
-  const [earlier, id] = [browserFixture(1), earlierIdOf(realpathSync(desk.folder))];
+  const [earlier, id] = [browserFixture(1), libraryIdOf(realpathSync(desk.folder))];
   earlier.putPictures(desk.folder);
   const oldTab = await openBystander(desk);
   for (const libraryId of [id, OTHER_FOLDER]) await plant(oldTab, earlier, libraryId);
@@ -85,7 +85,7 @@ test('a library of version 1.1 comes along once, in two tabs at a time', async (
   const earlier = browserFixture(2);
   earlier.putPictures(desk.folder);
   const second = await openBystander(desk);
-  await plant(second, earlier, earlierIdOf(realpathSync(desk.folder)));
+  await plant(second, earlier, libraryIdOf(realpathSync(desk.folder)));
   await Promise.all([app.start(), second.goto(desk.address.href)]);
   await expect(second.getByTestId('shot')).toHaveCount(2);
   await expect(shots).toHaveCount(2);
@@ -95,7 +95,7 @@ test('a library of version 1.1 comes along once, in two tabs at a time', async (
 });
 
 test('after Delete all it asks, and erases only when told to', async ({ app, desk, page }) => {
-  const id = earlierIdOf(realpathSync(desk.folder));
+  const id = libraryIdOf(realpathSync(desk.folder));
   await onboard(app);
   await app.press('Settings');
   await deleteAll(app);

@@ -26,7 +26,7 @@ test('an unplugged folder loses nothing, and is watched again when it returns', 
   await app.seeControl('Back again');
 });
 
-test('a reading thread that dies fails one picture, which can be tried again', async ({
+test('a reader that dies fails one picture, which can be tried again', async ({
   app,
   desk,
   shots,

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { RecognitionFailure } from '@/core/api/faults';
 import { createNodeDatabase } from '@/hosts/node/adapters/database';
-import { earlierIdOf } from '@/hosts/node/carry-over/earlier-ids';
+import { libraryIdOf } from '@/hosts/node/libraries/keys';
 import { CARRIED_PREFERENCES, checksumOf } from '@/hosts/shared/carry-over';
 import { browserFixture } from './browser-fixture';
 import { openLauncher, temporaryHome } from './desktop';
@@ -49,7 +49,7 @@ export async function openVisit(version) {
   const places = ({ items }) => items.map((item) => (item.shot ?? item).picture.id).sort();
 
   const offer = ({ files = databaseFiles(version), preferences = {}, path = folder } = {}) => ({
-    libraryId: earlierIdOf(path),
+    libraryId: libraryIdOf(path),
     preferences: Object.fromEntries(
       Object.entries({ ...earlier.localStorage, ...preferences }).filter(([key]) =>
         CARRIED_PREFERENCES.includes(key),

@@ -4,7 +4,8 @@ import { readIfThere, writePrivateFile } from '../adapters/private-files';
 import { withLock } from './lock';
 
 // Both are derived from a library's seed, which is the path that its first folder had at the start.
-// Versions that kept the library in the browser derived them alike, so their bookmarks still work.
+// Versions that kept the library in the browser derived them alike, and browsers still hold both, so
+// neither can change.
 
 const derive = (secret: string, purpose: string, seed: string): string =>
   createHmac('sha256', secret).update(`${purpose} ${seed}`).digest('hex').slice(0, 32);

@@ -1,7 +1,7 @@
 import { mkdirSync, renameSync, rmSync, utimesSync } from 'node:fs';
 import { join } from 'node:path';
 import { FREE_LIMIT } from '@/core/api';
-import { earlierIdOf } from '@/hosts/node/carry-over/earlier-ids';
+import { libraryIdOf } from '@/hosts/node/libraries/keys';
 import { databaseFiles, databaseFilesAfter, openVisit } from '@test/support/carry-over';
 import { until } from '@test/support/world';
 
@@ -36,7 +36,7 @@ async function expectWhole(visit, prefix = '') {
 }
 
 test('a folder has the id that version 1.0.0 gave it', () => {
-  expect(earlierIdOf('/home/user/Screenshots')).toBe('7df2e77ae39eb6f68f4d01e38a99a4bc');
+  expect(libraryIdOf('/home/user/Screenshots')).toBe('7df2e77ae39eb6f68f4d01e38a99a4bc');
 });
 
 describe.each([1, 2])('a browser with database %d', (version) => {
@@ -186,7 +186,7 @@ test('it comes to a second folder that has moved since', async () => {
     { path: first, prefix: '' },
     { path: visit.folder, prefix: '/2/', formerPaths: [formerPath] },
   ]);
-  const ids = [formerPath, visit.home].map(earlierIdOf);
+  const ids = [formerPath, visit.home].map(libraryIdOf);
   expect(await visit.calls.carryOver.recognize(ids)).toEqual([ids[0]]);
   await visit.carry({ path: formerPath });
   await expectWhole(visit, '/2/');
