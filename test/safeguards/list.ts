@@ -42,11 +42,13 @@ const BY_FILE: Record<string, Row[]> = {
     ['A restore removes nothing that holds work', '&& !holdsWork(own)', '', LATER],
   ],
   'services/indexing/lister': [
+    ['A failed sync is followed by a whole one', 'inStepUnder === access &&', '', 'services/indexing/partial-listings'],
     ['Only full access may purge', "access === 'all'", 'true', PURGE],
     ['Access is checked again after a listing', '(await photos.getAccess()) !== access', 'false', PURGE],
   ],
   'services/indexing/purge': [
     ['The platform must say that it is gone', 'await photos.isGone(assetId)', 'true', PURGE],
+    ['A skipped picture waits without a limit', "target.kind === 'skipped' ? null :", '', 'services/indexing/partial-listings'],
     ['A missing folder waits for the user', '!folders.has(folder)', 'false', PURGE],
     ['A large share waits for the user', 'many ||', '', PURGE],
     ['The second sync comes a minute later', 'now - since >= GRACE', 'true', 'services/indexing/sync'],

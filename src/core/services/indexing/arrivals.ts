@@ -29,7 +29,7 @@ async function claimsOf(
   listed: Listed[],
 ): Promise<Map<Listed, UnclaimedPicture>> {
   if (!(await hasUnclaimed(store.db))) return new Map();
-  const sizes = listed.flatMap(({ asset }) => asset.file?.size ?? []);
+  const sizes = listed.flatMap(({ hash, asset }) => (hash ? [] : (asset.file?.size ?? [])));
   const waiting = await unclaimedLike(store.db, listed, sizes);
   await hashCandidates(photos, listed, waiting);
   const pairs = [...(await matchPictures(waiting, listed, ANYWHERE, breathe))];

@@ -139,6 +139,7 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
 
   const lister = createLister(deps, {
     onDue: followChanges,
+    onUnhashed: () => detach(hash()),
     onQueued() {
       delete faults.listing;
       inStep = true;
@@ -155,7 +156,6 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
     if (stopped()) return;
     await removals.putBack();
     await lister.sync(access);
-    detach(hash());
   });
 
   function listWhole(): Promise<void> {

@@ -1,4 +1,5 @@
 import { Fault } from '@/core/api/faults';
+import { HASHED_A_STEP } from '@/core/api/limits';
 import type { Clock, PhotoAccess, PhotoLibrary, Unsubscribe } from '@/core/api/ports';
 import type { Breathe } from '@/core/rules/breathe';
 import { countStates, type Absentee } from '@/core/store/states';
@@ -27,6 +28,8 @@ export interface ListerDeps {
 interface Options {
   /** There is more to read. */
   onQueued(): void;
+  /** There may be rows without a hash. */
+  onUnhashed(): void;
   /** Another listing is due. */
   onDue(): void;
 }
@@ -39,7 +42,7 @@ export interface Lister {
   close(): void;
 }
 
-export function createLister(deps: ListerDeps, { onQueued, onDue }: Options): Lister {
+export function createLister(deps: ListerDeps, { onQueued, onUnhashed, onDue }: Options): Lister {
   const { store, photos, clock, settings, log } = deps;
   let cancelTimer: Unsubscribe | undefined;
   /** The access of the last sync, if it ran to its end. Otherwise the changes that it took are lost. */
@@ -95,6 +98,8 @@ export function createLister(deps: ListerDeps, { onQueued, onDue }: Options): Li
       if (settings.current().diagnostics)
         log.add({ event: 'totals', ...(await countStates(store.db)) });
       onQueued();
+      // A few files are hashed as they are listed.
+      if (!listing.places || listing.assets.length > HASHED_A_STEP) onUnhashed();
     },
     startOver: () => void (wanted.whole = true),
     close: () => cancelTimer?.(),

@@ -78,15 +78,18 @@ export async function putUnclaimed(
 export function unclaimedLike(
   db: Db,
   pictures: readonly Fingerprint[],
-  sizes: readonly number[] = pictures.flatMap(({ hash }) => (hash ? sizeIn(hash) : [])),
+  sizes: readonly number[] = [],
 ): Promise<UnclaimedPicture[]> {
+  const hashedSizes = pictures.flatMap(({ hash }) => (hash ? sizeIn(hash) : []));
   const any = (field: keyof Fingerprint): ReturnType<typeof listOf> =>
     listOf(pictures.flatMap((picture) => picture[field] ?? []));
   return rowsOf<UnclaimedPicture>(
     db,
     sql`
       select id as unclaimedId, choices ->> 'removed' as removed, ${FINGERPRINT_COLUMNS} from unclaimed
-      where cast(hash as integer) in ${listOf(sizes)} or origin in ${any('origin')}
+      where cast(hash as integer) in ${listOf(sizes)}
+        or (cast(hash as integer) in ${listOf(hashedSizes)} and hash in ${any('hash')})
+        or origin in ${any('origin')}
         or digest in ${any('digest')} or name in ${any('name')} or asset_id in ${any('assetId')}`,
   );
 }

@@ -4,7 +4,7 @@ import { openPicture, type OpenPicture } from './decode';
 import type { DecodeHeic } from './heic';
 import { thumbnailOf } from './renderings';
 
-/** Pictures as the thread that answers searches may use them: it decodes none itself. */
+/** Pictures for the process that answers searches. No decoding holds up its main thread. */
 export interface Gallery {
   /** With `unwanted`, a picture that still waits for its turn is dropped. */
   open(file: string, unwanted?: AbortSignal): Promise<OpenPicture>;

@@ -23,7 +23,7 @@ test('a new file loads no other row, and scans no table, whatever is absent or o
   await world.app.indexing.pause().then(world.settle);
 
   const execute = jest.spyOn(connection, 'execute');
-  world.folder.write('new.png', 'Fresh');
+  world.folder.write('new.png', 'Picture number X');
   await world.sync();
   const answers = await Promise.all(execute.mock.results.map(({ value }) => value));
   expect(JSON.stringify(answers)).not.toMatch(/"p\d/);
@@ -80,4 +80,15 @@ test('what an earlier version read in a skipped folder leaves quietly, and its n
   folder.write('receipt.png', 'Restored from the bin', { modifiedAt: TAKEN });
   await world.sync();
   expect(await world.find('lunch')).toEqual(['receipt.png']);
+});
+
+test('new files come first after a thousand of the same second, and before a later one', async () => {
+  const world = await openWorld({}, inFolder);
+  await world.app.indexing.pause();
+  for (const [path, text] of Object.entries(many(1000))) world.folder.write(path, text);
+  world.folder.write('Screenshot 2027-02-01 120000.png', 'Later');
+  await world.sync();
+  for (const path of ['a', 'b']) world.folder.write(path, path);
+  await world.sync();
+  expect((await world.shelf()).slice(1, 4)).toEqual(['b', 'a', 'p999']);
 });
