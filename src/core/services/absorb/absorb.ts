@@ -33,7 +33,8 @@ export function createAbsorb(deps: AbsorbDeps): OpenApp['absorb'] {
   const { steps, clock, breathe, photos, settings, indexer } = deps;
 
   /** These come first, so that a user whose database fails still has them. */
-  async function absorbPreferences(other: OtherLibrary, hold: Hold): Promise<void> {
+  async function absorbPreferences(other: OtherLibrary): Promise<void> {
+    const hold = await holdIn(other.preferences);
     const hasBegun = (await photos.getAccess()) !== 'undetermined';
     // Whoever allowed access in the onboarding here has chosen to read.
     if (hold && !(hasBegun && settings.current().onboarded))
@@ -53,7 +54,7 @@ export function createAbsorb(deps: AbsorbDeps): OpenApp['absorb'] {
   async function absorbDatabase(
     db: Db,
     { placeHere }: OtherLibrary,
-    { hold, onProgress }: { hold: Hold; onProgress?: OnProgress },
+    onProgress?: OnProgress,
   ): Promise<void> {
     const merge = (listed: boolean): Promise<void> =>
       mergeDatabase(deps, db, { placeHere, listed, onProgress });
@@ -63,8 +64,8 @@ export function createAbsorb(deps: AbsorbDeps): OpenApp['absorb'] {
     const merged = await indexer
       .withFreshListing(async () => {
         await merge(true);
-        // Like a restore, this ends a stop after "Delete all". The other's pause takes its place.
-        if (hold && (await indexer.status()).phase === 'stopped')
+        // Like a restore, this ends a stop after "Delete all". A pause takes its place, since nobody asked to read.
+        if ((await indexer.status()).phase === 'stopped')
           await indexer.resume().then(indexer.pause);
         return true;
       })
@@ -76,13 +77,12 @@ export function createAbsorb(deps: AbsorbDeps): OpenApp['absorb'] {
   }
 
   const absorb: OpenApp['absorb'] = async (other, onProgress) => {
-    const hold = await holdIn(other.preferences);
-    await absorbPreferences(other, hold);
+    await absorbPreferences(other);
     const { db, close } = await openDatabase(other.database, clock);
     try {
       await requireSound(db, breathe);
       await wake(db, other.preferences);
-      await absorbDatabase(db, other, { hold, onProgress });
+      await absorbDatabase(db, other, onProgress);
       return { ok: true, value: null };
     } catch (error) {
       if (error instanceof NotKept) return { ok: false, error: 'unverified' };

@@ -1,5 +1,6 @@
 import { withoutOverlap } from '../folders/nesting';
 import { loadCatalog, saveRecord, tryWriterLock, withCatalog, type LibraryRecord } from './catalog';
+import { matchFolder, type Place, type FolderMatch } from './match-folder';
 import {
   addFolder,
   addLibrary,
@@ -8,7 +9,6 @@ import {
   moveFolder,
   newLibrary,
 } from './membership';
-import { recognize, type Place, type Recognition } from './recognize';
 import { Refusal } from './refusal';
 
 /** The folders of one command line. */
@@ -26,7 +26,7 @@ interface Plan {
   isChanged: boolean;
 }
 
-function accept({ library, folder, as }: Recognition, place: Place): LibraryRecord {
+function accept({ library, folder, as }: FolderMatch, place: Place): LibraryRecord {
   if (as === 'same') moveFolder(folder, place);
   else addFolder(library, place);
   return library;
@@ -40,20 +40,18 @@ function isReadAlready({ folders }: LibraryRecord, { path }: Place): boolean {
 async function planFor(catalog: string, { first, further, leaving }: Named): Promise<Plan> {
   const libraries = await loadCatalog(catalog);
   const asStored = libraries.map((library) => JSON.stringify(library));
-  const known = await recognize(libraries, first);
+  const known = await matchFolder(libraries, first);
   const library = known ? accept(known, first) : await newLibrary(catalog, first);
   const brought: LibraryRecord[] = [];
 
   for (const place of further) {
     const others = libraries.filter((other) => other !== library && !brought.includes(other));
-    const found = await recognize([library, ...others], place);
+    const found = await matchFolder([library, ...others], place);
     if (found?.library === library) accept(found, place);
-    else if (isReadAlready(library, place)) continue;
-    else if (!found) addFolder(library, place);
-    else {
+    else if (found) {
       brought.push(found.library);
       addLibrary(library, accept(found, place));
-    }
+    } else if (!isReadAlready(library, place)) addFolder(library, place);
   }
   if (leaving) dropFolder(library, leaving);
   await followTheOthers(library, first);
@@ -70,7 +68,7 @@ function refuseIfBusy({ directory, folders, joining }: LibraryRecord): void {
 }
 
 export async function hasLibrary(catalog: string, place: Place): Promise<boolean> {
-  return (await recognize(await loadCatalog(catalog), place)) !== null;
+  return (await matchFolder(await loadCatalog(catalog), place)) !== null;
 }
 
 /** Finds or makes the first folder's library, and records each folder that has moved, joined or left. */

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { idOf, loadRecord, type FolderRecord, type LibraryRecord } from './catalog';
 import { areAlike } from './directories';
 import { libraryIdOf } from './keys';
-import { findRenamed, hasLeft, type Place } from './recognize';
+import { findRenamed, hasLeft, type Place } from './match-folder';
 import { Refusal } from './refusal';
 
 // Changes to which folders a library has. They alter its record in memory, and nothing on disk.
@@ -59,10 +59,13 @@ export async function followTheOthers(library: LibraryRecord, named: Place): Pro
 }
 
 export function dropFolder(library: LibraryRecord, path: string): void {
-  const others = library.folders.filter((folder) => folder.path !== path);
-  if (others.length === library.folders.length)
-    throw new Refusal(`${path} is not one of this library's folders.`);
+  const leaving = library.folders.find((folder) => folder.path === path);
+  const others = library.folders.filter((folder) => folder !== leaving);
+  if (!leaving) throw new Refusal(`${path} is not one of this library's folders.`);
   if (others.length === 0) throw new Refusal(`${path} is this library's only folder.`);
-  // One that had joined for having been another of them must not join again for that reason.
+  if (library.joining.some(({ prefixes }) => Object.values(prefixes).includes(leaving.prefix)))
+    throw new Refusal(`${path} is still joining with a library of its own, and cannot leave yet.`);
+  // A folder remembers the directories that it once was, and such a directory joins when it is named.
+  // The one that leaves may be among them.
   library.folders = others.map((folder) => ({ ...folder, formerIdentities: [] }));
 }

@@ -139,3 +139,24 @@ describe('a folder that leaves', () => {
     await expect(user.choose(['p/a'], leaving)).rejects.toThrow(reason);
   });
 });
+
+test('a subfolder that has a library of its own brings it along', async () => {
+  await user.setNote(['p/b/inner'], 'p/b/inner/two.png', 'Row F');
+  expect(await user.notes('p/b', 'p/b/inner')).toEqual({
+    'p/b/one.png': '',
+    'p/b/inner/two.png': 'Row F',
+  });
+});
+
+test('a folder cannot join and leave at once, which would cost it its library', async () => {
+  await user.setNote(['c'], 'c/three.png', 'With leeks');
+  await expect(user.choose(['p/a', 'c'], 'c')).rejects.toThrow('is still joining');
+  expect(await user.notes('c')).toEqual({ 'c/three.png': 'With leeks' });
+});
+
+test('a join after Delete all reads nothing again unasked', async () => {
+  await user.open(['c']);
+  await user.open(['p/a'], (app) => app.deleteAll());
+  const status = await user.open(['p/a', 'c'], (app) => app.indexing.status());
+  expect(status).toMatchObject({ phase: 'paused', indexed: 1, pending: 1 });
+});

@@ -8,7 +8,7 @@ export interface Place {
   identity: Identity;
 }
 
-export interface Recognition extends Member {
+export interface FolderMatch extends Member {
   /**
    * `same`: the place is that folder, wherever it was before. `earlier`: the place was that folder
    * until another directory took over, so the library may hold notes on the pictures of both.
@@ -53,7 +53,7 @@ const isUnchanged: Test = (member, place) =>
 const hasMovedHere: Test = async (member, place) =>
   (await isSameDirectory(member, place)) && !(await isInPlace(member));
 
-/** It is not, where the library has gone on to read another directory at the old path. */
+/** If the library has since read a new directory at the old path, that one stays, and this one joins it. */
 const isMovedOnItsDisk: Test = async (member, place) =>
   (await hasMovedHere(member, place)) &&
   ((await hasLeft(member)) || picturesAreAt(place.path, member));
@@ -79,7 +79,7 @@ const hasReturned: Test = async (member, place) =>
   ((await wasReadBefore(member, place)) || picturesAreAt(place.path, member, 'lost'));
 
 /** Surest first. */
-const RULES: readonly [Test, Recognition['as']][] = [
+const RULES: readonly [Test, FolderMatch['as']][] = [
   [isUnchanged, 'same'],
   [isMovedOnItsDisk, 'same'],
   [isRestored, 'same'],
@@ -90,10 +90,10 @@ const RULES: readonly [Test, Recognition['as']][] = [
 ];
 
 /** The library that knows this directory, if any does. */
-export async function recognize(
+export async function matchFolder(
   libraries: readonly LibraryRecord[],
   place: Place,
-): Promise<Recognition | null> {
+): Promise<FolderMatch | null> {
   const members = libraries
     .flatMap((library) => library.folders.map((folder) => ({ library, folder })))
     .sort((one, other) => other.folder.since - one.folder.since);
