@@ -11,8 +11,11 @@ export function setNote({ store, clock }: NotesDeps, id: string, typed: string):
   return store.erase(['screenshots'], (tx) => saveNote(tx, id, typed, clock.now()));
 }
 
-/** Saves the notes that were being typed when the app last ended. One that fails stays a draft. */
-export async function adoptDrafts(deps: NotesDeps): Promise<void> {
-  const drafts = await loadDrafts(deps.store.db);
-  await Promise.all(drafts.map(({ id, text }) => setNote(deps, id, text)));
+/** Saves the notes that were being typed when the screens last ended. If that fails, they stay drafts. */
+export async function adoptDrafts({ store, clock }: NotesDeps): Promise<void> {
+  if ((await loadDrafts(store.db)).length === 0) return;
+  await store.erase(['screenshots'], async (tx) => {
+    // Read again, since another tab may be typing.
+    for (const { id, text } of await loadDrafts(tx)) await saveNote(tx, id, text, clock.now());
+  });
 }
