@@ -1,7 +1,7 @@
 import { rename } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
 import { createBrowserDriver } from '@test/acceptance/browser-driver';
-import { remind, search, startWith } from '@test/acceptance/steps';
+import { deleteAll, remind, search, startWith } from '@test/acceptance/steps';
 import { chromiumOptions } from '@test/desk/chromium';
 import { environmentIn, runLauncher } from '@test/desk/launcher';
 import { expect, test } from './fixtures';
@@ -111,4 +111,19 @@ test('what is passed over is counted and named, and its notice can be hidden', a
   await app.press('Settings');
   await app.press('Passed over, 3');
   await app.seeText('letter.pdf');
+});
+
+test("Delete all takes away another tab's Undo", async ({ app, desk, page }) => {
+  // Otherwise the Undo would go by itself.
+  await page.addInitScript(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (work, delay) => (delay >= 10_000 ? 0 : setTimeout(work, delay));
+  });
+  await startWith(app, RECIPE);
+  for (const control of [RECIPE, 'Archive']) await app.press(control);
+  await app.seeControl('Undo');
+  const tab = await desk.context.newPage();
+  await tab.goto('/settings');
+  await deleteAll(createBrowserDriver({ ...desk, page: tab }));
+  await expect(page.getByRole('button', { name: 'Undo' })).toHaveCount(0);
 });

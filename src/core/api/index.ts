@@ -20,7 +20,7 @@ export * from './search';
 /**
  * What a change touched. `indexed` is the indexer's stream of changes to screenshots, which a
  * listener may gather; `screenshots` is a change that the user waits to see. `day` is midnight, or
- * a change of clock or zone.
+ * a change of clock or zone. After `reset` no undo holds: the database, or the connection to it, is new.
  */
 export const TOPICS = [
   'screenshots',
@@ -32,6 +32,7 @@ export const TOPICS = [
   'entitlement',
   'settings',
   'day',
+  'reset',
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 

@@ -67,6 +67,10 @@ export function Shell({
   const [client] = useState(createQueryClient);
   const [board] = useState(createCommandBoard);
   useEffect(() => followChanges(app, client), [app, client]);
+  useEffect(
+    () => app.onChange((topics) => topics.includes('reset') && board.beginNewEra()),
+    [app, board],
+  );
   const subscribe = useCallback((notify: () => void) => app.onChange(notify), [app]);
   const device = useDevice();
   const language = useSyncExternalStore(subscribe, () =>
