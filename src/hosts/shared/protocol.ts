@@ -1,10 +1,6 @@
 import type { App, Entitlement, Settings, Topic, Traits } from '@/core/api';
 import type { Locales } from '@/core/api/model';
-import type {
-  NotificationPermission,
-  NotificationResponse,
-  PlannedNotification,
-} from '@/core/api/ports';
+import type { NotificationResponse, PlannedNotification } from '@/core/api/ports';
 import type { CarryOverCalls } from './carry-over';
 
 // What the launcher and a page say to each other. The command line speaks as a page does.
@@ -21,7 +17,6 @@ export interface Visitor {
   locales: Locales;
   /** An IANA name. */
   zone: string;
-  permission: NotificationPermission;
 }
 
 /** A notification whose time has come. */
@@ -30,9 +25,8 @@ export interface DueNotification extends Omit<PlannedNotification, 'trigger'> {
 }
 
 /** What the launcher asks of a page. */
-export interface Page {
+export interface PageCalls {
   onChange(topics: readonly Topic[], snapshot: Snapshot): Promise<void>;
-  requestPermission(): Promise<NotificationPermission>;
   /** False when the browser does not allow it. */
   show(notification: DueNotification): Promise<boolean>;
   withdraw(id: string): Promise<void>;
@@ -68,9 +62,10 @@ export type ServiceName = Exclude<keyof App, 'traits' | 'onChange' | 'deleteAll'
 export type Calls = { [Name in ServiceName]: Asynchronous<App[Name]> } & {
   carryOver: CarryOverCalls;
   launcher: {
-    /** From now on the caller is a `Page`. `shown` names the notifications that it has on show. */
+    /** From now on the caller is a `PageCalls`. `shown` names the notifications that it has on show. */
     attach(shown: readonly string[]): Promise<{ snapshot: Snapshot; pictureToken: string }>;
     describe(visitor: Visitor): Promise<void>;
+    systemCanNotify(): Promise<boolean>;
     respond(response: NotificationResponse): Promise<void>;
     deleteAll(): Promise<void>;
     setDatabaseAside(): Promise<void>;

@@ -8,14 +8,14 @@ import type { Calls, Dispatch } from './protocol';
 const forgotten = new FinalizationRegistry<Disposable>((stub) => stub[Symbol.dispose]());
 
 /** Errors cross without their class. The launcher gives each a code, so one without is the connection's own. */
-function revive(cause: Error & { code?: unknown }): never {
+function throwAsFault(cause: Error & { code?: unknown }): never {
   if (cause instanceof Fault) throw cause;
   const code = typeof cause.code === 'string' ? (cause.code as FaultCode) : 'launcher_stopped';
   throw new Fault(code, { cause });
 }
 
 function ownUndo(stub: Undo): Undo {
-  const undo: Undo = (onProgress) => Promise.resolve(stub(onProgress)).catch(revive);
+  const undo: Undo = (onProgress) => Promise.resolve(stub(onProgress)).catch(throwAsFault);
   forgotten.register(undo, stub as Undo & Disposable);
   return undo;
 }
@@ -49,7 +49,7 @@ export function remoteCalls(dispatch: Dispatch): Calls {
     withAnyMember(
       (method) =>
         (...args: unknown[]) =>
-          call(service, method, args).catch(revive),
+          call(service, method, args).catch(throwAsFault),
     ),
   ) as Calls;
 }

@@ -1,5 +1,5 @@
 import type { NotificationPermission, NotificationResponse } from '@/core/api/ports';
-import type { Page } from '@/hosts/shared/protocol';
+import type { PageCalls } from '@/hosts/shared/protocol';
 
 /**
  * Chromium forgets a notification that it is showing when the list is read, so the two take turns.
@@ -8,8 +8,9 @@ import type { Page } from '@/hosts/shared/protocol';
 export const NOTIFICATIONS_LOCK = 'notifications';
 
 /** The browser's notifications. The launcher keeps the time. */
-export interface Tray extends Pick<Page, 'requestPermission' | 'show' | 'withdraw'> {
+export interface Tray extends Pick<PageCalls, 'show' | 'withdraw'> {
   permission(): NotificationPermission;
+  requestPermission(): Promise<void>;
   listShown(): Promise<string[]>;
   onResponse(listener: (response: NotificationResponse) => void): void;
 }
@@ -29,7 +30,7 @@ export function createTray(): Tray {
 
   return {
     permission,
-    requestPermission: () => Notification.requestPermission().then(permission),
+    requestPermission: async () => void (await Notification.requestPermission()),
     async show({ id, title, body, target, buttons }) {
       if (permission() !== 'granted') return false;
       const options = {

@@ -3,7 +3,7 @@ import { Fault } from '@/core/api/faults';
 import type { Unsubscribe } from '@/core/api/ports';
 import { createSignal } from '@/core/rules/signal';
 import { knock } from '@/hosts/shared/admission';
-import type { Calls, Dispatch, Page } from '@/hosts/shared/protocol';
+import type { Calls, Dispatch, PageCalls } from '@/hosts/shared/protocol';
 import { remoteCalls } from '@/hosts/shared/remote-calls';
 import { loadPasses, takeKeyFromAddress } from './passes';
 
@@ -15,11 +15,9 @@ export interface Connection {
   isLost(): boolean;
   /** The launcher was lost, or is back. */
   onChange(listener: (isLost: boolean) => void): Unsubscribe;
-  /** For what the user typed: makes the call again when a lost launcher is back. */
-  persist(call: () => Promise<void>): Promise<void>;
 }
 
-export function createConnection(page: Page): Connection {
+export function createConnection(page: PageCalls): Connection {
   const key = takeKeyFromAddress();
   const changes = createSignal<boolean>();
   let ownPass: CryptoKey | undefined;
@@ -59,20 +57,9 @@ export function createConnection(page: Page): Connection {
     return session;
   }
 
-  const nextChange = (): Promise<void> =>
-    new Promise((resolve) => {
-      const unsubscribe = changes.listen(() => resolve(unsubscribe()));
-    });
-
-  const persist: Connection['persist'] = (call) =>
-    call().catch((error: unknown) =>
-      lost ? nextChange().then(() => persist(call)) : Promise.reject(error),
-    );
-
   return {
     calls: remoteCalls(async (...call) => (await connected())(...call)),
     isLost: () => lost,
     onChange: changes.listen,
-    persist,
   };
 }

@@ -5,6 +5,8 @@ import { expoDevice } from '@/hosts/shared/expo-device';
 import type { Calls, Snapshot } from '@/hosts/shared/protocol';
 import type { Tray } from '../adapters/tray';
 import { createConnection } from './connection';
+import { createOutbox } from './outbox';
+import { createReminderDelivery } from './reminder-delivery';
 
 /** The core in the launcher's process, as if it were in this page. */
 export interface RemoteApp {
@@ -30,21 +32,21 @@ export function createRemoteApp(tray: Tray): RemoteApp {
   let snapshot: Snapshot;
   let pictureToken = '';
 
-  const { calls, isLost, onChange, persist } = createConnection({
+  const { calls, isLost, onChange } = createConnection({
     async onChange(topics, next) {
       snapshot = next;
       changes.send(topics);
     },
-    requestPermission: tray.requestPermission,
     show: tray.show,
     withdraw: tray.withdraw,
   });
+
+  const post = createOutbox({ isLost, onChange });
 
   const describe = (): Promise<void> =>
     calls.launcher.describe({
       locales: expoDevice.locales(),
       zone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-      permission: tray.permission(),
     });
 
   async function attach(): Promise<void> {
@@ -71,20 +73,15 @@ export function createRemoteApp(tray: Tray): RemoteApp {
   const app: App = {
     ...{ indexing, search, review, collections, spending, cleanup, backup, diagnostics },
     library: alongside(calls.library, {
-      draftNote: (id, text) => persist(() => calls.library.draftNote(id, text)),
-      setNote: (id, text) => persist(() => calls.library.setNote(id, text)),
+      draftNote: (id, text) => post(id, () => calls.library.draftNote(id, text)),
+      setNote: (id, text) => post(id, () => calls.library.setNote(id, text)),
     } satisfies Partial<App['library']>),
     settings: alongside(calls.settings, { current: () => snapshot.settings }),
     premium: alongside(calls.premium, { current: () => snapshot.entitlement }),
     reminders: alongside(calls.reminders, {
+      ...createReminderDelivery(calls, tray),
       onOpen: opened.listen,
-      save(draft) {
-        // Browsers ask only during a click. Until they allow it, the system shows the reminder.
-        if (tray.permission() === 'undetermined')
-          void Promise.allSettled([tray.requestPermission().then(describe)]);
-        return calls.reminders.save(draft);
-      },
-    } satisfies Partial<App['reminders']>),
+    }),
     traits: () => snapshot.traits,
     onChange: changes.listen,
     deleteAll: calls.launcher.deleteAll,

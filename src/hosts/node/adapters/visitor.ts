@@ -7,11 +7,9 @@ import { loadValue } from '@/core/services/shared/stored-value';
 import type { Visitor } from '@/hosts/shared/protocol';
 
 const locale = z.string().max(100);
-export const permissionSchema = z.enum(['undetermined', 'denied', 'granted']);
 export const visitorSchema = z.object({
   locales: z.tuple([locale], locale),
   zone: z.string().max(100),
-  permission: permissionSchema,
 });
 
 /** The user's last browser stands for the system: a terminal often has no locale at all. */
@@ -25,7 +23,6 @@ export async function loadLastVisitor(preferences: Preferences): Promise<LastVis
   const nobody = {
     locales: [own.locale] as [string],
     zone: own.timeZone,
-    permission: 'undetermined' as const,
   };
   const stored = await loadValue<Visitor>(preferences, 'visitor', visitorSchema.catch(nobody));
   const returns = createSignal<boolean>();

@@ -2,7 +2,7 @@ import { realpath, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import type { Named } from '../libraries/choose-library';
 import { identityOf } from '../libraries/directories';
-import type { Place } from '../libraries/recognize';
+import type { Place } from '../libraries/match-folder';
 import { Refusal } from '../libraries/refusal';
 
 function absolute(typed: string): string {

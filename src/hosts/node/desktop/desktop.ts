@@ -1,7 +1,7 @@
 import type { ChildProcess } from 'node:child_process';
 import { join } from 'node:path';
 import type { NotificationTarget, Ports } from '@/core/api/ports';
-import type { Page } from '@/hosts/shared/protocol';
+import type { PageCalls } from '@/hosts/shared/protocol';
 import { wallClock } from '../adapters/clock';
 import { createNodeDatabase } from '../adapters/database';
 import { createFolderLibrary, type FolderLibrary } from '../adapters/folder-library';
@@ -40,20 +40,19 @@ export interface Desktop extends AppKeeper {
   visitor: LastVisitor;
   carryOver: CarryOver;
   /** The open pages, oldest first. Each hears of every change. */
-  pages: Set<Page>;
+  pages: Set<PageCalls>;
 }
 
 /** The desktop's composition root: the core on a file, folders and readers. */
 export async function openDesktop(options: DesktopOptions): Promise<Desktop> {
   const preferences = createFilePreferences(join(options.directory, 'preferences'));
   const visitor = await loadLastVisitor(preferences);
-  const pages = new Set<Page>();
+  const pages = new Set<PageCalls>();
   const heic = createHeicDecoder(options.startReader);
   const gallery = createGallery(heic.decode);
   const photos = createFolderLibrary(options.folders, preferences, gallery);
   const notifications = createDesktopNotifications({
     clock: wallClock,
-    visitor,
     pages,
     system: options.systemTray,
   });

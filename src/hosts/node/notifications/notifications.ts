@@ -4,15 +4,13 @@ import type { Instant } from '@/core/api/model';
 import type {
   Clock,
   NotificationLabels,
-  NotificationPermission,
   NotificationResponse,
   Notifications,
   PlannedNotification,
   Unsubscribe,
 } from '@/core/api/ports';
 import { createSignal } from '@/core/rules/signal';
-import type { DueNotification, Page } from '@/hosts/shared/protocol';
-import { permissionSchema, type LastVisitor } from '../adapters/visitor';
+import type { DueNotification, PageCalls } from '@/hosts/shared/protocol';
 import type { SystemTray } from './system-tray';
 
 /** A tab that the browser has frozen does not answer. */
@@ -21,15 +19,15 @@ const PAGE_PATIENCE_MS = 3000;
 export interface DesktopNotifications extends Notifications {
   /** A page still shows these, perhaps from an earlier launch. */
   noteShown(ids: readonly string[]): void;
+  systemCanNotify(): Promise<boolean>;
   respond(response: NotificationResponse): void;
   close(): void;
 }
 
 interface Options {
   clock: Clock;
-  visitor: LastVisitor;
   /** The open pages, oldest first. */
-  pages: ReadonlySet<Page>;
+  pages: ReadonlySet<PageCalls>;
   system: SystemTray;
 }
 
@@ -46,7 +44,6 @@ function nextTime({ trigger }: PlannedNotification, after: Instant): Instant {
 /** The launcher keeps the time. One open page shows a notification, or else the system does. */
 export function createDesktopNotifications({
   clock,
-  visitor,
   pages,
   system,
 }: Options): DesktopNotifications {
@@ -84,22 +81,13 @@ export function createDesktopNotifications({
     void Promise.allSettled([...pages, system].map(async (tray) => tray.withdraw(id)));
   }
 
-  const getPermission = async (): Promise<NotificationPermission> =>
-    (await system.isAvailable()) ? 'granted' : visitor.current().permission;
-
   return {
     capacity: 100,
     arriveWhenClosed: false,
-    getPermission,
-    async requestPermission() {
-      // The tab may close over its question, which then stays open.
-      const [answer] = await Promise.allSettled([[...pages].at(-1)?.requestPermission()]);
-      const permission = permissionSchema.safeParse(
-        answer.status === 'fulfilled' && answer.value,
-      ).data;
-      if (permission) await visitor.describe({ ...visitor.current(), permission });
-      return getPermission();
-    },
+    // Everything is scheduled. Who may show it is known only when its time has come.
+    getPermission: async () => 'granted',
+    requestPermission: async () => 'granted',
+    systemCanNotify: system.isAvailable,
     setLabels: async (given) => void (labels = given),
     listScheduled: async () => [...waiting.values()].map(({ planned }) => planned),
     listShown: async () => [...shown],

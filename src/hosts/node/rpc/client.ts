@@ -1,7 +1,7 @@
 import { newWebSocketRpcSession } from 'capnweb';
 import { WebSocket as NodeWebSocket } from 'ws';
 import { knock, passFor } from '@/hosts/shared/admission';
-import type { Calls, Dispatch, Page } from '@/hosts/shared/protocol';
+import type { Calls, Dispatch, PageCalls } from '@/hosts/shared/protocol';
 import { remoteCalls } from '@/hosts/shared/remote-calls';
 import './global-web-socket';
 
@@ -14,7 +14,7 @@ export interface LauncherClient {
 export async function connectToLauncher(
   origin: string,
   key: string,
-  page?: Partial<Page>,
+  page?: Partial<PageCalls>,
 ): Promise<LauncherClient> {
   const { address } = await knock(origin, [await passFor(key, origin)]);
   const socket = new NodeWebSocket(address, { origin });

@@ -38,6 +38,7 @@ export const SCHEMAS: {
   launcher: {
     attach: [ids],
     describe: [visitorSchema],
+    systemCanNotify: [],
     respond: [notificationResponse],
     deleteAll: [],
     setDatabaseAside: [],

@@ -2,7 +2,7 @@ import { newWebSocketRpcSession } from 'capnweb';
 import type { z } from 'zod';
 import type { Undo } from '@/core/api';
 import { Fault, faultCodeOf } from '@/core/api/faults';
-import type { Calls, Dispatch, Page, ServiceName } from '@/hosts/shared/protocol';
+import type { Calls, Dispatch, PageCalls, ServiceName } from '@/hosts/shared/protocol';
 import { withUndos } from '@/hosts/shared/remote-calls';
 import { snapshotOf } from '../desktop/app-keeper';
 import type { Desktop } from '../desktop/desktop';
@@ -59,6 +59,7 @@ export function serveSession(
       return { snapshot: snapshotOf(await desktop.app()), pictureToken };
     },
     describe: desktop.visitor.describe,
+    systemCanNotify: desktop.notifications.systemCanNotify,
     respond: async (response) => desktop.notifications.respond(response),
     deleteAll: desktop.carryOver.deleteAll,
     setDatabaseAside: desktop.setDatabaseAside,
@@ -75,7 +76,7 @@ export function serveSession(
   };
   const dispatch: Dispatch = (...call) => run(...call).catch(explain);
 
-  const page = newWebSocketRpcSession(socket, dispatch) as unknown as Page;
+  const page = newWebSocketRpcSession(socket, dispatch) as unknown as PageCalls;
   socket.addEventListener('close', () => {
     // A note may have been typed up to the last moment.
     if (desktop.pages.delete(page))

@@ -1,6 +1,6 @@
 import { withTimeout } from 'es-toolkit';
 import { z } from 'zod';
-import type { OnProgress } from '@/core/api';
+import type { OnProgress, Settings } from '@/core/api';
 import { Fault } from '@/core/api/faults';
 import { CATEGORIES, LANGUAGES } from '@/core/api/model';
 
@@ -73,7 +73,7 @@ export const settingsChange = z
     extraFolders: z.array(text),
     onboarded: z.boolean(),
     passedOverSeen: z.int(),
-  })
+  } satisfies Record<keyof Settings, z.ZodType>)
   .partial()
   .refine((change) => Object.values(change).every((value) => value !== undefined));
 
