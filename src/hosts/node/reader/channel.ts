@@ -20,6 +20,8 @@ export const STEP = 'step';
 export function forkReader(script: string, execArgv: string[] = []): ChildProcess {
   return fork(script, {
     execArgv,
+    // Otherwise glibc keeps large freed blocks, which comes to 100 MB in each reader.
+    env: { MALLOC_MMAP_THRESHOLD_: '131072', ...process.env },
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
