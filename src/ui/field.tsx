@@ -42,6 +42,8 @@ export function Field({
   return (
     <Labelled label={label} hideLabel={hideLabel} error={error}>
       <TextInput
+        // Otherwise a browser keeps what was typed in its own files.
+        autoComplete="off"
         {...input}
         aria-label={label}
         placeholderTextColor={useColors().secondary}

@@ -21,6 +21,8 @@ test('a note typed without a pause outlives a reload, and the closing of its tab
   await startWith(app, 'Plum cake recipe');
   await app.press('Plum cake recipe');
   await expect(noteIn(page)).toBeVisible();
+  // Otherwise the browser writes the note into its own files, to restore the tab.
+  await expect(noteIn(page)).toHaveAttribute('autocomplete', 'off');
   const address = page.url();
 
   const answers = await holdAnswers(page);
