@@ -5,7 +5,7 @@ import { expoDevice } from '@/hosts/shared/expo-device';
 import type { Calls, Snapshot } from '@/hosts/shared/protocol';
 import type { Tray } from '../adapters/tray';
 import { createConnection } from './connection';
-import { createOutbox } from './outbox';
+import { createNoteOutbox } from './note-outbox';
 import { createReminderDelivery } from './reminder-delivery';
 
 /** The core in the launcher's process, as if it were in this page. */
@@ -32,7 +32,7 @@ export function createRemoteApp(tray: Tray): RemoteApp {
   let snapshot: Snapshot;
   let pictureToken = '';
 
-  const { calls, isLost, onChange } = createConnection({
+  const connection = createConnection({
     async onChange(topics, next) {
       snapshot = next;
       changes.send(topics);
@@ -41,7 +41,7 @@ export function createRemoteApp(tray: Tray): RemoteApp {
     withdraw: tray.withdraw,
   });
 
-  const post = createOutbox({ isLost, onChange });
+  const { calls, isLost, onChange } = connection;
 
   const describe = (): Promise<void> =>
     calls.launcher.describe({
@@ -72,10 +72,7 @@ export function createRemoteApp(tray: Tray): RemoteApp {
   const { indexing, search, review, collections, spending, cleanup, backup, diagnostics } = calls;
   const app: App = {
     ...{ indexing, search, review, collections, spending, cleanup, backup, diagnostics },
-    library: alongside(calls.library, {
-      draftNote: (id, text) => post(id, () => calls.library.draftNote(id, text)),
-      setNote: (id, text) => post(id, () => calls.library.setNote(id, text)),
-    } satisfies Partial<App['library']>),
+    library: alongside(calls.library, createNoteOutbox(connection)),
     settings: alongside(calls.settings, { current: () => snapshot.settings }),
     premium: alongside(calls.premium, { current: () => snapshot.entitlement }),
     reminders: alongside(calls.reminders, {
