@@ -12,7 +12,7 @@ import { absorbChoices, requireMet, type Expectation } from '@/core/store/absorb
 import { flushToDisk } from '@/core/store/absorb/flush';
 import { absorbCollections, absorbRecentSearches, collectionIds } from '@/core/store/absorb/lists';
 import { keysByState, type ShelvedPicture } from '@/core/store/absorb/other-library';
-import { absorbTexts, type Twins } from '@/core/store/absorb/texts';
+import { absorbFirstSight, absorbTexts, type Twins } from '@/core/store/absorb/texts';
 import { loadChoices } from '@/core/store/choices/choices';
 import type { Db } from '@/core/store/schema';
 import { knownPicturesById, type KnownPicture } from '@/core/store/screenshots/fingerprints';
@@ -97,7 +97,9 @@ export async function mergeDatabase(
     }));
     const expected = await absorbChoices(tx, deliveries);
     // The choices may have brought a screenshot back, or dated it back and so changed its key.
-    await absorbTexts(tx, other, await twinsOf(tx, some));
+    const twins = await twinsOf(tx, some);
+    await absorbTexts(tx, other, twins);
+    await absorbFirstSight(tx, twins);
     return expected;
   }
 

@@ -89,3 +89,12 @@ export async function absorbTexts(tx: Db, other: Db, all: readonly Twins[]): Pro
     outdated.map(({ own }) => own.key),
   );
 }
+
+/** Which of two identical files was there first decides whether one is the other's move. */
+export async function absorbFirstSight(tx: Db, twins: readonly Twins[]): Promise<void> {
+  const times = twins.map(({ own, theirs }) => ({
+    key: own.key,
+    seen_at: Math.min(own.seenAt, theirs.seenAt),
+  }));
+  await updateRows(tx, 'fingerprints', times);
+}

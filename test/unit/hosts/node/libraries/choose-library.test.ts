@@ -1,4 +1,12 @@
-import { existsSync, mkdirSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { tryWriterLock } from '@/hosts/node/libraries/catalog';
 import { temporaryHome } from '@test/support/desktop';
@@ -159,4 +167,13 @@ test('a join after Delete all reads nothing again unasked', async () => {
   await user.open(['p/a'], (app) => app.deleteAll());
   const status = await user.open(['p/a', 'c'], (app) => app.indexing.status());
   expect(status).toMatchObject({ phase: 'paused', indexed: 1, pending: 1 });
+});
+
+test('a copy with a library of its own takes over the notes of an original that joins and leaves', async () => {
+  await user.setNote(['c'], 'c/three.png', 'With leeks');
+  cpSync(at('c'), at('copy'), { recursive: true });
+  await user.open(['copy']);
+  await user.open(['copy', 'c']);
+  await user.choose(['copy'], 'c');
+  expect(await user.notes('copy')).toEqual({ 'copy/three.png': 'With leeks' });
 });
