@@ -43,8 +43,10 @@ export function createTrayFake() {
 }
 
 /** The desktop's host and its server in this process, on the folder `shots` of a new home. */
-export async function openLauncher(files = {}) {
-  const home = temporaryHome({ 'app/index.html': 'the app', ...files });
+export const openLauncher = (files = {}) =>
+  openLauncherIn(temporaryHome({ 'app/index.html': 'the app', ...files }));
+
+export async function openLauncherIn(home) {
   const folder = join(home, 'shots');
   mkdirSync(folder, { recursive: true });
   const [tray, opened] = [createTrayFake(), []];

@@ -151,6 +151,8 @@ export interface Notifications {
   /** The ids of those that have arrived, and are still on show. */
   listShown(): Promise<string[]>;
   schedule(notification: PlannedNotification): Promise<void>;
+  /** Where they do not arrive when closed: true, once, for one that an earlier run never showed. */
+  wasMissed?(id: string): boolean;
   /** Withdraws it, whether it is still to come or already on show. */
   cancel(id: string): Promise<void>;
   /** Withdraws everything on show. */

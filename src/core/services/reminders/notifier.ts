@@ -87,7 +87,8 @@ export function createNotifier(deps: NotifierDeps, options: AppOptions): Notifie
     for (const notification of scheduled)
       if (!right.has(signature(notification))) await notifications.cancel(notification.id);
     const present = new Set(scheduled.map(signature));
-    for (const notification of wanted)
+    const missed = due.filter(({ id }) => notifications.wasMissed?.(id));
+    for (const notification of [...missed, ...wanted])
       if (!present.has(signature(notification))) await notifications.schedule(notification);
   }
 

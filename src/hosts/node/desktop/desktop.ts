@@ -11,7 +11,7 @@ import { loadLastVisitor, type LastVisitor } from '../adapters/visitor';
 import { openCarryOver, type CarryOver } from '../carry-over/carry-over';
 import type { WatchedFolder } from '../folders/places';
 import {
-  createDesktopNotifications,
+  openDesktopNotifications,
   type DesktopNotifications,
 } from '../notifications/notifications';
 import type { SystemTray } from '../notifications/system-tray';
@@ -51,7 +51,8 @@ export async function openDesktop(options: DesktopOptions): Promise<Desktop> {
   const heic = createHeicDecoder(options.startReader);
   const gallery = createGallery(heic.decode);
   const photos = createFolderLibrary(options.folders, preferences, gallery);
-  const notifications = createDesktopNotifications({
+  const notifications = await openDesktopNotifications({
+    preferences,
     clock: wallClock,
     pages,
     system: options.systemTray,
@@ -95,8 +96,7 @@ export async function openDesktop(options: DesktopOptions): Promise<Desktop> {
     async close() {
       trimming.stop();
       await keeper.close();
-      notifications.close();
-      await Promise.all([photos.close(), heic.release()]);
+      await Promise.all([notifications.close(), photos.close(), heic.release()]);
     },
   };
 }

@@ -1,17 +1,16 @@
 import { withTimeout } from 'es-toolkit';
-import { DateTime } from 'luxon';
-import type { Instant } from '@/core/api/model';
 import type {
   Clock,
   NotificationLabels,
   NotificationResponse,
   Notifications,
   PlannedNotification,
-  Unsubscribe,
+  Preferences,
 } from '@/core/api/ports';
 import { createSignal } from '@/core/rules/signal';
 import type { DueNotification, PageCalls } from '@/hosts/shared/protocol';
 import type { SystemTray } from './system-tray';
+import { loadTimetable } from './timetable';
 
 /** A tab that the browser has frozen does not answer. */
 const PAGE_PATIENCE_MS = 3000;
@@ -21,33 +20,24 @@ export interface DesktopNotifications extends Notifications {
   noteShown(ids: readonly string[]): void;
   systemCanNotify(): Promise<boolean>;
   respond(response: NotificationResponse): void;
-  close(): void;
+  close(): Promise<void>;
 }
 
 interface Options {
   clock: Clock;
+  preferences: Preferences;
   /** The open pages, oldest first. */
   pages: ReadonlySet<PageCalls>;
   system: SystemTray;
 }
 
-function nextTime({ trigger }: PlannedNotification, after: Instant): Instant {
-  if ('at' in trigger) return trigger.at;
-  const { weekday, hour, minute } = trigger;
-  const time = DateTime.fromMillis(after)
-    .startOf('week')
-    .plus({ days: weekday - 1 })
-    .set({ hour, minute });
-  return (time.toMillis() > after ? time : time.plus({ weeks: 1 })).toMillis();
-}
-
 /** The launcher keeps the time. One open page shows a notification, or else the system does. */
-export function createDesktopNotifications({
+export async function openDesktopNotifications({
   clock,
+  preferences,
   pages,
   system,
-}: Options): DesktopNotifications {
-  const waiting = new Map<string, { planned: PlannedNotification; cancel: Unsubscribe }>();
+}: Options): Promise<DesktopNotifications> {
   const shown = new Set<string>();
   const responses = createSignal<NotificationResponse>();
   let labels: NotificationLabels | undefined;
@@ -63,17 +53,7 @@ export function createDesktopNotifications({
     await system.show(due, (action) => responses.send({ action, target }));
   }
 
-  function schedule(planned: PlannedNotification): void {
-    waiting.get(planned.id)?.cancel();
-    const cancel = clock.after(nextTime(planned, clock.now()) - clock.now(), () => {
-      waiting.delete(planned.id);
-      if (!('at' in planned.trigger)) schedule(planned);
-      show(planned).catch((error: Error) =>
-        console.error(`A reminder could not be shown: ${error.message}`),
-      );
-    });
-    waiting.set(planned.id, { planned, cancel });
-  }
+  const timetable = await loadTimetable({ clock, preferences, show });
 
   function withdraw(id: string): void {
     if (!shown.delete(id)) return;
@@ -89,21 +69,18 @@ export function createDesktopNotifications({
     requestPermission: async () => 'granted',
     systemCanNotify: system.isAvailable,
     setLabels: async (given) => void (labels = given),
-    listScheduled: async () => [...waiting.values()].map(({ planned }) => planned),
+    listScheduled: async () => timetable.list(),
     listShown: async () => [...shown],
-    schedule: async (planned) => schedule(planned),
+    schedule: async (planned) => timetable.add(planned),
+    wasMissed: timetable.wasMissed,
     async cancel(id) {
-      waiting.get(id)?.cancel();
-      waiting.delete(id);
+      timetable.drop(id);
       withdraw(id);
     },
     dismissAll: async () => shown.forEach(withdraw),
     onResponse: responses.listen,
     noteShown: (ids) => ids.forEach((id) => shown.add(id)),
     respond: responses.send,
-    close() {
-      for (const { cancel } of waiting.values()) cancel();
-      system.close();
-    },
+    close: () => timetable.close().finally(system.close),
   };
 }

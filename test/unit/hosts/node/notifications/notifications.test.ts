@@ -1,4 +1,4 @@
-import { openPausedLauncher } from '@test/support/desktop';
+import { openLauncherIn, openPausedLauncher } from '@test/support/desktop';
 import { until } from '@test/support/world';
 
 const VISITOR = {
@@ -16,7 +16,7 @@ const remind = (calls) =>
   });
 
 /** As after the computer's sleep, the clock has moved on and no timer has. */
-const sleepAnHour = () => (Date.now = () => now() + 3_600_000);
+const sleepHours = (hours) => (Date.now = () => now() + hours * 3_600_000);
 
 async function remindWithNoPage() {
   const launcher = await openPausedLauncher();
@@ -24,7 +24,7 @@ async function remindWithNoPage() {
   await remind(launcher.calls);
   launcher.close();
   await until(() => launcher.desktop.pages.size === 0);
-  sleepAnHour();
+  sleepHours(1);
   await until(() => launcher.tray.shown.size > 0);
   return {
     ...launcher,
@@ -64,7 +64,7 @@ test.each([
       show: (due) => asked.push(due.body) && show(),
     });
     await remind(calls);
-    sleepAnHour();
+    sleepHours(1);
     await until(() => asked.length > 0 && tray.shown.size >= bySystem);
     await calls.indexing.settled();
     expect([asked, tray.shown.size]).toEqual([['Buy plums'], bySystem]);
@@ -77,7 +77,33 @@ test('a reminder that is set while the notification service is away comes all th
   await remind(calls);
   expect(await calls.launcher.systemCanNotify()).toBe(false);
   tray.available = true;
-  sleepAnHour();
+  sleepHours(1);
   await until(() => tray.shown.size > 0);
   expect([...tray.shown.values()]).toMatchObject([{ body: 'Buy plums' }]);
+});
+
+test('a reminder that nobody could show is tried again', async () => {
+  const { calls, tray } = await openPausedLauncher({ show: () => false });
+  const printed = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  jest.spyOn(tray, 'show').mockRejectedValueOnce(new Error('No service.'));
+  await remind(calls);
+  sleepHours(1);
+  await until(() => printed.mock.calls.length > 0);
+  sleepHours(2);
+  await until(() => tray.shown.size > 0);
+  expect(printed.mock.calls).toEqual([[expect.stringContaining('No service.')]]);
+});
+
+test('a reminder that came due while the launcher was stopped is shown at its start, once', async () => {
+  let launcher = await openPausedLauncher();
+  await remind(launcher.calls);
+  const shownAtStart = async () => {
+    await launcher.desktop.close();
+    sleepHours(2);
+    launcher = await openLauncherIn(launcher.home);
+    await (await launcher.desktop.app()).indexing.settled();
+    await until(async () => (await launcher.desktop.notifications.listScheduled()).length === 0);
+    return [...launcher.tray.shown.values()].map(({ body }) => body);
+  };
+  expect([await shownAtStart(), await shownAtStart()]).toEqual([['Buy plums'], []]);
 });
