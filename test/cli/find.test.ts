@@ -98,7 +98,7 @@ test('names a database that is newer, or damaged', async () => {
   for (const pragma of ['user_version = 99', 'wal_checkpoint(truncate)'])
     await database.execute(`pragma ${pragma}`, []);
   await database.close();
-  expect(await user.run('shots', '--find', 'a', '--json')).toEqual(refusal('a newer version'));
+  expect(await user.run('shots', '--find', 'ab', '--json')).toEqual(refusal('a newer version'));
   writeFileSync(user.database, 'wreckage'.repeat(1000));
   expect(await user.run('shots', '--index')).toEqual(refusal('damaged.*Start a new index'));
 });
@@ -127,4 +127,14 @@ test.each([
     stdout: '',
     stderr: expect.stringMatching(cause),
   });
+});
+
+test('says why a folder that has just joined, or one letter, finds nothing', async () => {
+  const user = await userWhoRead({ 'shots/a.png': 'Otter', 'more/b.png': 'Penguin' });
+  await user.libraries.open(['shots'], (app) => app.indexing.pause());
+  const refusal = (text) => ({ code: 1, stdout: '', stderr: expect.stringContaining(text) });
+  expect(await user.run('shots', '--find', 'o')).toEqual(refusal('two characters'));
+  expect(await user.run('shots', 'more', '--find', 'penguin')).toEqual(
+    refusal('1 screenshot still unread'),
+  );
 });

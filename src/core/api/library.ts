@@ -154,6 +154,8 @@ export interface Indexing {
   otherFolders(): Promise<string[]>;
   /** What the watched folders hold and is not read, for each reason that applies. Empty on a phone. */
   passedOver(): Promise<PassedOver[]>;
+  /** Lists the whole library, and resolves when the lists show it. A hold on reading stays. */
+  refresh(): Promise<void>;
   pause(): Promise<void>;
   /** Lists the library and reads what is pending, whatever held it. */
   resume(): Promise<void>;

@@ -200,6 +200,7 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
     },
     otherFolders: async () => (await photos.otherFolders?.()) ?? [],
     passedOver: async () => photos.coverage?.().passedOver ?? [],
+    refresh: listWhole,
     async pause() {
       await hold.change((held) => held ?? 'paused');
       reading.abort();

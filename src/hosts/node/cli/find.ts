@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import type { Hit } from '@/core/api';
 import type { Category } from '@/core/api/model';
+import { isSearchable } from '@/core/rules/search/query';
 import { createSearch } from '@/core/services/search/search';
 import type { Db } from '@/core/store/schema';
 import { countStates } from '@/core/store/states';
@@ -41,6 +42,10 @@ async function allHits(db: Db, query: string): Promise<Hit[]> {
 
 /** Says on stderr what the search could not cover. */
 async function matchesIn(library: LibraryRecord | null, query: string): Promise<Match[]> {
+  if (!isSearchable(query)) {
+    warn('A query needs two characters, or one of Chinese, Japanese or Korean.');
+    return [];
+  }
   const read = async (db: Db) => ({ hits: await allHits(db, query), ...(await countStates(db)) });
   const found = library && (await readLibrary(library.directory, read));
   if (!library || !found?.total) {

@@ -56,5 +56,7 @@ export function update(
       tell('Premium is on, at no charge.');
     }
     if (options.index) await readWhatWaits(calls, library, tell);
+    // A search must see the folders as they are after a move or a join.
+    else await calls.indexing.refresh();
   });
 }

@@ -65,6 +65,7 @@ export const SCHEMAS: {
     widenAccess: [],
     otherFolders: [],
     passedOver: [],
+    refresh: [],
     pause: [],
     resume: [],
     readAgain: [ids],
