@@ -6,8 +6,8 @@ export interface Changes {
   countEvent(): void;
   /** Whether only a whole listing will do. */
   isEverything(): boolean;
-  /** A file that is still being written stays behind. */
-  take(): string[];
+  /** A file that is still being written stays behind, unless it may be one end of a rename. */
+  take(): Set<string>;
   /** A whole listing begins. */
   clear(): void;
   close(): void;
@@ -23,11 +23,12 @@ const WRITING_MS = 150;
 const FULL_QUEUE = 16_000;
 
 export function gatherChanges(onDue: () => void): Changes {
-  /** Each place, and from when on it may be listed. */
+  /** Each place, and from when on it is at rest. */
   const places = new Map<string, number>();
   // Until the first whole listing, nothing is watched.
   let everything = true;
   let eventsThisTurn = 0;
+  const renamed = new Set<string>();
   let timer: NodeJS.Timeout | undefined;
   let deadline: number | undefined;
 
@@ -60,6 +61,7 @@ export function gatherChanges(onDue: () => void): Changes {
   return {
     note(place, how) {
       places.set(place, how === 'written' ? performance.now() + WRITING_MS : 0);
+      if (how === 'renamed') renamed.add(place);
       announceSoon();
     },
     noteEverything,
@@ -69,13 +71,15 @@ export function gatherChanges(onDue: () => void): Changes {
     },
     isEverything: () => everything,
     take() {
-      const taken = atRest();
+      const taken = new Set([...atRest(), ...renamed]);
+      renamed.clear();
       for (const place of taken) places.delete(place);
       return taken;
     },
     clear() {
       everything = false;
       places.clear();
+      renamed.clear();
     },
     close: () => clearTimeout(timer),
   };

@@ -60,7 +60,7 @@ export function openListings(watched: readonly WatchedFolder[], onChange: () => 
     for (let round = 0; round < MOST_ROUNDS; round++) {
       // The events of all that was just seen come first.
       await nextTurn();
-      const places = new Set(changes.take());
+      const places = changes.take();
       if (places.size === 0) break;
       const parts = [
         listing.assets.filter(({ id }) => !places.has(id) && !isBeneathAny(id, places)),

@@ -81,12 +81,21 @@ test('notes follow a renumbering, and stay through a save by rename', async () =
   ]);
 });
 
-test('a picture that is written without rest holds up no other, and comes when it is done', async () => {
-  const { write, at, shows } = await openWatched(named('shots/a.png'));
-  const writer = setInterval(() => appendFileSync(at('shots/live.png'), 'more '), 20);
+test('a picture that is written without rest holds up no other, and is read when it is done', async () => {
+  const { world, write, at, shows } = await openWatched({ 'shots/live.png': 'Start' });
+  const writer = setInterval(() => appendFileSync(at('shots/live.png'), ' more'), 20);
   write('shots/b.png');
-  await shows('a.png', 'b.png').finally(() => clearInterval(writer));
-  await shows('a.png', 'b.png', 'live.png');
+  await shows('b.png', 'live.png').finally(() => clearInterval(writer));
+  await eventually(async () => expect(await world.find('more')).toEqual(['live.png']));
+});
+
+test('a note follows its picture while another is still being written under the old name', async () => {
+  const { world, rename, at, shows } = await openWatched({ 'shots/1.png': 'First' });
+  await world.app.library.setNote('1.png', 'Mine');
+  rename('shots/1.png', 'shots/2.png');
+  const writer = setInterval(() => appendFileSync(at('shots/1.png'), 'Fresh '), 20);
+  await shows('1.png', '2.png').finally(() => clearInterval(writer));
+  expect(await world.shotAt('2.png')).toMatchObject({ note: 'Mine' });
 });
 
 test('a picture whose writing stalls is read once it is whole', async () => {
