@@ -1,9 +1,15 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 /** Gathers the places that have changed, until a listing takes them. A place is a file's or a folder's id. */
 export interface Changes {
   note(place: string, how: 'written' | 'renamed'): void;
   noteEverything(): void;
   /** Of every event, also those of no interest. */
   countEvent(): void;
+  /** An event that takes a look at the disk before it is noted or dropped. */
+  hearOut(sorting: Promise<void>): void;
+  /** Resolves when all that has happened so far is noted. */
+  caughtUp(): Promise<void>;
   /** Whether only a whole listing will do. */
   isEverything(): boolean;
   /** A file that is still being written stays behind, unless it may be one end of a rename. */
@@ -28,6 +34,7 @@ export function gatherChanges(onDue: () => void): Changes {
   // Until the first whole listing, nothing is watched.
   let everything = true;
   let eventsThisTurn = 0;
+  const sortings = new Set<Promise<void>>();
   const renamed = new Set<string>();
   let timer: NodeJS.Timeout | undefined;
   let deadline: number | undefined;
@@ -68,6 +75,15 @@ export function gatherChanges(onDue: () => void): Changes {
     countEvent() {
       if (eventsThisTurn === 0) setImmediate(() => (eventsThisTurn = 0));
       if (++eventsThisTurn === FULL_QUEUE) noteEverything();
+    },
+    hearOut(sorting) {
+      sortings.add(sorting);
+      void sorting.then(() => sortings.delete(sorting));
+    },
+    async caughtUp() {
+      // Events are fetched once a turn, and this turn's fetch may be over.
+      await nextTurn().then(nextTurn);
+      await Promise.all(sortings);
     },
     isEverything: () => everything,
     take() {

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { once } from 'es-toolkit/function/once';
 import { Fault } from '@/core/api/faults';
 import type { Asset } from '@/core/api/model';
@@ -58,8 +57,7 @@ export function openListings(watched: readonly WatchedFolder[], onChange: () => 
   async function withChanges(listed: Asset[]): Promise<PartialListing> {
     let listing: PartialListing = { places: [], assets: listed };
     for (let round = 0; round < MOST_ROUNDS; round++) {
-      // The events of all that was just seen come first.
-      await nextTurn();
+      await changes.caughtUp();
       const places = changes.take();
       if (places.size === 0) break;
       const parts = [

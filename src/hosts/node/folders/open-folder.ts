@@ -77,7 +77,7 @@ export function openFolder(
     const kind = kindOf(path);
     if ((type === 'change' && kind !== 'picture') || isSkippedPath(path) || isLeftOut(path)) return;
     const spot = spotOf(root, path);
-    if (kind === 'not_a_picture') void sortOut(spot);
+    if (kind === 'not_a_picture') changes.hearOut(sortOut(spot));
     else changes.note(folder.prefix + spot.path, type === 'change' ? 'written' : 'renamed');
   }
 
