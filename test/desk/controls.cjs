@@ -33,8 +33,8 @@ const CONTROLS = {
   crashNextReading: () => (crashing = true),
 };
 
-  process.on('message', ([name, value]) => {
-    CONTROLS[name](value);
-    process.send('done');
-  });
+process.on('message', ([name, value]) => {
+  CONTROLS[name](value);
+  process.send('done');
+});
 process.channel?.unref();

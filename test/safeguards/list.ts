@@ -68,8 +68,10 @@ const BY_FILE: Record<string, Row[]> = {
   'services/indexing/indexer': [
     ['Removals outlive Delete all', 'await removals.putBack();', '', PURGE],
     ['A reload blames no picture', "away.get() ? 'left' : 'crashed'", "'crashed'", 'services/indexing/reading'],
+    ['A failed restore leaves indexing stopped', 'merging = true;', 'await hold.change(() => null);', LATER],
+  ],
+  'services/indexing/reading-loop': [
     ['Read again reads one picture', '[...askedFor] :', '(askedFor.size ? undefined : []) :', 'services/indexing/reading'],
-    ['A failed restore leaves indexing stopped', 'restoring = true;', 'await hold.change(() => null);', LATER],
   ],
   'store/backup/write': [['Hidden text is not exported', '${VISIBLE} and', '', 'services/backup/elsewhere']],
   'store/choices/reminders': [

@@ -13,7 +13,7 @@ interface Opener {
 
 function createOpener(host: Host, report: (outcome: Outcome) => void): Opener {
   const inTurn = pLimit(1);
-  let app: App & Pick<OpenApp, 'close'> | undefined;
+  let app: (App & Pick<OpenApp, 'close'>) | undefined;
 
   async function close(): Promise<void> {
     await app?.close();

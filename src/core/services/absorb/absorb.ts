@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import type { OnProgress, OpenApp, OtherLibrary } from '@/core/api';
 import { faultCodeOf } from '@/core/api/faults';
 import type { PhotoLibrary, Preferences } from '@/core/api/ports';
@@ -8,11 +7,11 @@ import { openDatabase } from '@/core/store/database';
 import type { Db } from '@/core/store/schema';
 import { countAllShots } from '@/core/store/screenshots/shots';
 import { createStore } from '@/core/store/store';
+import { loadHold } from '../indexing/hold';
 import type { Indexer } from '../indexing/indexer';
 import { loadRemovals } from '../indexing/removals';
 import { adoptDrafts } from '../library/notes';
 import type { SettingsKeeper } from '../settings/settings';
-import { loadValue } from '../shared/stored-value';
 import { mergeDatabase, type MergeDeps } from './merge-database';
 
 interface AbsorbDeps extends MergeDeps {
@@ -21,20 +20,13 @@ interface AbsorbDeps extends MergeDeps {
   indexer: Pick<Indexer, 'status' | 'pause' | 'resume' | 'stop' | 'rescan' | 'withFreshListing'>;
 }
 
-type Hold = 'paused' | 'stopped' | null;
-
-async function holdIn(preferences: Preferences): Promise<Hold> {
-  const schema = z.enum(['paused', 'stopped']).nullable().catch(null);
-  return (await loadValue(preferences, 'indexing', schema)).get();
-}
-
 /** Makes another library part of this one, by the rules of a restore. It needs no Premium. */
 export function createAbsorb(deps: AbsorbDeps): OpenApp['absorb'] {
   const { steps, clock, breathe, photos, settings, indexer } = deps;
 
   /** These come first, so that a user whose database fails still has them. */
   async function absorbPreferences(other: OtherLibrary): Promise<void> {
-    const hold = await holdIn(other.preferences);
+    const hold = (await loadHold(other.preferences)).get();
     const hasBegun = (await photos.getAccess()) !== 'undetermined';
     // Whoever allowed access in the onboarding here has chosen to read.
     if (hold && !(hasBegun && settings.current().onboarded))

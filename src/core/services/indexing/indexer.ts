@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import type { Indexing, IndexStatus, OnProgress } from '@/core/api';
-import { Fault } from '@/core/api/faults';
+import type { Fault } from '@/core/api/faults';
 import type { PhotoAccess, Preferences } from '@/core/api/ports';
-import { coalesce } from '@/core/rules/coalesce';
 import { gapsIn } from '@/core/rules/listing/gaps';
-import { countOutdated, isAnyUnfinished } from '@/core/store/reading/outdated';
+import { countOutdated } from '@/core/store/reading/outdated';
 import { keysOf } from '@/core/store/screenshots/shots';
 import { countStates, requeueAtLaunch, requeueByHand, requeueInCloud } from '@/core/store/states';
 import type { Background } from '../shared/background';
@@ -12,11 +11,12 @@ import type { FollowUps } from '../shared/follow-ups';
 import { loadValue } from '../shared/stored-value';
 import { passToCopies } from './copies';
 import { hashTheRest } from './hashing';
+import { loadHold } from './hold';
 import { createLister, type ListerDeps } from './lister';
-import { createPostponed } from './postponed';
+import { createLoop, type Loop } from './loop';
 import { forget } from './purge';
-import { readQueue, type ReadQueueDeps } from './read-queue';
-import { reanalyze } from './reanalyze';
+import type { ReadQueueDeps } from './read-queue';
+import { createReadingLoop } from './reading-loop';
 import { loadRemovals } from './removals';
 
 export interface Indexer extends Indexing {
@@ -34,7 +34,10 @@ export interface Indexer extends Indexing {
   applySettings(): void;
   /** Resolves when every file that can be reached has its hash. */
   hashed(onProgress?: OnProgress): Promise<void>;
-  /** Lists the library, and reads nothing until the work is done. Null where there is no access. */
+  /**
+   * Lists the library, even during a stop, and reads nothing until the work is done. Its success ends
+   * the stop. Null where there is no access.
+   */
   withFreshListing<Value>(work: () => Promise<Value>): Promise<Value | null>;
   /** Before "Delete all": drops the work in flight, and does no more until `resume`. */
   stop(): Promise<void>;
@@ -47,87 +50,48 @@ interface IndexerDeps extends ListerDeps, ReadQueueDeps {
   followUps: FollowUps;
 }
 
-const holdSchema = z.enum(['paused', 'stopped']).nullable().catch(null);
-
-/** Three loops: one keeps the rows in step with the library, one hashes files, and one reads them. */
+/** Steers three loops: one keeps the rows in step with the library, one hashes files, and one reads them. */
 export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
   const { store, photos, recognizer, preferences, settings, announce, background, breathe } = deps;
   const { db } = store;
   const { detach } = background;
-  const hold = await loadValue(preferences, 'indexing', holdSchema);
+  const hold = await loadHold(preferences);
   const away = await loadValue(preferences, 'away', z.boolean().catch(false));
   const lastRun = away.get() ? 'left' : 'crashed';
   const removals = await loadRemovals(store, preferences);
-  const postponed = createPostponed(background);
-  const faults: Partial<Record<'listing' | 'hashing' | 'reading', Fault>> = {};
-  /** What the user asked to have read, which no hold keeps back. */
-  const askedFor = new Set<number>();
   let access: PhotoAccess = await photos.getAccess();
   let folders = settings.current().extraFolders;
   let listedOnce = false;
   let launched = false;
   let inStep = false;
   let closed = false;
-  let reanalyzing = false;
   let resumedByHand = false;
-  let restoring = false;
-  let suspensions = 0;
-  let reading = new AbortController();
-  let onQueued = (): void => undefined;
+  /** A backup or another library is coming in. */
+  let merging = false;
   let onHashing: OnProgress | undefined;
 
   const granted = (): boolean => access === 'all' || access === 'limited';
   const wanted = (): boolean => settings.current().autoIndex || resumedByHand;
-  const stopped = (): boolean => closed || (hold.get() === 'stopped' && !restoring);
+  const stopped = (): boolean => closed || (hold.get() === 'stopped' && !merging);
+  const blocker = (): Fault | undefined => listing.fault ?? reading.loop.fault;
   const rescan = (): void => detach(listWhole());
-  const followChanges = (): void => detach(list());
+  const followChanges = (): void => detach(listing.run());
 
-  function loop(name: keyof typeof faults, job: () => Promise<void>): () => Promise<void> {
-    return coalesce(async () => {
-      if (closed) return;
-      try {
-        await job();
-        delete faults[name];
-      } catch (error) {
-        faults[name] = background.report(error);
-      }
-      if (name === 'listing') listedOnce = true;
-      announce(['status']);
+  function loopOf(job: () => Promise<void>): Loop {
+    return createLoop(job, {
+      background,
+      isClosed: () => closed,
+      onEnd: () => announce(['status']),
     });
   }
 
-  const read = loop('reading', async () => {
-    if (suspensions > 0) return;
-    reading = new AbortController();
-    const stop = reading.signal;
-    const onWork = (): void => void (reanalyzing = true);
-    await reanalyze(deps, { stop, postponed, onWork }).finally(() => (reanalyzing = false));
-    const only = (): number[] | undefined => (hold.get() || !wanted() ? [...askedFor] : undefined);
-    if (!inStep || !granted() || faults.listing || only()?.length === 0) return;
-    // This run may go on for an hour, and what stopped the last one must not be shown meanwhile.
-    delete faults.reading;
-    await readQueue(deps, {
-      stop,
-      postponed,
-      only,
-      moreQueued: () => new Promise((resolve) => (onQueued = resolve)),
-    });
-    // All else is read by now. Without a fault, the status would say "indexing" for ever.
-    if (!stop.aborted && (await isAnyUnfinished(db, postponed.versions)))
-      throw new Fault('unexpected');
+  const reading = createReadingLoop(deps, {
+    loopOf,
+    canRead: () => inStep && granted() && !listing.fault,
+    isHeld: () => hold.get() !== null || !wanted(),
   });
 
-  function readSoon(): void {
-    onQueued();
-    detach(read());
-  }
-
-  function announceAndRead(): void {
-    readSoon();
-    announce(['screenshots']);
-  }
-
-  const hash = loop('hashing', async () => {
+  const hashing = loopOf(async () => {
     const count = await hashTheRest(
       { db, photos },
       () => !stopped(),
@@ -137,37 +101,41 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
     if (count > 0 && !stopped()) await passToCopies(deps);
   });
 
+  const listing: Loop = loopOf(() => list().finally(() => (listedOnce = true)));
+
   const lister = createLister(deps, {
     onDue: followChanges,
-    onUnhashed: () => detach(hash()),
+    onUnhashed: () => detach(hashing.run()),
     onQueued() {
-      delete faults.listing;
+      listing.fault = undefined;
       inStep = true;
-      readSoon();
+      reading.wake();
     },
   });
 
-  const list = loop('listing', async () => {
+  async function list(): Promise<void> {
     access = await photos.getAccess();
     if (!launched) await store.write(['indexed'], (tx) => requeueAtLaunch(tx, lastRun));
     launched = true;
     // Newer rules find more secrets, and apply to stored text even where nothing can be listed.
-    detach(read());
+    detach(reading.loop.run());
     if (stopped()) return;
     await removals.putBack();
     await lister.sync(access);
-  });
+  }
 
   function listWhole(): Promise<void> {
     lister.startOver();
-    return list();
+    return listing.run();
   }
 
-  async function interrupt(): Promise<void> {
-    suspensions++;
-    reading.abort();
-    await read();
+  function announceAndRead(): void {
+    reading.wake();
+    announce(['screenshots']);
   }
+
+  const untilAllRest = (): Promise<unknown> =>
+    Promise.all([reading.suspend(), listing.run(), hashing.run()]);
 
   async function requestAccess(): Promise<PhotoAccess> {
     access = await photos.requestAccess();
@@ -179,8 +147,8 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
 
   function phaseOf(pending: number): IndexStatus['phase'] {
     if (hold.get() === 'stopped') return 'stopped';
-    if (faults.listing ?? faults.reading) return 'blocked';
-    if (reanalyzing) return 'reanalyzing';
+    if (blocker()) return 'blocked';
+    if (reading.isReanalyzing()) return 'reanalyzing';
     if (pending === 0) return listedOnce ? 'idle' : 'starting';
     return hold.get() ?? (wanted() ? 'indexing' : 'waiting');
   }
@@ -188,8 +156,8 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
   return {
     async status() {
       const counts = await countStates(db);
-      const outdated = reanalyzing ? await countOutdated(db) : 0;
-      const fault = (faults.listing ?? faults.reading)?.code ?? null;
+      const outdated = reading.isReanalyzing() ? await countOutdated(db) : 0;
+      const fault = blocker()?.code ?? null;
       const gaps = gapsIn(photos.coverage?.());
       return { ...counts, ...gaps, outdated, access, fault, phase: phaseOf(counts.pending) };
     },
@@ -209,20 +177,19 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
     async resume() {
       await hold.change(() => null);
       resumedByHand = true;
-      postponed.tryAgain();
+      reading.tryAgain();
       announceAndRead();
       detach(
         listWhole()
-          .then(read)
+          .then(reading.loop.run)
           .finally(() => (resumedByHand = false)),
       );
     },
     async readAgain(ids) {
-      const keys = await store.write([], async (tx) => requeueByHand(tx, await keysOf(tx, ids)));
-      for (const key of keys) askedFor.add(key);
-      postponed.tryAgain(keys);
-      announceAndRead();
-      detach(read().finally(() => keys.forEach((key) => askedFor.delete(key))));
+      reading.readByHand(
+        await store.write([], async (tx) => requeueByHand(tx, await keysOf(tx, ids))),
+      );
+      announce(['screenshots']);
     },
     forgetVanished: () => forget(deps, { kind: 'vanished' }),
     settled: background.quiet,
@@ -235,45 +202,45 @@ export async function createIndexer(deps: IndexerDeps): Promise<Indexer> {
     leave: () => detach(away.change(() => true)),
     rescan,
     followChanges,
-    readSoon,
+    readSoon: reading.wake,
     applySettings() {
       if (folders !== settings.current().extraFolders) {
         folders = settings.current().extraFolders;
         rescan();
       }
       if (!wanted()) reading.abort();
-      readSoon();
+      reading.wake();
     },
     hashed(onProgress) {
       onHashing = onProgress;
-      return hash().finally(() => (onHashing = undefined));
+      return hashing.run().finally(() => (onHashing = undefined));
     },
     async withFreshListing(work) {
       access = await photos.getAccess();
       if (!granted()) return null;
-      await interrupt();
-      restoring = true;
+      await reading.suspend();
+      merging = true;
       try {
         await listWhole();
-        if (faults.listing) throw faults.listing;
+        if (listing.fault) throw listing.fault;
         const value = await work();
         await hold.change((held) => (held === 'stopped' ? null : held));
         return value;
       } finally {
-        restoring = false;
-        suspensions--;
+        merging = false;
+        reading.release();
         announceAndRead();
       }
     },
     async stop() {
       await hold.change(() => 'stopped');
-      await Promise.all([interrupt(), list(), hash()]);
-      suspensions--;
+      await untilAllRest();
+      reading.release();
       await Promise.all([recognizer.release(), removals.setAside()]);
     },
     async close() {
       closed = true;
-      await Promise.all([interrupt(), list(), hash()]);
+      await untilAllRest();
       lister.close();
       await recognizer.release();
     },

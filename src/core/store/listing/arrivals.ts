@@ -5,7 +5,7 @@ import { adopt } from '../choices/adopt';
 import { takeUnclaimed, type UnclaimedPicture } from '../choices/unclaimed';
 import { freeKeys } from '../keys';
 import type { Db } from '../schema';
-import { placeOf } from './places';
+import { placeColumnsOf } from './places';
 
 /** A new picture, with the key that it was dealt and whatever has been waiting for it. */
 export type Arrival = Listed & { key: number; claim?: UnclaimedPicture };
@@ -29,7 +29,7 @@ async function insert(tx: Db, arrivals: Arrival[], now: Instant): Promise<void> 
     arrivals.map(({ key, asset, createdAt }) => ({
       key,
       id: taken.has(asset.id) ? `${asset.id}#${key}-${now}` : asset.id,
-      ...placeOf(asset),
+      ...placeColumnsOf(asset),
       created_at: createdAt,
       width: asset.width,
       height: asset.height,

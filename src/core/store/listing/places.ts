@@ -15,7 +15,7 @@ export type LastPlace = [key: number, assetId: string, stamp: string];
 type Relisted = [KnownPicture, Listed];
 
 /** The columns that say where a picture is. */
-export function placeOf(asset: Asset): Partial<ScreenshotRow> {
+export function placeColumnsOf(asset: Asset): Partial<ScreenshotRow> {
   const { id, name, folder, modifiedAt } = asset;
   return { asset_id: id, stamp: stampOf(asset), name, folder, modified_at: modifiedAt };
 }
@@ -35,7 +35,7 @@ export async function lastPlaces(db: Db, afterKey: number, limit: number): Promi
 
 /** Of the present screenshots at these places and beneath them. */
 export async function lastPlacesAt(db: Db, places: readonly string[]): Promise<LastPlace[]> {
-  // After the slash comes the zero.
+  // "0" is the character after "/", so all that lies beneath "trips" sorts between "trips/" and "trips0".
   const [packed] = await rowsOf<{ rows: string }>(
     db,
     sql`
@@ -80,7 +80,7 @@ export async function followPictures(tx: Db, pairs: readonly Relisted[]): Promis
     'screenshots',
     pairs.map(([row, { asset }]) => ({
       key: row.key,
-      ...placeOf(asset),
+      ...placeColumnsOf(asset),
       width: asset.width || row.width,
       height: asset.height || row.height,
     })),

@@ -32,7 +32,7 @@ export interface OpenFolder extends WatchedFolder {
 
 const ROOT_CHECK_MS = 2_000;
 
-const identityOf = (path: string): Promise<string> =>
+const markOf = (path: string): Promise<string> =>
   lstat(path).then(
     ({ dev, ino, mode }) => `${dev} ${ino} ${mode}`,
     () => 'missing',
@@ -90,7 +90,7 @@ export function openFolder(
 
   // No watch tells when the folder returns, or when a drive is mounted over it.
   async function checkRoot(): Promise<void> {
-    if (listedRoot !== undefined && listedRoot !== (await identityOf(folder.path))) {
+    if (listedRoot !== undefined && listedRoot !== (await markOf(folder.path))) {
       listedRoot = undefined;
       changes.noteEverything();
     }
@@ -101,7 +101,7 @@ export function openFolder(
   return {
     ...folder,
     async list(path) {
-      if (!path) listedRoot = await identityOf(folder.path);
+      if (!path) listedRoot = await markOf(folder.path);
       const assets: Asset[] = [];
       const onPicture = (found: string, stats: Stats): void =>
         void assets.push(toAsset(folder.prefix + found, stats));
