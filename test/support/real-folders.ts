@@ -3,6 +3,7 @@ import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createFolderLibrary } from '@/hosts/node/adapters/folder-library';
 import { createGallery } from '@/hosts/node/pictures/gallery';
+import { renderHere } from '@/hosts/node/pictures/renderings';
 import { temporaryHome } from './desktop';
 
 const NOBODY = 65_534;
@@ -18,7 +19,7 @@ export function openRealFolders(files, watched = ['shots']) {
   const photos = createFolderLibrary(
     watched.map((path, n) => ({ path: at(path), prefix: n === 0 ? '' : `/${n + 1}/` })),
     { get: async () => 'all' },
-    createGallery(),
+    createGallery(renderHere),
   );
   open.push(photos);
   return {

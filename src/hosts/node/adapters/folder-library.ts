@@ -11,7 +11,6 @@ import { openListings } from '../folders/listings';
 import { pathOf, placeOf, type WatchedFolder } from '../folders/places';
 import { timesStatedIn } from '../pictures/dates';
 import type { Gallery } from '../pictures/gallery';
-import { greyPixelsOf } from '../pictures/renderings';
 
 export interface FolderLibrary extends PhotoLibrary {
   /**
@@ -86,7 +85,7 @@ export function createFolderLibrary(
       const file = await fileOf(id).catch(() => null);
       if (!file) return null;
       try {
-        const pixels = await greyPixelsOf(await gallery.open(file), view);
+        const pixels = await gallery.render(file, view);
         // Checked after reading, so that a file written meanwhile is not taken for the one asked for.
         return (await hasStamp(file, stamp)) ? pixels : null;
       } catch (error) {

@@ -16,7 +16,7 @@ import {
 } from '../notifications/notifications';
 import type { SystemTray } from '../notifications/system-tray';
 import { createGallery, type Gallery } from '../pictures/gallery';
-import { createFileRecognizer, createHeicDecoder } from '../reader/file-reader';
+import { createFileRecognizer, createRenderer } from '../reader/file-reader';
 import { keepApp, snapshotOf, type AppKeeper } from './app-keeper';
 import { trimMemoryWhenIdle } from './memory';
 
@@ -48,8 +48,8 @@ export async function openDesktop(options: DesktopOptions): Promise<Desktop> {
   const preferences = createFilePreferences(join(options.directory, 'preferences'));
   const visitor = await loadLastVisitor(preferences);
   const pages = new Set<PageCalls>();
-  const heic = createHeicDecoder(options.startReader);
-  const gallery = createGallery(heic.decode);
+  const renderer = createRenderer(options.startReader);
+  const gallery = createGallery(renderer.render);
   const photos = createFolderLibrary(options.folders, preferences, gallery);
   const notifications = await openDesktopNotifications({
     preferences,
@@ -96,7 +96,7 @@ export async function openDesktop(options: DesktopOptions): Promise<Desktop> {
     async close() {
       trimming.stop();
       await keeper.close();
-      await Promise.all([notifications.close(), photos.close(), heic.release()]);
+      await Promise.all([notifications.close(), photos.close(), renderer.release()]);
     },
   };
 }

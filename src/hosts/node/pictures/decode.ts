@@ -5,7 +5,7 @@ import { MAX_PIXELS } from '@/core/api/limits';
 import { isReadableType } from '@/hosts/shared/picture-formats';
 import { isDenied } from '../folders/errors';
 import { onDisk } from '../folders/raw-names';
-import type { DecodeHeic } from './heic';
+import { decodeHeic } from './heic';
 
 // Every use of a picture's content starts here. A file is told by its content, never by its ending.
 // Whatever is wrong with it is a `RecognitionFailure`.
@@ -63,7 +63,7 @@ function rendererOf(picture: Sharp): OpenPicture['render'] {
       .catch((cause: unknown) => Promise.reject(new RecognitionFailure('unreadable', { cause })));
 }
 
-export async function openPicture(file: string, decodeHeic: DecodeHeic): Promise<OpenPicture> {
+export async function openPicture(file: string): Promise<OpenPicture> {
   const header = await headerOf(file);
   if (isTooLarge(header)) throw new RecognitionFailure('too_large');
   // sharp reads a HEIC file's header, but is built without its codec.

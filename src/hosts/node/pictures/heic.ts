@@ -2,14 +2,11 @@ import { readFile } from 'node:fs/promises';
 import { RecognitionFailure } from '@/core/api/faults';
 import { onDisk } from '../folders/raw-names';
 
-/** Answers with one of a file's pictures, upright, as RGBA. */
-export type DecodeHeic = (
+/** One of a file's pictures, upright, as RGBA. It holds up its process for seconds. */
+export async function decodeHeic(
   file: string,
   page: number,
-) => Promise<{ width: number; height: number; data: Uint8ClampedArray }>;
-
-/** Holds up its process for seconds, so it is for readers only. */
-export const decodeHeicHere: DecodeHeic = async (file, page) => {
+): Promise<{ width: number; height: number; data: Uint8ClampedArray }> {
   // Most libraries hold no such file, and need not pay for loading the decoder.
   const { default: decode } = await import('heic-decode');
   try {
@@ -18,4 +15,4 @@ export const decodeHeicHere: DecodeHeic = async (file, page) => {
   } catch (cause) {
     throw new RecognitionFailure('unreadable', { cause });
   }
-};
+}

@@ -1,5 +1,10 @@
+import { RecognitionFailure } from '@/core/api/faults';
 import type { PictureView } from '@/core/api/ports';
-import type { OpenPicture } from './decode';
+import { openPicture, type OpenPicture } from './decode';
+
+/** A view stands for its grey pixels. */
+export type Rendering = 'thumbnail' | 'png' | PictureView;
+export type Render = (file: string, rendering: Rendering) => Promise<Uint8Array<ArrayBuffer>>;
 
 const THUMBNAIL = { width: 400, height: 880 };
 
@@ -7,7 +12,7 @@ const THUMBNAIL = { width: 400, height: 880 };
 const LUMA: [number, number, number] = [0.299, 0.587, 0.114];
 
 /** A JPEG. Of a long capture it shows the top. */
-export function thumbnailOf({ width, height, render }: OpenPicture): Promise<Buffer<ArrayBuffer>> {
+function thumbnailOf({ width, height, render }: OpenPicture): Promise<Buffer<ArrayBuffer>> {
   const isLong = height * THUMBNAIL.width > width * THUMBNAIL.height;
   return render((picture) =>
     picture
@@ -18,18 +23,18 @@ export function thumbnailOf({ width, height, render }: OpenPicture): Promise<Buf
 }
 
 /** It only goes to a browser on this machine, so time counts for more than size. */
-export function pngOf({ render }: OpenPicture): Promise<Buffer<ArrayBuffer>> {
+function pngOf({ render }: OpenPicture): Promise<Buffer<ArrayBuffer>> {
   return render((picture) => picture.png({ compressionLevel: 1 }));
 }
 
-/** Null for a view that would enlarge, so that the limit on a picture's pixels also holds for the answer. */
-export async function greyPixelsOf(
+/** Refuses a view that would enlarge, so that the limit on a picture's pixels also holds for the answer. */
+async function greyPixelsOf(
   { width, height, render }: OpenPicture,
   view: PictureView,
-): Promise<Uint8Array | null> {
-  if (view.width > width || view.height > height) return null;
+): Promise<Buffer<ArrayBuffer>> {
+  if (view.width > width || view.height > height) throw new RecognitionFailure('too_large');
   const { x: left, y: top, ...extent } = view.region;
-  const pixels = await render((picture) =>
+  return render((picture) =>
     picture
       .flatten({ background: 'white' })
       .resize(view.width, view.height, { fit: 'fill', fastShrinkOnLoad: false })
@@ -38,5 +43,11 @@ export async function greyPixelsOf(
       .extractChannel(0)
       .raw(),
   );
-  return new Uint8Array(pixels);
 }
+
+/** In this process. The launcher leaves that to its readers. */
+export const renderHere: Render = async (file, rendering) => {
+  const picture = await openPicture(file);
+  if (rendering === 'thumbnail') return thumbnailOf(picture);
+  return rendering === 'png' ? pngOf(picture) : greyPixelsOf(picture, rendering);
+};

@@ -6,7 +6,6 @@ import { mayRead } from '../folders/files';
 import { onDisk } from '../folders/raw-names';
 import { headerOf, isTooLarge, type Header } from './decode';
 import type { Gallery } from './gallery';
-import { pngOf } from './renderings';
 
 interface Found {
   Variables: { file: string };
@@ -58,7 +57,7 @@ export function pictureRoutes(
       const header = await headerIfAny(c.var.file);
       if (header && isTooLarge(header)) return c.body(null, 413);
       if (!header || showsInBrowsers(header)) return sendOriginal(c, header);
-      return sendRendering(c, 'image/png', gallery.open(c.var.file, c.req.raw.signal).then(pngOf));
+      return sendRendering(c, 'image/png', gallery.render(c.var.file, 'png', c.req.raw.signal));
     })
     .get('/thumbnail', (c) => {
       const stamp = c.req.query('version') ?? '';

@@ -2,7 +2,7 @@ import { fork, type ChildProcess } from 'node:child_process';
 import type { Endpoint } from 'comlink';
 import nodeEndpoint, { type NodeEndpoint } from 'comlink/dist/umd/node-adapter';
 import type { Recognition } from '@/core/api/model';
-import type { DecodeHeic } from '../pictures/heic';
+import type { Render } from '../pictures/renderings';
 
 // A reader is a process, and not a thread: each thread that ends leaves 100 MB with the allocator.
 
@@ -10,7 +10,7 @@ import type { DecodeHeic } from '../pictures/heic';
 export interface ReaderApi {
   ready(): void;
   read(file: string, locale: string): Promise<Recognition>;
-  decodeHeic: DecodeHeic;
+  render: Render;
 }
 
 /** The message by which a reader shows that it is getting on. */

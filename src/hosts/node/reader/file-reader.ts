@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os';
 import { RecognitionFailure } from '@/core/api/faults';
 import type { Recognizer } from '@/core/api/ports';
 import { headerOf } from '../pictures/decode';
-import type { DecodeHeic } from '../pictures/heic';
+import type { Render } from '../pictures/renderings';
 import { withPatience } from './patience';
 import { createPool } from './pool';
 
@@ -31,15 +31,18 @@ export function createFileRecognizer(
   };
 }
 
-/** Has readers of its own, so that a picture that the user waits for does not wait for a reading. */
-export function createHeicDecoder(startReader: () => ChildProcess): {
-  decode: DecodeHeic;
+/**
+ * Decodes in other processes, since 600 thumbnails made here would leave 90 MB with the allocator.
+ * They are its own, so that a picture that the user waits for does not wait for a reading.
+ */
+export function createRenderer(startReader: () => ChildProcess): {
+  render: Render;
   release(): Promise<void>;
 } {
   const pool = createPool(startReader);
   return {
-    decode: (file, page) =>
-      pool.run((api) => api.decodeHeic(file, page), AbortSignal.timeout(LONGEST_DECODING_MS)),
+    render: (file, rendering) =>
+      pool.run((api) => api.render(file, rendering), AbortSignal.timeout(LONGEST_DECODING_MS)),
     release: pool.release,
   };
 }

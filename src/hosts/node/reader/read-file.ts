@@ -1,10 +1,9 @@
 import { openPicture } from '../pictures/decode';
-import { decodeHeicHere } from '../pictures/heic';
 import type { Picture } from './engine/engine';
 
 /** A file's pixels, as the engine takes them. */
 export async function decodeFile(file: string): Promise<Picture> {
-  const { render, ...size } = await openPicture(file, decodeHeicHere);
+  const { render, ...size } = await openPicture(file);
   const data = await render((picture) => picture.ensureAlpha().raw());
   const { width } = size;
   return {

@@ -1,5 +1,5 @@
 import { expose } from 'comlink';
-import { decodeHeicHere } from '../pictures/heic';
+import { renderHere } from '../pictures/renderings';
 import { endpointOf, STEP, type ReaderApi } from './channel';
 import { readPicture } from './engine/engine';
 import type { LoadFile } from './engine/files';
@@ -18,7 +18,7 @@ export function serveReadings(loadFile: LoadFile): void {
     ready: () => undefined,
     read: async (file, locale) =>
       readPicture(await decodeFile(file), models, locale, () => launcher.postMessage(STEP)),
-    decodeHeic: decodeHeicHere,
+    render: renderHere,
   };
   expose(api, launcher);
 }

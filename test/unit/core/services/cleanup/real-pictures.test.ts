@@ -4,8 +4,7 @@ import { join } from 'node:path';
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 import sharp from 'sharp';
 import { MAX_PIXELS } from '@/core/api/limits';
-import { openPicture } from '@/hosts/node/pictures/decode';
-import { greyPixelsOf } from '@/hosts/node/pictures/renderings';
+import { renderHere } from '@/hosts/node/pictures/renderings';
 import { openWorld } from '@test/support/world';
 import { createFileReader } from '@tools/reader/from-source';
 import { banner, drawScreen, lines, table } from '@tools/samples/screen';
@@ -51,8 +50,7 @@ async function read(pictures) {
 
 async function groupsOf(readings, affordablePixels = MAX_PIXELS) {
   const world = await openWorld();
-  const greyPixels = async ({ id }, view) =>
-    greyPixelsOf(await openPicture(join(directory, id)), view);
+  const greyPixels = async ({ id }, view) => renderHere(join(directory, id), view);
   Object.assign(world.ports.photos, { greyPixels, affordablePixels });
   for (const [name, reading] of readings) world.ports.put(name, async () => reading, { name });
   await world.sync();

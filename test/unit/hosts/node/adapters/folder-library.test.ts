@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { createFolderLibrary } from '@/hosts/node/adapters/folder-library';
 import { stampOf } from '@/hosts/node/folders/files';
 import { createGallery } from '@/hosts/node/pictures/gallery';
+import { renderHere } from '@/hosts/node/pictures/renderings';
 import { temporaryHome } from '@test/support/desktop';
 
 let photos;
@@ -13,7 +14,11 @@ afterEach(() => photos.close());
 
 function open(files) {
   const home = temporaryHome(files);
-  photos = createFolderLibrary([{ path: join(home, 'shots'), prefix: '' }], null, createGallery());
+  photos = createFolderLibrary(
+    [{ path: join(home, 'shots'), prefix: '' }],
+    null,
+    createGallery(renderHere),
+  );
   return home;
 }
 
