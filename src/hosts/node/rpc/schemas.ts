@@ -49,7 +49,7 @@ export const SCHEMAS: {
     count: [shelf, filter.optional()],
     get: [id],
     setReviewState: [ids, z.enum(REVIEW_STATES)],
-    keepAllBefore: [instant],
+    keepAllBefore: [z.number()],
     setCategory: [ids, category.nullable()],
     setNote: [id, text],
     draftNote: [id, text],
