@@ -27,7 +27,7 @@ test('a picture dropped into the folder is found by its text, also after a reloa
   await app.seeHighlight('Gate 22');
 
   await rm(`${desk.folder}/trips`, { recursive: true });
-  await findNothing(app, 'gate');
+  await findNothing(app, 'gate', '1 screenshot is no longer there');
 });
 
 test('the samples are read and sorted, and indexing can be paused', async ({
