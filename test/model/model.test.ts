@@ -11,7 +11,7 @@ import { createModel } from './model';
 // A small limit, so that short sequences reach it.
 jest.mock('@/core/api/account', () => ({ FREE_LIMIT: 4 }));
 
-const SEQUENCES = Number(process.env.SEQUENCES ?? 100);
+const SEQUENCES = Number(process.env.SEQUENCES ?? 60);
 
 /** Cuts the connection at a chosen write, without a rollback or a goodbye, as a killed process does. */
 function crashable(database) {

@@ -13,7 +13,7 @@ import { join, resolve } from 'node:path';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 import { memoize } from 'es-toolkit';
-import { expo } from '@tools/build/expo';
+import { expo, ON_ALL_CORES } from '@tools/build/expo';
 
 /** Prebuilding writes into the project, so it gets a copy. */
 const project = mkdtempSync(join(tmpdir(), 'screenshot-search-release-'));
@@ -52,6 +52,7 @@ beforeAll(async () => {
       '--source-maps',
       '--output-dir',
       '.cache/phone',
+      ...ON_ALL_CORES,
       ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),
     ]),
   ]);

@@ -1,5 +1,9 @@
 import { execFile } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { promisify } from 'node:util';
+
+/** For `export`. Left to itself, Metro uses one of two cores. */
+export const ON_ALL_CORES = ['--max-workers', String(Math.min(8, availableParallelism()))];
 
 /** Runs Expo's command line with no network and no telemetry, and answers with its output. */
 export async function expo(args: string[], { cwd = '.', env = {} } = {}): Promise<string> {

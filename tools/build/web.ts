@@ -1,13 +1,21 @@
 import { copyFile, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
-import { expo } from './expo';
+import { expo, ON_ALL_CORES } from './expo';
 import { sourcesInMap, writeLicenses } from './licenses';
 
 const WEB = 'dist/web';
 
 async function buildWeb(): Promise<void> {
-  await expo(['export', '--platform', 'web', '--source-maps', '--output-dir', WEB]);
+  await expo([
+    'export',
+    '--platform',
+    'web',
+    '--source-maps',
+    '--output-dir',
+    WEB,
+    ...ON_ALL_CORES,
+  ]);
   // Metro cannot bundle a service worker.
   const { metafile } = await build({
     metafile: true,
