@@ -60,3 +60,15 @@ test('a program that has taken the port learns nothing, even by asking the real 
   expect(outcome).toBe('not_admitted');
   expect(heard).toEqual([expect.stringMatching(/^\/api\/challenge\?challenge=[\da-f-]{36}$/)]);
 });
+
+test.each(['not JSON', '["push",["pipeline",99]]', '{}', Buffer.from([0, 255])])(
+  'the message %j ends its own connection, and no other',
+  async (message) => {
+    const { origin, connect } = await openLauncher();
+    const { calls } = await connect();
+    const socket = new WebSocket(await addressAt(origin), { origin });
+    socket.on('open', () => socket.send(message));
+    await once(socket, 'close');
+    expect(await calls.library.count('library')).toBe(0);
+  },
+);
