@@ -1,7 +1,7 @@
 import { newWebSocketRpcSession } from 'capnweb';
 import type { z } from 'zod';
 import type { Undo } from '@/core/api';
-import { Fault, faultCodeOf } from '@/core/api/faults';
+import { Fault } from '@/core/api/faults';
 import type { Calls, Dispatch, PageCalls, ServiceName } from '@/hosts/shared/protocol';
 import { withUndos } from '@/hosts/shared/remote-calls';
 import { snapshotOf } from '../desktop/app-keeper';
@@ -36,8 +36,9 @@ function checked(name: string, schemas: z.ZodType[] | undefined, args: unknown):
 
 /** Every error crosses with a code. One that nobody expected leaves its stack in the terminal. */
 function explain(error: unknown): never {
-  if (!(error instanceof Fault)) console.error(error);
-  throw error instanceof Fault ? error : new Fault(faultCodeOf(error), { cause: error });
+  if (error instanceof Fault) throw error;
+  console.error(error);
+  throw new Fault('unexpected', { cause: error });
 }
 
 function guardUndo(undo: Undo): Undo {
